@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/modules/device-services';
+import { registerApp } from '@/register-app';
+
+registerApp(createDeviceServices());
