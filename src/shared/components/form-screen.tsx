@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/shared/design/theme';
+import { spacing } from '@/shared/design/tokens';
+
+type FormScreenProps = {
+  /** A `ScreenHeader`, which supplies the top inset. */
+  header: ReactNode;
+  footer: ReactNode;
+  hasFooterDivider?: boolean;
+  /** Room to keep visible below the focused field, for its error or checklist. */
+  focusClearance?: number;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function FormScreen({
+  header,
+  footer,
+  hasFooterDivider = false,
+  focusClearance = 48,
+  contentStyle,
+  children,
+}: FormScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - insets.bottom + focusClearance}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            hasFooterDivider && styles.divider,
+            { paddingBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollView: { flex: 1 },
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+  },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    backgroundColor: colors.background,
+  },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+}));

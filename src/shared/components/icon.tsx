@@ -1,0 +1,15 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { useTheme } from '@/shared/design/theme';
+import type { ColorName } from '@/shared/design/tokens';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** Decorative: the control or text around it carries the accessible name. */
+export function Icon({ name, size = 20, color = 'textPrimary' }: IconProps) {
+  const { colors } = useTheme();
+
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

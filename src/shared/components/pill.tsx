@@ -1,0 +1,66 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/shared/design/theme';
+import { corners, spacing, type ColorName } from '@/shared/design/tokens';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+
+type PillProps = {
+  label: string;
+  /** Spoken in place of `label`: "240 points" for "240". */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  hasDot?: boolean;
+  color?: ColorName;
+  fill?: ColorName;
+  isSmall?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Pill({
+  label,
+  accessibilityLabel,
+  icon,
+  color = 'textPrimary',
+  iconColor = color,
+  hasDot = false,
+  fill = 'background',
+  isSmall = false,
+  style,
+}: PillProps) {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      style={[styles.pill, isSmall && styles.smallPill, { backgroundColor: colors[fill] }, style]}
+    >
+      {hasDot && <View style={[styles.dot, { backgroundColor: colors[iconColor] }]} />}
+      {icon && <Icon name={icon} size={isSmall ? 12 : 15} color={iconColor} />}
+      <AppText
+        aria-label={accessibilityLabel}
+        variant={isSmall ? 'captionStrong' : 'smallStrong'}
+        color={color}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    ...corners.full,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+  smallPill: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: 3 },
+  dot: { ...corners.full, width: 8, height: 8 },
+  label: { flexShrink: 1 },
+});

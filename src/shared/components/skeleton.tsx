@@ -1,0 +1,60 @@
+import { useEffect, type ReactNode } from 'react';
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useTheme } from '@/shared/design/theme';
+import { radius } from '@/shared/design/tokens';
+
+type SkeletonProps = {
+  width?: DimensionValue;
+  height?: DimensionValue;
+  borderRadius?: number;
+  /** The colour behind the block; `surface` is the tinted header. */
+  on?: 'background' | 'surface';
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Skeleton({
+  width,
+  height,
+  borderRadius = radius.md,
+  on = 'background',
+  style,
+}: SkeletonProps) {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const backgroundColor = on === 'surface' ? colors.border : colors.surface;
+
+  useEffect(() => {
+    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.55, { duration: 900 }), -1, true));
+  }, [isMotionReduced, opacity]);
+
+  return (
+    <Animated.View
+      style={[
+        { width, height, borderRadius, borderCurve: 'continuous', backgroundColor },
+        style,
+        pulseStyle,
+      ]}
+    />
+  );
+}
+
+type SkeletonGroupProps = { label: string; style?: StyleProp<ViewStyle>; children: ReactNode };
+
+/** Presents its skeleton blocks to screen readers as one loading indicator. */
+export function SkeletonGroup({ label, style, children }: SkeletonGroupProps) {
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-busy style={style}>
+      {children}
+    </View>
+  );
+}
