@@ -49,26 +49,14 @@ export function injectFaults(faults: Faults, routeFaults: Set<RouteFault>): Requ
   return async (request, response, next) => {
     const fault = consumeRouteFault(routeFaults, request);
     if (faults.delayMs > 0) await sleep(faults.delayMs, undefined, { ref: false });
-    if (faults.offline) return void request.socket.destroy();
-    if (faults.serverError) throw new ProblemError('internal_error');
-    if (!fault) return next();
+    const mode = fault?.mode;
+    if (faults.offline || mode === 'offline') return void request.socket.destroy();
+    if (faults.serverError || mode === 'serverError') throw new ProblemError('internal_error');
+    if (mode === 'timeout') return;
 
-    switch (fault.mode) {
-      case 'offline':
-        return void request.socket.destroy();
-      case 'serverError':
-        throw new ProblemError('internal_error');
-      case 'timeout':
-        return;
-      case 'lostResponse':
-        response.end = () => response.destroy();
-        return next();
-      case 'paused':
-        await fault.cleared;
-        if (!request.socket.destroyed) next();
-        return;
-      default:
-        throw new ProblemError(fault.mode);
-    }
+    if (mode === 'lostResponse') response.end = () => response.destroy();
+    else if (mode === 'paused') await fault?.cleared;
+    else if (mode) throw new ProblemError(mode);
+    next();
   };
 }
