@@ -88,7 +88,7 @@ const config: ExpoConfig = {
     googleServicesFile: readSetting('GOOGLE_SERVICES_FILE'),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/monochrome-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: PRIMARY_COLOR,
     },
     // Libraries and the project template declare these. The app uses none of them.
