@@ -1,0 +1,18 @@
+import type { PushMessage, PushSender } from '../../src/infrastructure/push/push-sender.js';
+
+export type FakePushSender = PushSender & {
+  /** Oldest first. */
+  messages: PushMessage[];
+};
+
+/** Records every message and reports it as sent. */
+export function createFakePushSender(): FakePushSender {
+  const messages: PushMessage[] = [];
+  return {
+    messages,
+    send(message) {
+      messages.push(message);
+      return Promise.resolve({ status: 'sent' });
+    },
+  };
+}
