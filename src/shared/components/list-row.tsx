@@ -1,7 +1,8 @@
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
-import { corners, spacing } from '@/shared/design/tokens';
+import { createThemedStyles } from '@/shared/design/theme';
+import { corners, spacing, springConfig } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -10,6 +11,8 @@ import { SpringPressable } from './spring-pressable';
 type RowContentProps = { label: string; icon?: IconName; value?: string; isDestructive?: boolean };
 
 const PRESSED_SCALE = 0.99;
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 18;
 
 function RowContent({ label, icon, value, isDestructive = false }: RowContentProps) {
   const styles = useStyles();
@@ -59,25 +62,29 @@ type SwitchRowProps = Pick<RowContentProps, 'label' | 'icon'> & {
   onChange: (isOn: boolean) => void;
 };
 
+/** The whole row is the switch, so that its touch target is the row. */
 export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, springConfig) }],
+  }));
 
   return (
-    <View style={styles.row}>
+    <SpringPressable
+      role="switch"
+      aria-label={content.label}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      pressedScale={PRESSED_SCALE}
+      hasHaptic
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <RowContent {...content} />
-      <View>
-        <Switch
-          aria-label={content.label}
-          value={isOn}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          trackColor={{ false: colors.outline, true: colors.success }}
-          ios_backgroundColor={colors.outline}
-          thumbColor={colors.switchThumb}
-        />
+      <View style={[styles.track, isOn && styles.activeTrack, isDisabled && styles.disabledTrack]}>
+        <Animated.View style={[styles.thumb, slideStyle]} />
       </View>
-    </View>
+    </SpringPressable>
   );
 }
 
@@ -128,4 +135,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.sm,
   },
   text: { flexShrink: 1 },
+  track: {
+    ...corners.full,
+    padding: 2,
+    paddingRight: 2 + THUMB_TRAVEL,
+    backgroundColor: colors.outline,
+  },
+  activeTrack: { backgroundColor: colors.success },
+  disabledTrack: { opacity: 0.5 },
+  thumb: {
+    ...corners.full,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    backgroundColor: colors.switchThumb,
+  },
 }));

@@ -5,7 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -94,19 +94,23 @@ function usePresentedModal(onClose: () => void) {
 
   useEffect(() => {
     const modal = modalRef.current;
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
     Keyboard.dismiss();
     modal?.present();
 
     return () => {
-      backSubscription.remove();
       Keyboard.dismiss();
       // Without this call, a modal that unmounts before its first animation stays in the portal.
       modal?.dismiss();
     };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
   }, [requestClose]);
 
   return { modalRef, requestClose };
