@@ -2,7 +2,7 @@ import type { PushPlatform, PushSender } from './push-sender.js';
 
 /** Routes each message to its platform's sender, and rejects it if that platform has none. */
 export function createPushDispatcher(
-  senders: Partial<Record<PushPlatform, PushSender | undefined>>,
+  senders: Partial<Record<PushPlatform, PushSender>>,
 ): PushSender {
   return {
     async send(message) {
@@ -13,7 +13,8 @@ export function createPushDispatcher(
       return sender.send(message);
     },
     close() {
-      for (const sender of Object.values(senders)) sender?.close?.();
+      senders.ios?.close?.();
+      senders.android?.close?.();
     },
   };
 }
