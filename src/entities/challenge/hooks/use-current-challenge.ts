@@ -1,0 +1,15 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { persistedQuery } from '@/shared/api/cache-persistence';
+import { queryKeys } from '@/shared/api/query-keys';
+import { fetchCurrentChallenge } from '../api/challenge-api';
+
+export const currentChallengeQuery = queryOptions({
+  ...persistedQuery,
+  queryKey: queryKeys.currentChallenge,
+  queryFn: fetchCurrentChallenge,
+});
+
+/** The open challenge, its neighbours, and the viewer's entry, points, unread count and badges. */
+export function useCurrentChallenge() {
+  return useQuery(currentChallengeQuery);
+}

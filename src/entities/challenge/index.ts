@@ -1,0 +1,2 @@
+export { currentChallengeQuery, useCurrentChallenge } from './hooks/use-current-challenge';
+export { useFinishedChallenges } from './hooks/use-finished-challenges';

@@ -1,0 +1,2 @@
+export { formatHandle } from './model/handle';
+export { Avatar } from './ui/avatar';

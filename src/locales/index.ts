@@ -1,0 +1,5 @@
+import { en } from './en';
+
+export const catalogues = {
+  en: { translation: en },
+};

@@ -1,0 +1,23 @@
+import type { AxiosError } from 'axios';
+import type { Schemas } from './schemas';
+
+/** `offline` stands for every request that got no response, including a timeout. */
+export type ApiErrorCode = Schemas['ErrorCode'] | 'offline';
+
+export class ApiError extends Error {
+  constructor(readonly code: ApiErrorCode) {
+    super(`API request failed with code ${code}`);
+    this.name = 'ApiError';
+  }
+}
+
+// The axios error is not kept as `cause`: it holds the token and the request body.
+export function toApiError({ response }: AxiosError<Partial<Schemas['Problem']> | null>): ApiError {
+  if (!response) return new ApiError('offline');
+  // A proxy in front of the server responds without a problem code.
+  return new ApiError(response.data?.code ?? 'internal_error');
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}

@@ -1,0 +1,33 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+/** The `useInfiniteQuery` options for the API's cursor lists. */
+export const cursorPagination = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
+};
+
+export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Returns cached pages with each page's items replaced by `transform(items)`. */
+export function transformPages<P extends Page<unknown>>(
+  data: InfiniteData<P> | undefined,
+  transform: (items: P['items']) => P['items'],
+): InfiniteData<P> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: transform(page.items) })),
+    }
+  );
+}
+
+/** For a list's `onEndReached`. A failed page is retried only when the user asks. */
+export function loadNextPage(query: UseInfiniteQueryResult) {
+  if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+    void query.fetchNextPage();
+  }
+}
