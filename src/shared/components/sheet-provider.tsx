@@ -7,6 +7,10 @@ export const IsInsideSheetContext = createContext(false);
 
 const useOpenSheetCount = create(() => 0);
 
+export function useHasOpenSheet(): boolean {
+  return useOpenSheetCount((count) => count > 0);
+}
+
 /** Hides the screens from screen readers for as long as the caller is mounted. */
 export function useHiddenScreens() {
   useEffect(() => {
@@ -17,7 +21,7 @@ export function useHiddenScreens() {
 
 /** Sheets render here, so their content sees only the contexts above this provider. */
 export function SheetProvider({ children }: { children: ReactNode }) {
-  const hasOpenSheet = useOpenSheetCount((count) => count > 0);
+  const hasOpenSheet = useHasOpenSheet();
 
   return (
     <BottomSheetModalProvider>
