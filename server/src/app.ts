@@ -1,0 +1,24 @@
+import express from 'express';
+import helmet from 'helmet';
+import { routes } from './api/routes.js';
+import { ApiError } from './infrastructure/http/api-error.js';
+import { createErrorHandler, MAX_JSON_BYTES } from './infrastructure/http/error-handler.js';
+import type { Services } from './services.js';
+
+export function createApp(services: Services) {
+  const app = express();
+  app.disable('etag');
+  app.set('trust proxy', services.config.TRUSTED_PROXIES);
+  app.use(helmet());
+  app.use(express.json({ limit: MAX_JSON_BYTES }));
+
+  for (const route of routes) {
+    app[route.method](route.path, (request, response) => route.serve(request, response, services));
+  }
+
+  app.use((request) => {
+    throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(services.logger));
+  return app;
+}

@@ -1,0 +1,54 @@
+import { hash, verify } from '@node-rs/argon2';
+import validator from 'validator';
+import { runTransaction, type Database } from '../../infrastructure/database/database.js';
+import { mapDuplicateKeyError } from '../../infrastructure/database/errors.js';
+import { ApiError, createFieldError } from '../../infrastructure/http/api-error.js';
+import type { Locale } from '../../locales/locale.js';
+import type { Services } from '../../services.js';
+import { createUser } from '../users/accounts.js';
+
+type Credentials = { email: string; password: string };
+
+/** Maps the aliases of one mailbox to one value, so that one mailbox is one voter. */
+export function getCanonicalEmail(email: string) {
+  return validator.normalizeEmail(email) || email;
+}
+
+export function findEmailUser(database: Database, email: string) {
+  return database
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('authProvider', '=', 'email')
+    .where('authSubject', '=', getCanonicalEmail(email))
+    .executeTakeFirst();
+}
+
+/** Returns the id of the new user. */
+export async function signUpWithEmail(
+  { database, clock }: Services,
+  { email, password }: Credentials,
+  locale: Locale,
+) {
+  // The library's default algorithm is argon2id.
+  const passwordHash = await hash(password);
+  return runTransaction(database, (transaction) =>
+    createUser(transaction, {
+      authProvider: 'email',
+      authSubject: getCanonicalEmail(email),
+      email,
+      passwordHash,
+      locale,
+      createdAt: clock.now(),
+    }),
+  ).catch(mapDuplicateKeyError(() => createFieldError('email_taken', 'email', 'Already in use')));
+}
+
+/** Returns the id of the user that the credentials identify. */
+export async function verifyCredentials(services: Services, { email, password }: Credentials) {
+  await services.rateLimiter.consume('signInPerAccount', getCanonicalEmail(email));
+  const user = await findEmailUser(services.database, email);
+  if (!user?.passwordHash || !(await verify(user.passwordHash, password))) {
+    throw new ApiError('invalid_credentials', 'The email or the password is incorrect');
+  }
+  return user.id;
+}

@@ -1,0 +1,97 @@
+import { sql, type Selectable } from 'kysely';
+import type { Clock } from '../../infrastructure/clock.js';
+import type { Database, Tables, Transaction } from '../../infrastructure/database/database.js';
+import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error.js';
+import { toPage } from '../../infrastructure/http/pagination.js';
+import { getCatalogue } from '../../locales/catalogue.js';
+import type { Locale } from '../../locales/locale.js';
+import type { Challenge } from './schemas.js';
+
+export type ChallengeRow = Selectable<Tables['challenges']>;
+
+const PAGE_SIZE = 26;
+
+// MariaDB rejects FOR SHARE, which Kysely's forShare() emits.
+const LOCK_CLAUSES = { shared: sql`LOCK IN SHARE MODE`, exclusive: sql`FOR UPDATE` };
+type LockMode = keyof typeof LOCK_CLAUSES;
+
+/** The clock decides along with the status, so a late scheduler admits no late write. */
+export function isOpenAt({ status, opensAt, closesAt }: ChallengeRow, now: Date) {
+  return status === 'open' && opensAt <= now && now <= closesAt;
+}
+
+export function toChallenge(row: ChallengeRow, locale: Locale): Challenge {
+  const texts = getCatalogue(locale).themes[row.themeCode];
+  return {
+    id: row.id,
+    weekNumber: row.weekNumber,
+    title: row.customTitle ?? texts.title,
+    theme: row.customTheme ?? texts.theme,
+    opensAt: row.opensAt.toISOString(),
+    closesAt: row.closesAt.toISOString(),
+    status: row.status,
+    submissionCount: row.submissionCount,
+  };
+}
+
+export function selectChallenges(database: Database) {
+  return database.selectFrom('challenges').selectAll();
+}
+
+export async function findOpenChallenge(database: Database, now: Date) {
+  const challenges = await selectChallenges(database).where('status', '=', 'open').execute();
+  return challenges.find((challenge) => isOpenAt(challenge, now));
+}
+
+export function findLatestStartedChallenge(database: Database) {
+  return selectChallenges(database)
+    .where('status', '!=', 'scheduled')
+    .orderBy('weekNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/**
+ * The first lock of every transaction that changes a challenge's submissions, votes or awards.
+ * Votes share it; whatever adds, removes, hides or ranks submissions takes it exclusively.
+ */
+export function lockChallenge(transaction: Transaction, challengeId: string, mode: LockMode) {
+  return selectChallenges(transaction)
+    .where('id', '=', challengeId)
+    .modifyEnd(LOCK_CLAUSES[mode])
+    .executeTakeFirstOrThrow(() => createNotFoundError('Challenge', challengeId));
+}
+
+/** Reads the clock once the lock is held, and returns that time as the time of the write. */
+export async function lockOpenChallenge(
+  transaction: Transaction,
+  challengeId: string,
+  mode: LockMode,
+  clock: Clock,
+) {
+  const challenge = await lockChallenge(transaction, challengeId, mode);
+  const now = clock.now();
+  if (!isOpenAt(challenge, now)) {
+    throw new ApiError('challenge_closed', `Challenge ${challengeId} is not open`);
+  }
+  return { challenge, now };
+}
+
+export async function listFinishedChallenges(
+  database: Database,
+  locale: Locale,
+  beforeWeekNumber: number | undefined,
+) {
+  let query = selectChallenges(database)
+    .where('status', '=', 'resulted')
+    .orderBy('weekNumber', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (beforeWeekNumber !== undefined) query = query.where('weekNumber', '<', beforeWeekNumber);
+
+  return toPage(
+    await query.execute(),
+    PAGE_SIZE,
+    (row) => row.weekNumber,
+    (row) => toChallenge(row, locale),
+  );
+}

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { runTransaction, type Transaction } from '../../infrastructure/database/database.js';
+import { mapDuplicateKeyError } from '../../infrastructure/database/errors.js';
+import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error.js';
+import type { Services } from '../../services.js';
+import { countCastVotes } from '../badges/activity.js';
+import { awardBadgeAtThreshold } from '../badges/awards.js';
+import { lockOpenChallenge } from '../challenges/challenges.js';
+import { isContentVisible } from '../safety/visibility.js';
+import { getSubmissionReference } from '../submissions/submissions.js';
+
+/** Returns the new count, which LAST_INSERT_ID(value) passes back without a second query. */
+async function incrementVoteCount(transaction: Transaction, voterId: string, submissionId: string) {
+  const { insertId } = await sql`
+    UPDATE submissions SET voteCount = LAST_INSERT_ID(voteCount + 1)
+    WHERE id = ${submissionId} AND ${isContentVisible(voterId, 'submissions')}
+  `.execute(transaction);
+  if (insertId === undefined) throw createNotFoundError('Submission', submissionId);
+  return Number(insertId);
+}
+
+/**
+ * The lock order is challenge, submission, vote. The challenge's shared lock makes the close wait
+ * for votes in progress. Inserting the vote before the update would take a shared foreign-key lock
+ * on the submission, and concurrent voters would deadlock when they upgrade it.
+ */
+export async function castVote(services: Services, voterId: string, submissionId: string) {
+  const { database, clock, rankingCache } = services;
+  const { challengeId, userId } = await getSubmissionReference(database, voterId, submissionId);
+  if (userId === voterId) {
+    throw new ApiError('self_vote_forbidden', `Submission ${submissionId} belongs to the voter`);
+  }
+  const createDuplicateError = () =>
+    new ApiError('already_voted', `Submission ${submissionId} has a vote by this user`);
+
+  const voteCount = await runTransaction(database, async (transaction) => {
+    const { now } = await lockOpenChallenge(transaction, challengeId, 'shared', clock);
+    const count = await incrementVoteCount(transaction, voterId, submissionId);
+    await transaction
+      .insertInto('votes')
+      .values({ submissionId, voterId, createdAt: now })
+      .execute()
+      .catch(mapDuplicateKeyError(createDuplicateError));
+    const award = { userId, challengeId, awardedAt: now };
+    await awardBadgeAtThreshold(transaction, 'crowdFavorite', count, award);
+    return count;
+  });
+  rankingCache.invalidateForUser(voterId);
+
+  // Counted after the commit: two concurrent transactions of one voter would miss each other's vote.
+  const castVoteCount = await countCastVotes(database, voterId);
+  const award = { userId: voterId, challengeId, awardedAt: clock.now() };
+  await awardBadgeAtThreshold(database, 'tasteTester', castVoteCount, award);
+  return { voteCount };
+}

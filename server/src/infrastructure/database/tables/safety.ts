@@ -1,0 +1,35 @@
+import type { Generated } from 'kysely';
+
+export const REPORT_TARGET_TYPES = ['submission', 'comment', 'user'] as const;
+export const REPORT_REASONS = ['notHomemade', 'offensive', 'spam', 'notPizza', 'other'] as const;
+
+export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
+
+export type SafetyTables = {
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  reports: {
+    id: string;
+    reporterId: string;
+    targetType: ReportTargetType;
+    targetId: string;
+    /** The reported user, or the author of the reported content. */
+    targetUserId: string;
+    /** The target's text at the time of the report. */
+    reportedText: string;
+    reason: (typeof REPORT_REASONS)[number];
+    note: string | null;
+    status: Generated<'open' | 'actioned' | 'dismissed'>;
+    createdAt: Date;
+  };
+  moderators: { id: string; email: string; passwordHash: string; createdAt: Date };
+  moderator_sessions: { tokenHash: string; moderatorId: string; expiresAt: Date };
+  audit_events: {
+    id: Generated<number>;
+    moderatorId: string;
+    action: string;
+    targetType: ReportTargetType | 'challenge';
+    targetId: string;
+    detail: string | null;
+    createdAt: Date;
+  };
+};

@@ -1,0 +1,54 @@
+import type { Pool } from 'mysql2';
+import { RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
+import { hashSha256 } from '../hash.js';
+import { ApiError } from './api-error.js';
+
+export const RATE_LIMITS = {
+  authenticationPerAddress: { maxRequests: 60, windowSeconds: 15 * 60 },
+  signInPerAccount: { maxRequests: 10, windowSeconds: 15 * 60 },
+  signUpPerAddress: { maxRequests: 10, windowSeconds: 60 * 60 },
+  uploadPerUser: { maxRequests: 40, windowSeconds: 60 * 60 },
+};
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+export type RateLimiter = {
+  /** Counts one request of `subject`, and throws rate_limited when it exceeds the limit. */
+  consume: (name: RateLimitName, subject: string) => Promise<void>;
+};
+
+/** The counters live in MySQL, so all processes share them. `multiplier` scales every limit. */
+export function createRateLimiter(pool: Pool, databaseName: string, multiplier = 1): RateLimiter {
+  const limiters = new Map<RateLimitName, RateLimiterMySQL>();
+
+  function getLimiter(name: RateLimitName) {
+    const limiter =
+      limiters.get(name) ??
+      new RateLimiterMySQL({
+        storeClient: pool,
+        storeType: 'pool',
+        dbName: databaseName,
+        tableName: 'rate_limits',
+        tableCreated: true,
+        keyPrefix: name,
+        points: RATE_LIMITS[name].maxRequests * multiplier,
+        duration: RATE_LIMITS[name].windowSeconds,
+      });
+    limiters.set(name, limiter);
+    return limiter;
+  }
+
+  return {
+    async consume(name, subject) {
+      try {
+        await getLimiter(name).consume(hashSha256(subject));
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const seconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
+        throw new ApiError('rate_limited', `Too many requests; retry in ${seconds} seconds`, {
+          headers: { 'Retry-After': String(seconds) },
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { Config } from './config.js';
+import { createRankingCache, type RankingCache } from './features/leaderboard/ranking-cache.js';
+import type { Clock } from './infrastructure/clock.js';
+import {
+  createConnectionPool,
+  createDatabase,
+  getDatabaseName,
+  type Database,
+} from './infrastructure/database/database.js';
+import { createRateLimiter, type RateLimiter } from './infrastructure/http/rate-limiter.js';
+import type { Logger } from './infrastructure/logger.js';
+import { createDirectoryStorage, type MediaStorage } from './infrastructure/media-storage.js';
+
+/** Everything that routes and jobs reach outside themselves. The entry point builds it once. */
+export type Services = {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+  mediaStorage: MediaStorage;
+  rateLimiter: RateLimiter;
+  rankingCache: RankingCache;
+};
+
+/** The parts that differ between the production entry, the dev entry and tests. */
+type ServiceOptions = Pick<Services, 'config' | 'clock' | 'logger'> & {
+  rateLimitMultiplier?: number;
+};
+
+export function createServices({ rateLimitMultiplier, ...provided }: ServiceOptions): Services {
+  const { config, clock, logger } = provided;
+  const pool = createConnectionPool(config.DATABASE_URL, logger);
+  const database = createDatabase(pool);
+  return {
+    ...provided,
+    database,
+    mediaStorage: createDirectoryStorage(config.MEDIA_DIRECTORY),
+    rateLimiter: createRateLimiter(pool, getDatabaseName(config.DATABASE_URL), rateLimitMultiplier),
+    rankingCache: createRankingCache(database, clock),
+  };
+}
