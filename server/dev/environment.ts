@@ -1,0 +1,29 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { ConfigError, configSchema, databaseConfigSchema, parseConfig } from '../src/config.js';
+import { getDatabaseName } from '../src/infrastructure/database/database.js';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/fornada_dev';
+
+/** Also loads server/.env, whose values yield to the variables that are already set. */
+export function loadDatabaseUrl() {
+  const envFilePath = join(SERVER_DIRECTORY, '.env');
+  if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
+  const environment = { DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL };
+  return parseConfig(databaseConfigSchema, environment).DATABASE_URL;
+}
+
+export function loadDevConfig() {
+  const databaseUrl = loadDatabaseUrl();
+  const databaseName = getDatabaseName(databaseUrl);
+  if (!databaseName.endsWith('_dev')) {
+    throw new ConfigError(`The database name in DATABASE_URL must end in _dev: ${databaseName}`);
+  }
+  return parseConfig(configSchema, {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY || join(SERVER_DIRECTORY, '.media', databaseName),
+  });
+}
