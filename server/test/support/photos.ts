@@ -1,0 +1,33 @@
+import { existsSync, readdirSync } from 'node:fs';
+import sharp from 'sharp';
+
+export function createImage(width = 16, height = 16, background = '#d4502a') {
+  return sharp({ create: { width, height, channels: 3, background } });
+}
+
+export function postPhoto(user, bytes) {
+  return user.api.post('/media').attach('photo', bytes, 'a.jpg');
+}
+
+export async function uploadPhoto(user, image = createImage()) {
+  return (await postPhoto(user, await image.jpeg().toBuffer()).expect(201)).body;
+}
+
+/** The server blocks the WebP decoder for the whole process, so it is enabled for this call only. */
+export async function downloadPhoto(server, key, size) {
+  const { body } = await server.guest.get(`/media/${key}/${size}`).expect(200);
+  const operation = ['VipsForeignLoadWebpBuffer'];
+  sharp.unblock({ operation });
+  try {
+    return { metadata: await sharp(body).metadata(), pixels: await sharp(body).raw().toBuffer() };
+  } finally {
+    sharp.block({ operation });
+  }
+}
+
+export function listStoredFiles(server) {
+  const directory = server.services.config.MEDIA_DIRECTORY;
+  if (!existsSync(directory)) return [];
+  const entries = readdirSync(directory, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}

@@ -1,0 +1,128 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import supertest from 'supertest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/database-admin.js';
+import { loadDatabaseUrl } from '../../dev/environment.js';
+import { createApp } from '../../src/app.js';
+import { configSchema, parseConfig } from '../../src/config.js';
+import { migrateDatabase } from '../../src/infrastructure/database/migrator.js';
+import { createLogger } from '../../src/infrastructure/logger.js';
+import { drainQueue } from '../../src/jobs/outbox-worker.js';
+import { runScheduler } from '../../src/jobs/scheduler.js';
+import { createServices } from '../../src/services.js';
+
+/** Wednesday of week 1, which opens on 3 March and closes on 9 March. */
+export const START_TIME = '2026-03-04T09:00:00.000Z';
+
+function createTestDatabaseUrl() {
+  const url = new URL(loadDatabaseUrl());
+  url.pathname = `/fornada_test_${randomBytes(6).toString('hex')}`;
+  return url.href;
+}
+
+/** Stands still until a test moves it. */
+function createFakeClock() {
+  let time = new Date(START_TIME);
+  return {
+    now: () => time,
+    setTime: (newTime) => (time = new Date(newTime)),
+    advance: (milliseconds) => (time = new Date(time.getTime() + milliseconds)),
+  };
+}
+
+export function createClient(url, token?) {
+  const agent = supertest.agent(url);
+  return token ? agent.auth(token, { type: 'bearer' }) : agent;
+}
+
+export async function listenOnLoopback(app) {
+  const httpServer = app.listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  return {
+    url: `http://127.0.0.1:${httpServer.address().port}`,
+    close: () => httpServer.close().closeAllConnections(),
+  };
+}
+
+async function deleteAllRows(database) {
+  await database.transaction().execute(async (transaction) => {
+    const { rows } = await sql`SHOW TABLES`.execute(transaction);
+    const tableNames = rows.flatMap(Object.values).filter((name) => !name.startsWith('kysely_'));
+    await sql`SET foreign_key_checks = 0`.execute(transaction);
+    for (const name of tableNames) await transaction.deleteFrom(name).execute();
+    await sql`SET foreign_key_checks = 1`.execute(transaction);
+  });
+}
+
+/**
+ * Gives a test file the real app on a database of its own. Each test starts at START_TIME with
+ * week 1 open and no users. No background job runs: call runScheduler or runJobs.
+ */
+export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } = {}) {
+  const databaseUrl = createTestDatabaseUrl();
+  let listener;
+
+  const server = {
+    clock: createFakeClock(),
+    logLines: [],
+    services: undefined,
+    database: undefined,
+    url: undefined,
+    /** A client without a session. */
+    guest: undefined,
+
+    runScheduler: () => runScheduler(server.services),
+
+    async runJobs() {
+      await drainQueue(server.services, 'urgent');
+      await drainQueue(server.services, 'bulk');
+    },
+
+    /** Empties the database and the storage. */
+    async clear() {
+      await deleteAllRows(server.database);
+      await rm(server.services.config.MEDIA_DIRECTORY, { recursive: true, force: true });
+      server.services.rankingCache.clear();
+      server.logLines.length = 0;
+    },
+
+    async reset(time = START_TIME) {
+      await server.clear();
+      server.clock.setTime(time);
+      await server.runScheduler();
+    },
+  };
+
+  beforeAll(async () => {
+    await createDatabaseIfMissing(databaseUrl);
+    const config = parseConfig(configSchema, {
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'fornada-test-')),
+      ...environment,
+    });
+    const logger = createLogger('debug', { write: (line) => server.logLines.push(line) });
+    server.services = createServices({ config, clock: server.clock, logger, rateLimitMultiplier });
+    server.database = server.services.database;
+    await migrateDatabase(server.database);
+    listener = await listenOnLoopback(createApp(server.services));
+    server.url = listener.url;
+    server.guest = createClient(server.url);
+  });
+
+  beforeEach(() => server.reset());
+
+  afterAll(async () => {
+    if (!server.services) return;
+    listener?.close();
+    await server.database.destroy();
+    await rm(server.services.config.MEDIA_DIRECTORY, { recursive: true, force: true });
+    await dropDatabase(databaseUrl);
+  });
+
+  return server;
+}

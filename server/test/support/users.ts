@@ -1,0 +1,51 @@
+import { randomBytes } from 'node:crypto';
+import { startSession } from '../../src/features/auth/sessions.js';
+import { createUser as insertUser } from '../../src/features/users/accounts.js';
+import { createClient } from './test-server.js';
+
+export const PASSWORD = 'Abcdefg1';
+
+/** A signed-in, verified user with a handle. `user.api` sends requests with their token. */
+export async function createUser(server, columns = {}) {
+  const name = `user_${randomBytes(5).toString('hex')}`;
+  const email = `${name}@example.com`;
+  const id = await insertUser(server.database, {
+    authProvider: 'email',
+    authSubject: email,
+    email,
+    emailVerifiedAt: server.clock.now(),
+    handle: name,
+    locale: 'en',
+    createdAt: server.clock.now(),
+    ...columns,
+  });
+  const { token, user } = await startSession(server.services, id);
+  return { ...user, token, api: createClient(server.url, token) };
+}
+
+export function createUsers(server, count) {
+  return Promise.all(Array.from({ length: count }, () => createUser(server)));
+}
+
+export function signUp(server, email, password = PASSWORD) {
+  return server.guest.post('/auth/email').send({ authMode: 'signUp', email, password });
+}
+
+export function signIn(server, email, password = PASSWORD) {
+  return server.guest.post('/auth/email').send({ authMode: 'signIn', email, password });
+}
+
+export async function getProfile(user) {
+  return (await user.api.get(`/users/${user.id}`).expect(200)).body;
+}
+
+export async function getBadge(user, code) {
+  return (await getProfile(user)).badges.find((badge) => badge.code === code);
+}
+
+export async function insertBlock(server, blocker, blocked) {
+  await server.database
+    .insertInto('blocks')
+    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: server.clock.now() })
+    .execute();
+}
