@@ -1,1 +1,30 @@
-export const comments = {};
+export const comments = {
+  title: 'Comments',
+  count_one: '{{count, number}} comment',
+  count_other: '{{count, number}} comments',
+  showEarlier: 'Show earlier comments',
+  empty: 'No comments yet. Be the first to say something kind.',
+  loading: 'Loading comments',
+  loadError: 'We couldn’t load the comments.',
+  offline: 'Comments load as soon as you’re back online.',
+  options: 'Options for the comment by {{handle}}',
+  composer: {
+    label: 'Comment',
+    placeholder: 'Add a comment…',
+    offline: 'You’re offline. You can send this when you’re back.',
+    tooLong: 'A comment can have up to {{maxLength}} characters.',
+    send: 'Send comment',
+    sent: 'Comment sent.',
+  },
+  delete: {
+    title: 'Delete your comment?',
+    confirm: 'Delete comment',
+    done: 'Your comment was deleted.',
+  },
+  discard: {
+    title: 'Discard your comment?',
+    body: 'You haven’t sent it yet.',
+    confirm: 'Discard',
+    cancel: 'Keep writing',
+  },
+};

@@ -1,1 +1,59 @@
-export const submission = {};
+export const submission = {
+  ovenTypes: {
+    homeOven: 'Home oven',
+    pizzaOven: 'Pizza oven',
+    woodFired: 'Wood-fired',
+    grill: 'Grill',
+    other: 'Other',
+  },
+  byline: '{{oven}} · {{age}}',
+  openProfile: 'Opens their profile',
+  options: 'More options',
+  voteUnit_one: 'vote',
+  voteUnit_other: 'votes',
+  finalRank: 'Finished {{rank}} in week {{weekNumber}}',
+  openResults: 'Opens that week’s results',
+  unavailable: {
+    title: 'This pizza is no longer available',
+    body: 'It may have been deleted or removed.',
+    action: 'See this week’s pizzas',
+  },
+  details: {
+    show: 'Show details',
+    title: 'How it was made',
+    ingredients: 'Ingredients',
+    oven: 'Oven',
+    description: 'Description',
+  },
+  vote: {
+    status: {
+      available: 'Vote',
+      voted: 'Voted',
+      own: 'Your pizza',
+      closed: 'Voting closed',
+      offline: 'Offline',
+    },
+    question: 'Votes are final.\nVote for this pizza?',
+    confirm: 'Vote for {{handle}}',
+    cancel: 'Not yet',
+    counted_one: 'Your vote is in. This pizza has {{count, number}} vote.',
+    counted_other: 'Your vote is in. This pizza has {{count, number}} votes.',
+  },
+  own: {
+    title: 'Your pizza',
+    closed: 'This week has closed, so your entry can’t be changed any more.',
+    edit: 'Edit details',
+    delete: 'Delete entry',
+    deleteTitle: 'Delete your entry?',
+    deleteBody:
+      'Its votes, its comments and the points for entering go with it. You can enter again until the week closes.',
+    keep: 'Keep it',
+    deleted: 'Your entry was deleted.',
+  },
+  viewer: {
+    counter: '{{position}} of {{photoCount}}',
+    photo: 'Photo {{position}} of {{photoCount}} of the pizza by {{handle}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
+};
