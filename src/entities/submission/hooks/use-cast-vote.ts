@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { hasErrorCode } from '@/shared/api/api-error';
+import { invalidateKeys } from '@/shared/api/query-client';
+import { queryKeys } from '@/shared/api/query-keys';
+import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
+import { castVote, fetchSubmission } from '../api/submission-api';
+import { refreshAfterRejection, updateCachedSubmission } from '../model/submission-cache';
+
+/** `mutate(submissionId)`. A vote that the server already holds counts as a success. */
+export function useCastVote() {
+  const queryClient = useQueryClient();
+  return useExclusiveMutation({
+    mutationFn: castVoteIdempotently,
+    onSuccess: ({ voteCount }, id) => {
+      updateCachedSubmission(queryClient, id, (cached) => ({
+        ...cached,
+        voteCount,
+        hasVoted: true,
+      }));
+      // A vote can earn a badge, which arrives with the current challenge.
+      invalidateKeys(
+        queryClient,
+        queryKeys.leaderboard,
+        queryKeys.currentChallenge,
+        queryKeys.profile,
+        queryKeys.history,
+      );
+    },
+    onError: (error, id) => refreshAfterRejection(queryClient, id, error),
+  });
+}
+
+async function castVoteIdempotently(id: string): Promise<{ voteCount: number }> {
+  try {
+    return await castVote(id);
+  } catch (error) {
+    if (hasErrorCode(error, 'already_voted')) return fetchSubmission(id);
+    throw error;
+  }
+}
