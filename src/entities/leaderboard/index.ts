@@ -1,0 +1,2 @@
+export { useLeaderboard } from './hooks/use-leaderboard';
+export { getMedalColor, isOnPodium } from './model/rows';

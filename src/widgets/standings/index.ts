@@ -1,0 +1,2 @@
+export { Podium } from './ui/podium';
+export { StandingRow } from './ui/standing-row';

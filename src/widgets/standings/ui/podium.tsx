@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { isOnPodium } from '@/entities/leaderboard';
+import { formatHandle } from '@/entities/user';
+import type { Schemas } from '@/shared/api/schemas';
+import { AppText } from '@/shared/components/app-text';
+import { sizes, spacing } from '@/shared/design/tokens';
+import { useViewerId } from '@/shared/session/session-store';
+import { AuthorLink } from './author-link';
+import { MedalFrame } from './medal-frame';
+import { SubmissionLink } from './submission-link';
+
+const RANKS_LEFT_TO_RIGHT = [2, 1, 3];
+const MAX_FONT_SCALE = 1.2;
+const CAPTION_HEIGHT = sizes.touchTarget + spacing.xs;
+
+type PodiumProps = {
+  /** Rows below the podium are ignored. */
+  rows: Schemas['LeaderboardRow'][];
+  isCompact?: boolean;
+};
+
+/** Renders nothing when no row is in the top three. */
+export function Podium({ rows, isCompact = false }: PodiumProps) {
+  if (!rows.some(isOnPodium)) return null;
+  return (
+    <View style={styles.podium}>
+      {RANKS_LEFT_TO_RIGHT.map((rank) => {
+        const row = rows.find((candidate) => candidate.rank === rank);
+        const frameStyle = isCompact ? styles.compactFrame : styles.frame;
+        return (
+          <Animated.View
+            key={row?.submissionId ?? rank}
+            layout={LinearTransition}
+            style={rank === 1 ? styles.winnerColumn : styles.column}
+          >
+            {row ? (
+              <>
+                <SubmissionLink row={row} style={frameStyle}>
+                  <MedalFrame rank={rank} row={row} />
+                </SubmissionLink>
+                <Caption row={row} />
+              </>
+            ) : (
+              <View style={[frameStyle, styles.emptyFrame]}>
+                <MedalFrame rank={rank} />
+              </View>
+            )}
+          </Animated.View>
+        );
+      })}
+    </View>
+  );
+}
+
+function Caption({ row }: { row: Schemas['LeaderboardRow'] }) {
+  const { t } = useTranslation();
+  const isViewer = useViewerId() === row.author.id;
+  const handleColor = isViewer ? 'primary' : 'textPrimary';
+  return (
+    <AuthorLink author={row.author} style={styles.caption}>
+      <AppText
+        variant="smallStrong"
+        color={row.author.handle ? handleColor : 'textSecondary'}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.handle}
+      >
+        {formatHandle(t, row.author)}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {t('common.votes', { count: row.voteCount })}
+      </AppText>
+    </AuthorLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  podium: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  column: { flex: 3 },
+  winnerColumn: { flex: 4 },
+  frame: { alignSelf: 'center', width: '96%' },
+  compactFrame: { alignSelf: 'center', width: '68%' },
+  emptyFrame: { marginBottom: CAPTION_HEIGHT },
+  caption: { height: CAPTION_HEIGHT, justifyContent: 'center', gap: 1 },
+  handle: { fontSize: 13 },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { PhotoSize } from '@/shared/api/photo-url';
+import type { Schemas } from '@/shared/api/schemas';
+import { Icon } from '@/shared/components/icon';
+import { RemotePhoto } from '@/shared/components/remote-photo';
+import { createThemedStyles } from '@/shared/design/theme';
+
+type RowPhotoProps = {
+  /** Null for a deleted user, who gets a placeholder. */
+  photo: Schemas['Photo'] | null;
+  size?: PhotoSize;
+  style: StyleProp<ViewStyle>;
+};
+
+export function RowPhoto({ photo, size = 'thumbnail', style }: RowPhotoProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, style]}>
+      {photo ? (
+        <RemotePhoto photo={photo} size={size} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name="pizza-outline" size={26} color="textSecondary" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.border,
+  },
+}));
