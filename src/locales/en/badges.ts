@@ -1,1 +1,75 @@
-export const badges = {};
+// `goal` is the short form of `criterion`, for a column a third of the screen wide.
+export const badges = {
+  title: 'Badges',
+  progress: '{{value, number}} of {{total, number}}',
+  nameWithCount: '{{name}} ×{{awardCount, number}}',
+  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
+  earnedLabel: '{{name}}, earned. {{caption}}',
+  lockedLabel: '{{name}}, locked. {{caption}}',
+  earned: 'Earned',
+  earnedInWeek_one: 'Earned in week {{weekNumber}}',
+  earnedInWeek_other: 'Earned {{count, number}} times, last in week {{weekNumber}}',
+  locked: 'Not earned yet',
+  progressTitle: 'Progress',
+  celebration: {
+    overline: 'New badge',
+    label: 'New badge: {{name}}',
+    points_one: '+{{count, number}} point',
+    points_other: '+{{count, number}} points',
+    seeSubmission: 'See my pizza',
+  },
+  firstSlice: {
+    name: 'First Slice',
+    goal: 'Enter a pizza',
+    criterion: 'Enter your first pizza in a weekly challenge.',
+    praise: 'Your first pizza is in the contest.',
+  },
+  pizzaEnthusiast: {
+    name: 'Pizza Enthusiast',
+    goal: '5 pizzas',
+    criterion: 'Enter a pizza in 5 different weeks.',
+    praise: 'Five pizzas entered. This is becoming a habit.',
+  },
+  weeklyWinner: {
+    name: 'Weekly Winner',
+    goal: 'Win a week',
+    criterion: 'Finish a week in first place. Every win earns it again.',
+    praise: 'Your pizza won the week. Take a bow.',
+  },
+  podium: {
+    name: 'Podium',
+    goal: 'Finish top 3',
+    criterion: 'Finish a week in the top three. Every podium earns it again.',
+    praise: 'Your pizza finished in the top three.',
+  },
+  crowdFavorite: {
+    name: 'Crowd Favorite',
+    goal: '25 votes',
+    criterion: 'Get 25 votes for a single pizza.',
+    praise: '25 bakers voted for your pizza.',
+  },
+  streak4: {
+    name: 'Streak 4',
+    goal: '4 in a row',
+    criterion: 'Enter a pizza 4 weeks in a row.',
+    praise: 'Four weeks in a row. Your oven never cools.',
+  },
+  commentCrust: {
+    name: 'Comment Crust',
+    goal: '20 comments',
+    criterion: 'Write 20 comments.',
+    praise: '20 comments. You keep the table talking.',
+  },
+  tasteTester: {
+    name: 'Taste Tester',
+    goal: 'Cast 50 votes',
+    criterion: 'Vote for 50 pizzas.',
+    praise: '50 votes cast. You know a good pizza when you see one.',
+  },
+  ovenExplorer: {
+    name: 'Oven Explorer',
+    goal: '3 oven types',
+    criterion: 'Enter pizzas from 3 different types of oven.',
+    praise: 'Three types of oven, all tamed.',
+  },
+};

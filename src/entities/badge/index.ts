@@ -1,0 +1,1 @@
+export { useAcknowledgeBadges } from './hooks/use-acknowledge-badges';

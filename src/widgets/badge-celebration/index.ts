@@ -1,0 +1,1 @@
+export { BadgeCelebration } from './ui/badge-celebration';
