@@ -1,0 +1,2 @@
+export { eraseDraft } from './api/draft-storage';
+export { useDraft, useHasDraft } from './hooks/use-draft';

@@ -1,0 +1,2 @@
+export { uploadPhoto } from './api/media-api';
+export { useUploadPhoto } from './hooks/use-upload-photo';

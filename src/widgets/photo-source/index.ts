@@ -1,0 +1,2 @@
+export type { PhotoSourceName } from './types';
+export { PhotoSource } from './ui/photo-source';
