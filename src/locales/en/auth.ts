@@ -1,1 +1,85 @@
-export const auth = {};
+export const auth = {
+  connectionLost: 'The connection dropped. Give it another go.',
+  suspended: 'This account has been suspended. If you think that’s a mistake, write to {{email}}.',
+  terms:
+    'By continuing you accept the <rules>contest rules</rules> and <privacy>privacy policy</privacy>.',
+  welcome: {
+    tagline: 'One homemade pizza a week.\nYour votes pick the winner.',
+    apple: 'Continue with Apple',
+    google: 'Continue with Google',
+    email: 'Continue with email',
+  },
+  signIn: {
+    title: 'Welcome back',
+    body: 'The oven’s still warm.',
+    action: 'Sign in',
+    forgotPassword: 'Forgot your password?',
+  },
+  signUp: {
+    title: 'Join the table',
+    body: 'Free, and for home cooks only.',
+    action: 'Create account',
+  },
+  modeLabel: 'Sign in or create an account',
+  email: {
+    label: 'Email',
+    invalid: 'That doesn’t look like an email address.',
+  },
+  password: {
+    label: 'Password',
+    show: 'Show password',
+    hide: 'Hide password',
+    tooLong: 'Use at most {{maxLength}} characters.',
+    ruleMet: '{{rule}}: done',
+    ruleUnmet: '{{rule}}: not yet',
+    allRulesMet: 'Your password meets every rule.',
+    rules: {
+      minLength: 'At least {{minLength}} characters',
+      uppercase: 'An uppercase letter',
+      lowercase: 'A lowercase letter',
+      digit: 'A digit',
+      noSpaces: 'No spaces',
+    },
+  },
+  code: {
+    label: '{{length}}-digit code',
+    sending: 'Sending a code…',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+  },
+  verification: {
+    title: 'Confirm your email',
+    body: 'Just once, to keep voting fair. Enter the latest code we sent to {{email}}.',
+    bodyNoEmail: 'Just once, to keep voting fair. Enter the latest code we emailed you.',
+    confirm: 'Confirm',
+  },
+  passwordReset: {
+    requestTitle: 'Forgot your password?',
+    requestBody: 'It happens. We’ll email you a code so you can choose a new one.',
+    sendCode: 'Send code',
+    title: 'Check your email',
+    body: 'If {{email}} has an account, a code is on its way. It lasts 15 minutes.',
+    newPassword: 'New password',
+    submit: 'Save and sign in',
+  },
+  profileSetup: {
+    title: 'Who’s baking?',
+    body: 'Other bakers see this next to your pizzas.',
+  },
+  handle: {
+    label: 'Handle',
+    hint: '{{minLength}} to {{maxLength}} characters: a–z, 0–9 and _',
+    invalid: 'Use {{minLength}} to {{maxLength}} characters from a–z, 0–9 and _.',
+    available: '@{{handle}} is available.',
+    taken: '@{{handle}} is taken. Try another.',
+    unknown: 'We can’t check this handle right now. We’ll check it when you save.',
+  },
+  photo: {
+    title: 'Profile photo',
+    add: 'Add a photo (optional)',
+    change: 'Change photo',
+    camera: 'Take a photo',
+    library: 'Choose from library',
+    remove: 'Remove photo',
+  },
+};

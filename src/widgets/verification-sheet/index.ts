@@ -1,0 +1,1 @@
+export { VerificationSheet } from './verification-sheet';
