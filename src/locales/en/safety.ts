@@ -1,1 +1,46 @@
-export const safety = {};
+export const safety = {
+  menuLabel: 'Report or block',
+  report: {
+    title: {
+      submission: 'Report this pizza',
+      comment: 'Report this comment',
+      user: 'Report this baker',
+    },
+    body: 'The baker won’t know who reported it.',
+    reasonLabel: 'Reason',
+    reasons: {
+      notHomemade: 'Not homemade',
+      offensive: 'Offensive',
+      spam: 'Spam',
+      notPizza: 'Not pizza',
+      other: 'Other',
+    },
+    noteLabel: 'What’s wrong?',
+    notePlaceholder: 'Tell the moderators what you saw',
+    noteTooLong: 'Keep it to {{maxLength, number}} characters.',
+    send: 'Send report',
+    thanksTitle: 'Thank you',
+    thanksBody: 'A moderator will take a look. Reports like yours keep Fornada friendly and fair.',
+  },
+  block: {
+    action: 'Block {{handle}}',
+    title: 'Block {{handle}}?',
+    body: 'You won’t see each other’s pizzas, comments or profiles, and we won’t tell them. You can unblock them in Settings.',
+    confirm: 'Block',
+    success: '{{handle}} is blocked.',
+  },
+  blockedUsers: {
+    title: 'Blocked bakers',
+    explanation: 'You and these bakers don’t see each other’s pizzas, comments or profiles.',
+    unblock: 'Unblock',
+    unblockLabel: 'Unblock {{handle}}',
+    success: '{{handle}} is unblocked.',
+    emptyTitle: 'Nobody is blocked',
+    emptyBody: 'If a baker bothers you, block them from their pizza, comment or profile.',
+  },
+  hidden: {
+    title: 'Your pizza was hidden',
+    body: 'A moderator took it out of the contest. It earns no points, and still counts as your entry for that week. If that’s a mistake, write to us.',
+    contactLink: 'Rules, privacy and contact',
+  },
+};

@@ -1,0 +1,1 @@
+export { HiddenNotice } from './hidden-notice';

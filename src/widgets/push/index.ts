@@ -1,0 +1,2 @@
+export { PushListener } from './push-listener';
+export { PushPermissionPrompt } from './push-permission-prompt';

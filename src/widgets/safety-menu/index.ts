@@ -1,0 +1,2 @@
+export { SafetyMenu } from './safety-menu';
+export type { SafetyTarget } from './safety-target';
