@@ -12,7 +12,6 @@ export const submission = {
   voteUnit_one: 'vote',
   voteUnit_other: 'votes',
   finalRank: 'Finished {{rank}} in week {{weekNumber}}',
-  openResults: 'Opens that week’s results',
   unavailable: {
     title: 'This pizza is no longer available',
     body: 'It may have been deleted or removed.',

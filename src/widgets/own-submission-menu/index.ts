@@ -1,0 +1,1 @@
+export { OwnSubmissionMenu } from './ui/own-submission-menu';
