@@ -5,8 +5,7 @@ export const notifications = {
   emptyTitle: 'Nothing yet.',
   emptyBody: 'Votes, comments, new challenges and results will show up here.',
   sections: { today: 'Today', thisWeek: 'This week', earlier: 'Earlier' },
-  rowLabel: '{{message}}, {{time}}',
-  unreadRowLabel: 'Unread: {{message}}, {{time}}',
+  unreadTime: '{{time}}, unread',
   // Text between <b> and </b> is bold.
   messages: {
     vote_one: 'Your pizza got <b>{{count, number}} new vote</b>',

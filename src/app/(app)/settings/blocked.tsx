@@ -1,0 +1,1 @@
+export { BlockedUsersScreen as default } from '@/pages/blocked-users/ui/blocked-users-screen';

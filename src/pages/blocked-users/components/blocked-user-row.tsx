@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUnblockUser } from '@/entities/block';
+import { Avatar, formatHandle } from '@/entities/user';
+import type { Schemas } from '@/shared/api/schemas';
+import { AppText } from '@/shared/components/app-text';
+import { Button } from '@/shared/components/button';
+import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { showToast } from '@/shared/components/toast';
+import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { radius, sizes, spacing } from '@/shared/design/tokens';
+import { getErrorMessage } from '@/shared/i18n/error-message';
+
+const AVATAR_SIZE = 44;
+const SKELETON_WIDTHS = [120, 160, 96];
+
+/** Holds the state of its request, so a recycling list must give it a `key`. */
+export function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const unblockUser = useUnblockUser();
+  const handle = formatHandle(t, user);
+
+  function unblock() {
+    unblockUser.mutate(user.id, {
+      onSuccess: () => showToast(t('safety.blockedUsers.success', { handle })),
+      onError: (error) => showToast(getErrorMessage(t, error)),
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Avatar user={user} size={AVATAR_SIZE} />
+      <AppText variant="bodyStrong" style={styles.handle}>
+        {handle}
+      </AppText>
+      <Button
+        variant="tonal"
+        label={t('safety.blockedUsers.unblock')}
+        aria-label={t('safety.blockedUsers.unblockLabel', { handle })}
+        isLoading={unblockUser.isPending}
+        isDisabled={!isOnline}
+        onPress={unblock}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+export function BlockedUsersSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup label={t('common.loading')}>
+      {SKELETON_WIDTHS.map((width) => (
+        <View key={width} style={styles.row}>
+          <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.full} />
+          <View style={styles.handle}>
+            <Skeleton width={width} height={14} />
+          </View>
+          <Skeleton width={96} height={sizes.touchTarget} />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+  handle: { flex: 1 },
+  button: { minHeight: sizes.touchTarget, maxWidth: '50%' },
+});
