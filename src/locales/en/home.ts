@@ -23,11 +23,9 @@ export const home = {
     newest: 'Newest',
     emptyTitle: 'No entries yet — be the first.',
     emptyBody: 'The oven is hot and the table is empty.',
-    end: 'That’s every pizza so far.',
   },
   card: {
-    ownPizza: 'Your pizza',
-    ovenAndAge: '{{oven}} · {{age}}',
+    you: 'You',
     menu: 'More options for the pizza by {{handle}}',
     vote_one: 'Vote for {{handle}}, {{count, number}} vote',
     vote_other: 'Vote for {{handle}}, {{count, number}} votes',
@@ -37,7 +35,6 @@ export const home = {
     ownVotes_other: 'Your pizza, {{count, number}} votes',
     comments_one: '{{count, number}} comment on the pizza by {{handle}}',
     comments_other: '{{count, number}} comments on the pizza by {{handle}}',
-    showDetails: 'Show details',
     showDetailsLabel: 'Show details of the pizza by {{handle}}',
   },
   carousel: {
@@ -58,5 +55,6 @@ export const home = {
     opensAt: 'at {{time}} your time',
     opensSoon: 'The next challenge opens soon',
     preheating: 'The oven is heating up.',
+    theme: 'Up next: {{title}}',
   },
 };

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '@/shared/api/api-error';
+import { mutationKeys } from '@/shared/api/mutation-keys';
 import { invalidateKeys } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
@@ -10,6 +11,7 @@ import { refreshAfterRejection, updateCachedSubmission } from '../model/submissi
 export function useCastVote() {
   const queryClient = useQueryClient();
   return useExclusiveMutation({
+    mutationKey: mutationKeys.castVote,
     mutationFn: castVoteIdempotently,
     onSuccess: ({ voteCount }, id) => {
       updateCachedSubmission(queryClient, id, (cached) => ({

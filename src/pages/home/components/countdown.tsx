@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useServerClock } from '@/entities/challenge';
+import { formatCountdown } from '../model/countdown';
+import { formatWeekdayAndTime } from '../model/local-time';
+import { StatusTile } from './status-tile';
+
+type CountdownProps = { closesAt: string; hasEntered: boolean };
+
+export function Countdown({ closesAt, hasEntered }: CountdownProps) {
+  const { t } = useTranslation();
+  const timeLeft = useServerClock((timeMs) => formatCountdown(t, Date.parse(closesAt) - timeMs));
+  return (
+    <StatusTile
+      icon="time-outline"
+      title={timeLeft}
+      caption={hasEntered ? t('home.countdown.leftToVote') : t('home.countdown.leftToEnter')}
+      hint={t('home.countdown.closesAt', formatWeekdayAndTime(closesAt))}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/shared/api/schemas';
+import { AppText } from '@/shared/components/app-text';
+import { MascotCard } from './mascot-card';
+
+export function NextThemeCard({ challenge }: { challenge: Schemas['Challenge'] }) {
+  const { t } = useTranslation();
+  return (
+    <MascotCard mood="happy" mascotSize={60}>
+      <AppText variant="overline" color="primary">
+        {t('home.next.week')}
+      </AppText>
+      <AppText variant="heading">{challenge.title}</AppText>
+      <AppText variant="small" color="textSecondary">
+        {challenge.theme}
+      </AppText>
+    </MascotCard>
+  );
+}

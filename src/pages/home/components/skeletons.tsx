@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { radius, sizes, spacing } from '@/shared/design/tokens';
+
+export function HeaderSkeleton() {
+  return (
+    <View aria-hidden style={styles.header}>
+      <Skeleton on="surface" width={70} height={12} />
+      <Skeleton on="surface" width="62%" height={28} />
+      <Skeleton on="surface" width="84%" height={14} />
+      <Skeleton on="surface" height={sizes.control} />
+    </View>
+  );
+}
+
+export function FeedSkeleton() {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  return (
+    <SkeletonGroup label={t('common.loading')}>
+      <RowSkeleton />
+      <Skeleton height={width} borderRadius={0} />
+      <RowSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+export function StandingsSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup label={t('common.loading')}>
+      <RowSkeleton />
+      <RowSkeleton />
+      <RowSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+function RowSkeleton() {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={34} height={34} borderRadius={radius.full} />
+      <Skeleton width={130} height={14} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
+});

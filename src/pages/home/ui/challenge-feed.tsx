@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHasPassed } from '@/entities/challenge';
+import type { FeedOrder } from '@/entities/submission';
+import { loadNextPage } from '@/shared/api/pagination';
+import type { Schemas } from '@/shared/api/schemas';
+import { MascotMessage } from '@/shared/components/mascot-message';
+import { NextPageFooter } from '@/shared/components/next-page-footer';
+import { useTabBarInset } from '@/shared/components/pill-tab-bar';
+import { QueryFallback } from '@/shared/components/query-fallback';
+import { useRefreshControl } from '@/shared/components/use-refresh-control';
+import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { FeedCard } from '../components/feed-card';
+import { FeedHeader } from '../components/feed-header';
+import { FeedSheets, type FeedSelection } from '../components/feed-sheets';
+import { FeedSkeleton } from '../components/skeletons';
+import { useChallengeFeed } from '../hooks/use-challenge-feed';
+import type { FeedActionHandler } from '../model/feed-action';
+
+type Submission = Schemas['Submission'];
+
+// A mounted card downloads its cover photo, so few are mounted beyond the screen.
+const DRAW_DISTANCE = 120;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 300 };
+
+export function ChallengeFeed() {
+  const { t } = useTranslation();
+  const [order, setOrder] = useState<FeedOrder>('shuffle');
+  const [selection, setSelection] = useState<FeedSelection | null>(null);
+  const [viewableIds, setViewableIds] = useState<string[]>([]);
+  const { current, feed, submissions, combinedQuery } = useChallengeFeed(order);
+  const isOnline = useIsOnline();
+  const hasClosed = useHasPassed(current.data?.challenge?.closesAt);
+  const refreshControl = useRefreshControl(current, feed);
+  const tabBarInset = useTabBarInset();
+  const list = useRef<FlashListRef<Submission>>(null);
+  useScrollToTop(list);
+
+  const handleAction = useCallback<FeedActionHandler>(
+    (action, submission) => setSelection({ action, submission }),
+    [],
+  );
+  const handleViewableItems = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Submission>[] }) =>
+      setViewableIds(viewableItems.map(({ key }) => key)),
+    [],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        testID="feed"
+        data={submissions}
+        keyExtractor={({ id }) => id}
+        getItemType={({ photos }) => (photos.length > 1 ? 'pager' : 'photo')}
+        renderItem={({ item }) => (
+          <FeedCard
+            submission={item}
+            isViewable={viewableIds.includes(item.id)}
+            isVotingOpen={isOnline && !hasClosed}
+            onAction={handleAction}
+          />
+        )}
+        ListHeaderComponent={
+          <FeedHeader
+            savedAt={submissions ? feed.dataUpdatedAt : current.dataUpdatedAt}
+            hasClosed={hasClosed}
+            isFeedEmpty={submissions?.length === 0}
+            order={order}
+            onOrderChange={setOrder}
+          />
+        }
+        ListEmptyComponent={
+          submissions ? (
+            <MascotMessage
+              mood="happy"
+              title={t('home.feed.emptyTitle')}
+              body={t('home.feed.emptyBody')}
+            />
+          ) : (
+            <QueryFallback query={combinedQuery} skeleton={<FeedSkeleton />} />
+          )
+        }
+        ListFooterComponent={<NextPageFooter query={feed} />}
+        contentContainerStyle={{ paddingBottom: tabBarInset }}
+        refreshControl={refreshControl}
+        drawDistance={DRAW_DISTANCE}
+        // By default the list would scroll to follow its first card to a new position.
+        maintainVisibleContentPosition={{ disabled: true }}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItems}
+        onEndReached={() => loadNextPage(feed)}
+        onEndReachedThreshold={2}
+      />
+      {selection && (
+        <FeedSheets selection={selection} submissions={submissions} onChange={setSelection} />
+      )}
+    </>
+  );
+}
