@@ -72,6 +72,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from this pattern, so it is required even when empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   prettierConfig,
 ]);

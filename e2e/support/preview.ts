@@ -40,7 +40,10 @@ export async function seedLocalStorage(page: Page, items: Record<string, string>
 /** Opens the app at `url`, signed in with the response of an `/auth` route. */
 export async function openAppWithSession(page: Page, { token, user }, url = '/') {
   const session = { token, userId: user.id, hasProfile: user.handle !== null };
-  await seedLocalStorage(page, { 'secure.session': JSON.stringify(session) });
+  await seedLocalStorage(page, {
+    'secure.session': JSON.stringify(session),
+    [`synced-locale:${user.id}`]: user.locale,
+  });
   await page.goto(url);
 }
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -43,6 +44,7 @@ export async function launchAppAs(handle: string, path = '/') {
   const { token, user: account } = api.createSession(handle);
   const session = { token, userId: account.id, hasProfile: true };
   await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  await AsyncStorage.setItem(`synced-locale:${account.id}`, account.locale);
   await launchApp(path);
 }
 

@@ -33,6 +33,7 @@ export function IconButton({
   const { colors } = useTheme();
   const { fill, content } = palettes[variant];
   const isFilledWithAccent = variant === 'primary' || variant === 'tonal';
+  const disabledContent = variant === 'onPhoto' ? 'onPhotoMuted' : 'outline';
 
   return (
     <SpringPressable
@@ -46,7 +47,7 @@ export function IconButton({
       ]}
       {...pressableProps}
     >
-      <Icon name={icon} size={22} color={isDisabled ? 'outline' : content} />
+      <Icon name={icon} size={22} color={isDisabled ? disabledContent : content} />
     </SpringPressable>
   );
 }

@@ -4,7 +4,10 @@ import { getPhotoUrl, type PhotoSize } from '../api/photo-url';
 
 const FADE_DURATION_MS = 180;
 
-type RemotePhotoProps = Pick<ImageProps, 'style' | 'contentFit' | 'priority' | 'onLoad'> & {
+type RemotePhotoProps = Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'priority' | 'onLoad' | 'allowDownscaling'
+> & {
   photo: { key: string; thumbhash?: string };
   size: PhotoSize;
   /** Omit it for a photo inside a labelled control. */
