@@ -14,7 +14,9 @@ export const comments = {
     offline: 'You’re offline. You can send this when you’re back.',
     tooLong: 'A comment can have up to {{maxLength}} characters.',
     send: 'Send comment',
+    sending: 'Sending your comment',
     sent: 'Comment sent.',
+    notSent: 'We couldn’t send your comment. Give it another go.',
   },
   delete: {
     title: 'Delete your comment?',

@@ -41,7 +41,7 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   function handleError(error: Error) {
     if (hasErrorCode(error, 'email_unverified')) {
       setIsVerifying(true);
-    } else if (hasErrorCode(error, 'already_voted', 'challenge_closed', 'not_found')) {
+    } else if (hasErrorCode(error, 'challenge_closed', 'not_found')) {
       onClose();
       showToast(getErrorMessage(t, error));
     } else {

@@ -1,0 +1,1 @@
+export { SubmissionDetailScreen as default } from '@/pages/submission-detail/ui/submission-detail-screen';

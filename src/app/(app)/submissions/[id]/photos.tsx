@@ -1,0 +1,1 @@
+export { PhotoViewerScreen as default } from '@/pages/photo-viewer/ui/photo-viewer-screen';

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useDeleteComment } from '@/entities/comment';
+import type { Schemas } from '@/shared/api/schemas';
+import { AppText } from '@/shared/components/app-text';
+import { ConfirmSheet } from '@/shared/components/confirm-sheet';
+import { showToast } from '@/shared/components/toast';
+import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { getErrorMessage } from '@/shared/i18n/error-message';
+import { useViewerId } from '@/shared/session/session-store';
+import { SafetyMenu } from '@/widgets/safety-menu';
+
+type Comment = Schemas['Comment'];
+
+/** Offers to delete the viewer's own comment, and to report or block for anyone else's. */
+export function CommentMenu({
+  comment,
+  onClose,
+}: {
+  comment: Comment | null;
+  onClose: () => void;
+}) {
+  const viewerId = useViewerId();
+  if (comment && comment.author.id === viewerId) {
+    return <DeleteCommentSheet comment={comment} onClose={onClose} />;
+  }
+  return (
+    <SafetyMenu
+      target={comment && { type: 'comment', id: comment.id, author: comment.author }}
+      onClose={onClose}
+    />
+  );
+}
+
+function DeleteCommentSheet({ comment, onClose }: { comment: Comment; onClose: () => void }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { mutate: deleteComment, isPending, error } = useDeleteComment();
+
+  function handleSuccess() {
+    onClose();
+    showToast(t('comments.delete.done'));
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={t('comments.delete.title')}
+      error={error ? getErrorMessage(t, error) : undefined}
+      confirm={{
+        label: isOnline ? t('comments.delete.confirm') : t('common.offline.label'),
+        variant: 'destructive',
+        isLoading: isPending,
+        isDisabled: !isOnline,
+        onPress: () => deleteComment(comment, { onSuccess: handleSuccess }),
+      }}
+    >
+      <AppText color="textSecondary" align="center" numberOfLines={3}>
+        {comment.body}
+      </AppText>
+    </ConfirmSheet>
+  );
+}

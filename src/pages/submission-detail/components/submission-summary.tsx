@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@/shared/api/schemas';
+import { Button } from '@/shared/components/button';
+import { OfflineBanner } from '@/shared/components/offline-banner';
+import { createThemedStyles } from '@/shared/design/theme';
+import { radius, spacing } from '@/shared/design/tokens';
+import { PhotoCarousel } from '@/widgets/photo-carousel';
+import { SubmissionSheets, VoteButton, type SubmissionSheet } from '@/widgets/submission-sheets';
+import { PANEL_OVERLAP, usePhotoHeight } from '../hooks/use-photo-height';
+import { AuthorLink } from './author-link';
+import { FinalRank } from './final-rank';
+import { VoteCount } from './vote-count';
+
+type SubmissionSummaryProps = { submission: Schemas['Submission']; savedAt: number };
+
+export function SubmissionSummary({ submission, savedAt }: SubmissionSummaryProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const photoHeight = usePhotoHeight();
+  const [sheet, setSheet] = useState<SubmissionSheet | null>(null);
+
+  return (
+    <View>
+      <PhotoCarousel
+        submission={submission}
+        height={photoHeight}
+        dotsOffset={PANEL_OVERLAP + spacing.md}
+        onPress={(photoIndex) =>
+          router.navigate(`/submissions/${submission.id}/photos?photoIndex=${photoIndex}`)
+        }
+      />
+      <View style={styles.panel}>
+        <OfflineBanner savedAt={savedAt} />
+        <View style={styles.authorRow}>
+          <AuthorLink submission={submission} />
+          <VoteCount voteCount={submission.voteCount} hasVoted={submission.hasVoted} />
+        </View>
+        {submission.finalRank !== null && (
+          <FinalRank rank={submission.finalRank} weekNumber={submission.weekNumber} />
+        )}
+        <View style={styles.actions}>
+          <Button
+            variant="tonal"
+            label={t('submission.details.show')}
+            onPress={() => setSheet('details')}
+            style={styles.action}
+          />
+          <VoteButton
+            submission={submission}
+            onPress={() => setSheet('vote')}
+            style={styles.action}
+          />
+        </View>
+      </View>
+      <SubmissionSheets submission={submission} sheet={sheet} onSheetChange={setSheet} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    gap: spacing.lg,
+    marginTop: -PANEL_OVERLAP,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.screen,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderCurve: 'continuous',
+    backgroundColor: colors.background,
+  },
+  authorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The buttons stack when their labels do not fit side by side.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+}));
