@@ -36,13 +36,18 @@ export function hasContent({ photos, ingredients, ovenType, description }: Draft
   return photos.length > 0 || ingredients !== '' || ovenType !== null || description !== '';
 }
 
-/** True when `submission` holds every photo and word of `draft`, so erasing it loses nothing. */
-export function matchesSubmission(draft: Draft, submission: Schemas['Submission']): boolean {
+type PostedContent = Pick<Draft, 'ingredients' | 'ovenType'> & {
+  photoKeys: DraftPhoto['key'][];
+  description: string | null;
+};
+
+/** True when `submission` holds exactly these photos and texts, so erasing them loses nothing. */
+export function matchesSubmission(content: PostedContent, submission: Schemas['Submission']) {
   return (
-    draft.photos.length === submission.photos.length &&
-    draft.photos.every(({ key }, index) => key === submission.photos[index]?.key) &&
-    normalizeText(draft.ingredients) === submission.ingredients &&
-    draft.ovenType === submission.ovenType &&
-    normalizeText(draft.description) === (submission.description ?? '')
+    content.photoKeys.length === submission.photos.length &&
+    submission.photos.every(({ key }, index) => key === content.photoKeys[index]) &&
+    normalizeText(content.ingredients) === submission.ingredients &&
+    content.ovenType === submission.ovenType &&
+    normalizeText(content.description ?? '') === (submission.description ?? '')
   );
 }

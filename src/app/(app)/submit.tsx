@@ -1,0 +1,1 @@
+export { SubmitScreen as default } from '@/pages/submit/ui/submit-screen';

@@ -1,0 +1,93 @@
+import { useStore } from '@tanstack/react-form';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { hasContent, useDraftEditor, useSubmitDraft, type Draft } from '@/entities/draft';
+import type { Schemas } from '@/shared/api/schemas';
+import { FormScreen } from '@/shared/components/form-screen';
+import { ScreenHeader } from '@/shared/components/screen-header';
+import { goBack } from '@/shared/lib/navigation';
+import { SubmissionFields, useSubmissionForm } from '@/widgets/submission-fields';
+import { usePendingPhotos } from '../hooks/use-pending-photos';
+import { DiscardDraftButton } from './discard-draft-button';
+import { DraftStatus } from './draft-status';
+import { PhotoField } from './photo-field';
+import { SubmitFooter } from './submit-footer';
+
+type DraftFormProps = { draft: Draft; current: Schemas['CurrentChallenge'] };
+
+export function DraftForm({ draft, current }: DraftFormProps) {
+  const { t } = useTranslation();
+  const editor = useDraftEditor();
+  const pending = usePendingPhotos(editor);
+  const upload = useSubmitDraft(editor);
+  const { photos, ingredients, ovenType, description } = draft;
+  // The form owns the text from here on, and copies each change into the draft.
+  const [defaultValues] = useState({ ingredients, ovenType, description });
+
+  const form = useSubmissionForm({
+    defaultValues,
+    onChange: (values) => void editor.updateDraft(() => values),
+    onSubmit: (text) => {
+      if (photos.length === 0 || !current.challenge) return;
+      upload.start(
+        { ...text, photos, challengeId: current.challenge.id },
+        { onSuccess: ({ id }) => router.replace(`/submissions/${id}`) },
+      );
+    },
+  });
+  const hasAttempted = useStore(form.store, (state) => state.submissionAttempts > 0);
+  const isTextValid = useStore(form.store, (state) => state.isValid);
+  const isPhotoMissing = hasAttempted && photos.length === 0 && !pending.isConverting;
+
+  function submitForm() {
+    Keyboard.dismiss();
+    void form.handleSubmit();
+  }
+
+  function moveToChallenge(challengeId: string) {
+    upload.reset();
+    void editor.updateDraft(() => ({ challengeId }));
+  }
+
+  function discardDraft() {
+    editor.clearDraft();
+    goBack();
+  }
+
+  const canDiscard = hasContent(draft) && !upload.isActive && !pending.isConverting;
+  return (
+    <FormScreen
+      hasFooterDivider
+      header={
+        <ScreenHeader
+          title={t('submit.title')}
+          onClose={goBack}
+          trailing={canDiscard && <DiscardDraftButton onDiscard={discardDraft} />}
+        />
+      }
+      footer={
+        <SubmitFooter
+          draft={draft}
+          current={current}
+          upload={upload}
+          isIncomplete={isPhotoMissing || !isTextValid}
+          isConverting={pending.isConverting}
+          onSubmit={submitForm}
+          onMoveToChallenge={moveToChallenge}
+        />
+      }
+    >
+      <PhotoField
+        paths={photos.map(({ path }) => path)}
+        pending={pending}
+        editor={editor}
+        isMissing={isPhotoMissing}
+        isDisabled={upload.isActive}
+      />
+      <SubmissionFields form={form} isDisabled={upload.isActive} />
+      {hasContent(draft) && <DraftStatus hasSaveFailed={editor.hasSaveFailed} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import { AppText } from '@/shared/components/app-text';
+import { useAnnouncement } from '@/shared/components/use-announcement';
+
+/** The line below a field that is not a `TextField`: its error, or else its hint. */
+export function FieldMessage({ error, hint }: { error?: string; hint?: string }) {
+  useAnnouncement(error);
+  if (error) {
+    return (
+      <AppText role="alert" variant="small" color="error">
+        {error}
+      </AppText>
+    );
+  }
+  if (!hint) return null;
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {hint}
+    </AppText>
+  );
+}
