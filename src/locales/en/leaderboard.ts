@@ -15,10 +15,16 @@ export const leaderboard = {
     caption: 'Week {{weekNumber}} · {{startDate}} – {{endDate}}',
     loadMore: 'Show earlier weeks',
   },
+  result: {
+    winTitle: 'You won this one',
+    podiumTitle: 'You made the podium',
+    body_one: '{{rank}} place with {{count, number}} vote',
+    body_other: '{{rank}} place with {{count, number}} votes',
+  },
   empty: {
     title: 'The podium is wide open',
     body: 'No pizzas yet this week. The first one in takes the lead.',
-    action: 'Submit your pizza',
+    action: 'See the challenge',
   },
   podiumOnly: {
     title: 'There’s room for more',

@@ -15,7 +15,7 @@ const liveQuery = { ...persistedQuery, staleTime: 0, refetchInterval: POLL_INTER
  * The ranking of a finished challenge, or without `challengeId` the live ranking of the open one.
  * It fetches only while the calling screen is focused.
  */
-export function useLeaderboard(challengeId?: string) {
+export function useLeaderboard(challengeId?: string, { isEnabled = true } = {}) {
   const isFocused = useIsFocused();
   return useInfiniteQuery({
     ...cursorPagination,
@@ -23,6 +23,6 @@ export function useLeaderboard(challengeId?: string) {
     queryKey: [...queryKeys.leaderboard, challengeId ?? 'current'],
     queryFn: ({ pageParam }) => fetchLeaderboard(challengeId, pageParam),
     select: removeDuplicateRows,
-    enabled: isFocused,
+    enabled: isEnabled && isFocused,
   });
 }
