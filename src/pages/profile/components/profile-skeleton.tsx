@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { radius, spacing } from '@/shared/design/tokens';
+
+export function IdentitySkeleton() {
+  return (
+    <>
+      <Skeleton on="surface" width={68} height={68} borderRadius={radius.full} />
+      <View style={styles.names}>
+        <Skeleton on="surface" width="65%" height={20} />
+        <Skeleton on="surface" width="85%" height={12} />
+      </View>
+    </>
+  );
+}
+
+export function BadgesSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup label={t('common.loading')} style={styles.badges}>
+      {Array.from({ length: 9 }, (_, index) => (
+        <View key={index} style={styles.badge}>
+          <Skeleton width={58} height={58} borderRadius={radius.full} />
+          <Skeleton width={76} height={12} />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function HistorySkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup label={t('common.loading')} style={styles.tiles}>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Skeleton key={index} height={140} style={styles.tile} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flex: 1, gap: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
+  badge: { width: '33.33%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  tiles: { flexDirection: 'row' },
+  tile: { flex: 1, margin: spacing.xs },
+});
