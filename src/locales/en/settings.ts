@@ -15,8 +15,6 @@ export const settings = {
   },
   legal: {
     title: 'Rules, privacy and contact',
-    rules: 'Contest rules',
-    privacy: 'Privacy policy',
     contact: 'Contact',
     writeToUs: 'Write to us',
     noMailApp: 'We couldn’t open a mail app. Write to {{email}}.',

@@ -1,3 +1,4 @@
+export { AccountFallback } from './account-fallback';
 export { CodeField } from './code-field';
 export { EmailField } from './email-field';
 export { FormAlert } from './form-alert';

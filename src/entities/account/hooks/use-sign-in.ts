@@ -87,6 +87,6 @@ function useOpenSession() {
     );
     startSession(session);
     // After `startSession`, which clears the cache. `setQueryData` would not mark it as persisted.
-    await queryClient.ensureQueryData({ ...accountQuery, initialData: user });
+    await queryClient.query({ ...accountQuery, initialData: user });
   };
 }

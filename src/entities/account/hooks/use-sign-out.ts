@@ -37,13 +37,13 @@ export function useSessionRevocation() {
   }, [isOnline, secureStorage]);
 }
 
-/** `eraseUserData` removes what other entities keep on the device for the deleted user. */
-export function useDeleteAccount(eraseUserData: (userId: string) => Promise<unknown>) {
+/** `onDeleted` runs before the session ends, to erase what other entities keep on the device. */
+export function useDeleteAccount(onDeleted: (userId: string) => Promise<unknown>) {
   const services = useServices();
   return useExclusiveMutation({
     mutationFn: async (userId: string) => {
       await deleteAccount();
-      await Promise.all([eraseAccountStorage(userId), eraseUserData(userId)]).catch(
+      await Promise.all([eraseAccountStorage(userId), onDeleted(userId)]).catch(
         services.crashReporter.reportError,
       );
       closeSession(services);

@@ -1,0 +1,1 @@
+export { DeleteAccountScreen as default } from '@/pages/delete-account/ui/delete-account-screen';

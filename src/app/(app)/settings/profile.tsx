@@ -1,0 +1,1 @@
+export { EditProfileScreen as default } from '@/pages/edit-profile/ui/edit-profile-screen';

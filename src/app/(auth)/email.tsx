@@ -1,0 +1,1 @@
+export { EmailAuthScreen as default } from '@/pages/email-auth/ui/email-auth-screen';

@@ -1,0 +1,1 @@
+export { PasswordResetScreen as default } from '@/pages/password-reset/ui/password-reset-screen';

@@ -1,0 +1,1 @@
+export { WelcomeScreen as default } from '@/pages/welcome/ui/welcome-screen';

@@ -1,0 +1,1 @@
+export { ProfileSetupScreen as default } from '@/pages/profile-setup/ui/profile-setup-screen';

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useLegal } from '@/entities/legal';
+import { ListGroup } from '@/shared/components/list-group';
+import { ListRow } from '@/shared/components/list-row';
+import { QueryFallback } from '@/shared/components/query-fallback';
+import { ScrollScreen } from '@/shared/components/scroll-screen';
+import { ContactSection } from '../components/contact-section';
+import { TextSkeleton } from '../components/text-skeleton';
+
+export function LegalScreen() {
+  const { t } = useTranslation();
+  const legalQuery = useLegal();
+  const legal = legalQuery.data;
+
+  return (
+    <ScrollScreen title={t('settings.legal.title')}>
+      {legal ? (
+        <>
+          <ListGroup>
+            <ListRow
+              hasChevron
+              icon="trophy-outline"
+              label={legal.rules.title}
+              onPress={() => router.navigate('/legal/rules')}
+            />
+            <ListRow
+              hasChevron
+              icon="shield-checkmark-outline"
+              label={legal.privacy.title}
+              onPress={() => router.navigate('/legal/privacy')}
+            />
+          </ListGroup>
+          <ContactSection legal={legal} />
+        </>
+      ) : (
+        <QueryFallback query={legalQuery} skeleton={<TextSkeleton sectionCount={2} />} />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '@/entities/account';
+import { ScreenHeader } from '@/shared/components/screen-header';
+import { TextButton } from '@/shared/components/text-button';
+import { FormHeading } from '@/widgets/account-form';
+import { ProfileForm } from '@/widgets/profile-form';
+
+const EMPTY_PROFILE = { handle: null, avatarKey: null };
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const signOutButton = (
+    <TextButton
+      label={t('settings.signOut.action')}
+      color="textSecondary"
+      onPress={() => signOut.mutate()}
+    />
+  );
+
+  return (
+    <ProfileForm
+      savedProfile={EMPTY_PROFILE}
+      header={<ScreenHeader trailing={signOutButton} />}
+      heading={
+        <FormHeading title={t('auth.profileSetup.title')} body={t('auth.profileSetup.body')} />
+      }
+      submitLabel={t('common.continue')}
+    />
+  );
+}

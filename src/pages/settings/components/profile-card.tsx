@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '@/entities/account';
+import { Avatar, formatHandle } from '@/entities/user';
+import { AppText } from '@/shared/components/app-text';
+import { Icon } from '@/shared/components/icon';
+import { SpringPressable } from '@/shared/components/spring-pressable';
+import { createThemedStyles } from '@/shared/design/theme';
+import { corners, spacing } from '@/shared/design/tokens';
+
+const AVATAR_SIZE = 48;
+
+/** Until the account has loaded, the card shows a silhouette and a general title. */
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const account = useAccount().data;
+
+  return (
+    <SpringPressable
+      pressedScale={0.99}
+      onPress={() => router.navigate('/settings/profile')}
+      style={styles.card}
+    >
+      <Avatar user={account ?? { id: '', handle: null, avatarKey: null }} size={AVATAR_SIZE} />
+      <View style={styles.texts}>
+        <AppText variant="heading">
+          {account ? formatHandle(t, account) : t('common.tabs.profile')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('settings.profile.edit')}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={16} color="textSecondary" />
+    </SpringPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    ...corners.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1 },
+}));

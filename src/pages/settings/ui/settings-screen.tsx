@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/shared/components/app-text';
+import { OfflineBanner } from '@/shared/components/offline-banner';
+import { ScrollScreen } from '@/shared/components/scroll-screen';
+import { useServices } from '@/shared/services/services-context';
+import { AccountActions } from '../components/account-actions';
+import { GeneralSettings } from '../components/general-settings';
+import { NotificationSettings } from '../components/notification-settings';
+import { ProfileCard } from '../components/profile-card';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const { release } = useServices();
+
+  return (
+    <ScrollScreen title={t('settings.title')}>
+      <OfflineBanner />
+      <ProfileCard />
+      <NotificationSettings />
+      <GeneralSettings />
+      <AccountActions />
+      <AppText selectable variant="caption" color="textSecondary" align="center">
+        {t('settings.release', { release })}
+      </AppText>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Mascot } from '@/shared/art/mascot';
+import { AppText } from '@/shared/components/app-text';
+import { Icon } from '@/shared/components/icon';
+import { MenuSheet, type MenuAction } from '@/shared/components/menu-sheet';
+import { SpringPressable } from '@/shared/components/spring-pressable';
+import { createThemedStyles } from '@/shared/design/theme';
+import { corners, sizes, spacing } from '@/shared/design/tokens';
+import type { SourcePhoto } from '@/shared/services/types';
+import { PhotoSource, type PhotoSourceName } from '@/widgets/photo-source';
+
+const AVATAR_SIZE = 140;
+
+type AvatarPickerProps = {
+  photoUri: string | null;
+  isDisabled: boolean;
+  /** Called with `null` when the user removes the photo. */
+  onChange: (photo: SourcePhoto | null) => void;
+};
+
+export function AvatarPicker({ photoUri, isDisabled, onChange }: AvatarPickerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [source, setSource] = useState<PhotoSourceName | null>(null);
+  const label = photoUri ? t('auth.photo.change') : t('auth.photo.add');
+
+  const sourceActions: MenuAction[] = [
+    { label: t('auth.photo.camera'), icon: 'camera-outline', onPress: () => setSource('camera') },
+    { label: t('auth.photo.library'), icon: 'images-outline', onPress: () => setSource('library') },
+  ];
+  const removeAction: MenuAction = {
+    label: t('auth.photo.remove'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () => onChange(null),
+  };
+
+  return (
+    <>
+      <SpringPressable
+        aria-label={label}
+        disabled={isDisabled}
+        onPress={() => setIsMenuOpen(true)}
+        style={styles.picker}
+      >
+        <View>
+          <View style={styles.circle}>
+            {photoUri ? (
+              <Image source={{ uri: photoUri }} alt="" style={StyleSheet.absoluteFill} />
+            ) : (
+              <Mascot size={AVATAR_SIZE * 0.86} />
+            )}
+          </View>
+          <View style={styles.cameraBadge}>
+            <Icon name="camera" color="onPrimary" />
+          </View>
+        </View>
+        <AppText variant="smallStrong" color="primary" align="center">
+          {label}
+        </AppText>
+      </SpringPressable>
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        accessibilityLabel={t('auth.photo.title')}
+        title={t('auth.photo.title')}
+        actions={photoUri ? [...sourceActions, removeAction] : sourceActions}
+      />
+      <PhotoSource
+        subject="avatar"
+        source={source}
+        maxCount={1}
+        onSourceChange={setSource}
+        onPhotos={([photo]) => photo && onChange(photo)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  picker: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  circle: {
+    ...corners.full,
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
+  cameraBadge: {
+    ...corners.full,
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.primary,
+  },
+}));
