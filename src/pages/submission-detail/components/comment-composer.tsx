@@ -4,6 +4,7 @@ import { AccessibilityInfo, ActivityIndicator, TextInput, View } from 'react-nat
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCreateComment } from '@/entities/comment';
 import type { Schemas } from '@/shared/api/schemas';
+import { DiscardGuard } from '@/shared/components/discard-guard';
 import { IconButton } from '@/shared/components/icon-button';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { createThemedStyles, useTheme } from '@/shared/design/theme';
@@ -11,7 +12,6 @@ import { sizes, spacing, typography } from '@/shared/design/tokens';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 import { countCodePoints } from '@/shared/lib/text';
 import { ComposerStatus } from './composer-status';
-import { DiscardGuard } from './discard-guard';
 
 type CommentComposerProps = {
   submissionId: string;
@@ -80,7 +80,13 @@ export function CommentComposer({
           />
         )}
       </View>
-      <DiscardGuard isEnabled={shouldConfirmDiscard && length > 0} />
+      <DiscardGuard
+        isEnabled={shouldConfirmDiscard && length > 0}
+        title={t('comments.discard.title')}
+        body={t('comments.discard.body')}
+        discardLabel={t('comments.discard.confirm')}
+        keepLabel={t('comments.discard.cancel')}
+      />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '@/shared/components/app-text';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { useWriteError } from '@/shared/i18n/use-write-error';
 import { useViewerId } from '@/shared/session/session-store';
 import { SafetyMenu } from '@/widgets/safety-menu';
 
@@ -35,6 +35,7 @@ function DeleteCommentSheet({ comment, onClose }: { comment: Comment; onClose: (
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { mutate: deleteComment, isPending, error } = useDeleteComment();
+  const errorMessage = useWriteError(error);
 
   function handleSuccess() {
     onClose();
@@ -46,9 +47,9 @@ function DeleteCommentSheet({ comment, onClose }: { comment: Comment; onClose: (
       isOpen
       onClose={onClose}
       title={t('comments.delete.title')}
-      error={error ? getErrorMessage(t, error) : undefined}
+      error={errorMessage}
       confirm={{
-        label: isOnline ? t('comments.delete.confirm') : t('common.offline.label'),
+        label: t('comments.delete.confirm'),
         variant: 'destructive',
         isLoading: isPending,
         isDisabled: !isOnline,

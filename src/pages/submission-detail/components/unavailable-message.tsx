@@ -2,15 +2,19 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentChallenge } from '@/entities/challenge';
+import { useSubmissionHistory } from '@/entities/user';
+import { flattenPages } from '@/shared/api/pagination';
 import { MascotMessage } from '@/shared/components/mascot-message';
 import { spacing } from '@/shared/design/tokens';
 import { HiddenNotice } from '@/widgets/hidden-notice';
 
-export function UnavailableMessage({ submissionId }: { submissionId: string }) {
-  const { t } = useTranslation();
-  const ownSubmission = useCurrentChallenge().data?.viewer.submission;
+type UnavailableMessageProps = { submissionId: string; viewerId: string };
 
-  if (ownSubmission?.id === submissionId && ownSubmission.isHidden) {
+export function UnavailableMessage({ submissionId, viewerId }: UnavailableMessageProps) {
+  const { t } = useTranslation();
+  const isOwnAndHidden = useIsOwnAndHidden(submissionId, viewerId);
+
+  if (isOwnAndHidden) {
     return (
       <View style={styles.notice}>
         <HiddenNotice />
@@ -24,6 +28,16 @@ export function UnavailableMessage({ submissionId }: { submissionId: string }) {
       body={t('submission.unavailable.body')}
       action={{ label: t('submission.unavailable.action'), onPress: () => router.dismissTo('/') }}
     />
+  );
+}
+
+/** A hidden submission responds with 404 to its author too, so only their own lists reveal it. */
+function useIsOwnAndHidden(submissionId: string, viewerId: string): boolean {
+  const currentSubmission = useCurrentChallenge().data?.viewer.submission;
+  const history = flattenPages(useSubmissionHistory(viewerId).data);
+  return (
+    (currentSubmission?.id === submissionId && currentSubmission.isHidden) ||
+    history.some((item) => item.submissionId === submissionId && item.isHidden)
   );
 }
 

@@ -4,6 +4,7 @@ import { useSubmission } from '@/entities/submission';
 import { hasErrorCode } from '@/shared/api/api-error';
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { goBack } from '@/shared/lib/navigation';
+import { useViewerId } from '@/shared/session/session-store';
 import { DetailContent } from '../components/detail-content';
 import { DetailSkeleton } from '../components/detail-skeleton';
 import { FallbackLayout } from '../components/fallback-layout';
@@ -11,6 +12,7 @@ import { UnavailableMessage } from '../components/unavailable-message';
 
 export function SubmissionDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const viewerId = useViewerId();
   const query = useSubmission(id);
   // Set after a deletion or a block. It renders first, which lifts the guard on an unsent comment.
   const [isLeaving, setIsLeaving] = useState(false);
@@ -23,7 +25,7 @@ export function SubmissionDetailScreen() {
   if (hasErrorCode(query.error, 'not_found', 'validation_failed')) {
     return (
       <FallbackLayout>
-        <UnavailableMessage submissionId={id} />
+        {viewerId && <UnavailableMessage submissionId={id} viewerId={viewerId} />}
       </FallbackLayout>
     );
   }

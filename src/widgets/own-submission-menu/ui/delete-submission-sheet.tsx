@@ -3,7 +3,7 @@ import { useDeleteSubmission } from '@/entities/submission';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { useWriteError } from '@/shared/i18n/use-write-error';
 
 type DeleteSubmissionSheetProps = {
   submissionId: string;
@@ -19,6 +19,7 @@ export function DeleteSubmissionSheet({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { mutate: deleteSubmission, isPending, error } = useDeleteSubmission();
+  const errorMessage = useWriteError(error);
 
   function handleSuccess() {
     onClose();
@@ -32,9 +33,9 @@ export function DeleteSubmissionSheet({
       onClose={onClose}
       title={t('submission.own.deleteTitle')}
       body={t('submission.own.deleteBody')}
-      error={error ? getErrorMessage(t, error) : undefined}
+      error={errorMessage}
       confirm={{
-        label: isOnline ? t('submission.own.delete') : t('common.offline.label'),
+        label: t('submission.own.delete'),
         variant: 'destructive',
         isLoading: isPending,
         isDisabled: !isOnline,

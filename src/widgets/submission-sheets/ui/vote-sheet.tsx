@@ -11,6 +11,7 @@ import { RemotePhoto } from '@/shared/components/remote-photo';
 import { showToast } from '@/shared/components/toast';
 import { corners } from '@/shared/design/tokens';
 import { getErrorMessage } from '@/shared/i18n/error-message';
+import { useWriteError } from '@/shared/i18n/use-write-error';
 import { VerificationSheet } from '@/widgets/verification-sheet';
 import { useVoteStatus } from '../hooks/use-vote-status';
 import { VOTE_STATUS_ICONS } from './vote-button';
@@ -23,12 +24,11 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   const status = useVoteStatus(submission);
   const voteMutation = useCastVote();
   const [isVerifying, setIsVerifying] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const errorMessage = useWriteError(voteMutation.error);
   const [coverPhoto] = submission.photos;
 
   function castVote() {
     setIsVerifying(false);
-    setErrorMessage(undefined);
     voteMutation.mutate(submission.id, { onSuccess: handleSuccess, onError: handleError });
   }
 
@@ -44,8 +44,6 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
     } else if (hasErrorCode(error, 'challenge_closed', 'not_found')) {
       onClose();
       showToast(getErrorMessage(t, error));
-    } else {
-      setErrorMessage(getErrorMessage(t, error));
     }
   }
 

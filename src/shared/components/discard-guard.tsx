@@ -1,12 +1,25 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 
-/** Asks before the screen closes by its button, the iOS swipe or Android's back button. */
-export function DiscardGuard({ isEnabled }: { isEnabled: boolean }) {
-  const { t } = useTranslation();
+import { ConfirmSheet } from './confirm-sheet';
+
+type DiscardGuardProps = {
+  isEnabled: boolean;
+  title: string;
+  body: string;
+  discardLabel: string;
+  keepLabel: string;
+};
+
+/** Asks before the screen closes by its button, the back gesture or Android's back button. */
+export function DiscardGuard({
+  isEnabled,
+  title,
+  body,
+  discardLabel,
+  keepLabel,
+}: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
@@ -16,17 +29,18 @@ export function DiscardGuard({ isEnabled }: { isEnabled: boolean }) {
     <ConfirmSheet
       isOpen
       onClose={() => setBlockedAction(null)}
-      title={t('comments.discard.title')}
-      body={t('comments.discard.body')}
+      title={title}
+      body={body}
       confirm={{
-        label: t('comments.discard.confirm'),
+        label: discardLabel,
         variant: 'destructive',
         onPress: () => {
           setBlockedAction(null);
+          // The navigator lets an action through when it is dispatched a second time.
           navigation.dispatch(blockedAction);
         },
       }}
-      cancel={{ label: t('comments.discard.cancel') }}
+      cancel={{ label: keepLabel }}
     />
   );
 }
