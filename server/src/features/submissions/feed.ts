@@ -4,18 +4,22 @@ import type { Services } from '../../services.js';
 import { findOpenChallenge } from '../challenges/challenges.js';
 import type { FeedQuery } from './schemas.js';
 import { getShuffleStart } from './shuffle.js';
-import { selectSubmissionRows, toSubmission } from './submissions.js';
+import { selectSubmissionRows, toSubmission, type SubmissionIndex } from './submissions.js';
 
 const PAGE_SIZE = 20;
 
 type PageRequest = { viewerId: string; challengeId: string; cursor: number | undefined };
 
-function selectFeedRows(database: Database, { viewerId, challengeId }: PageRequest) {
-  return selectSubmissionRows(database, viewerId).where('challengeId', '=', challengeId);
+function selectFeedRows(database: Database, page: PageRequest, index: SubmissionIndex) {
+  return selectSubmissionRows(database, page.viewerId, index).where(
+    'challengeId',
+    '=',
+    page.challengeId,
+  );
 }
 
 async function listNewest(database: Database, page: PageRequest) {
-  let query = selectFeedRows(database, page)
+  let query = selectFeedRows(database, page, 'by_sequence')
     .orderBy('sequenceNumber', 'desc')
     .limit(PAGE_SIZE + 1);
   if (page.cursor !== undefined) query = query.where('sequenceNumber', '<', page.cursor);
@@ -26,7 +30,7 @@ async function listNewest(database: Database, page: PageRequest) {
 async function readShuffledRows(database: Database, page: PageRequest) {
   const start = getShuffleStart(page.viewerId, page.challengeId);
   const readRange = (minKey: number, endKey: number, limit: number) =>
-    selectFeedRows(database, page)
+    selectFeedRows(database, page, 'by_shuffle')
       .where('userId', '!=', page.viewerId)
       .where('shuffleKey', '>=', minKey)
       .where('shuffleKey', '<', endKey)
@@ -46,7 +50,7 @@ async function readShuffledRows(database: Database, page: PageRequest) {
 async function listShuffled(database: Database, page: PageRequest) {
   const [ownRows, otherRows] = await Promise.all([
     page.cursor === undefined
-      ? selectFeedRows(database, page).where('userId', '=', page.viewerId).execute()
+      ? selectFeedRows(database, page, 'by_user').where('userId', '=', page.viewerId).execute()
       : [],
     readShuffledRows(database, page),
   ]);
