@@ -30,13 +30,21 @@ export function getDatabaseName(databaseUrl: string) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
+/**
+ * Without TLS, MySQL 8 encrypts the password with a key that the client must first request. That is
+ * safe on loopback only; a remote URL needs the `ssl` or `allowPublicKeyRetrieval` query parameter.
+ */
+export function getConnectionOptions(databaseUrl: string) {
+  const isLoopback = ['127.0.0.1', 'localhost', '[::1]'].includes(new URL(databaseUrl).hostname);
+  return { uri: databaseUrl, allowPublicKeyRetrieval: isLoopback, connectTimeout: 2000 };
+}
+
 export function createConnectionPool(databaseUrl: string, logger: Logger) {
   const pool = createPool({
-    uri: databaseUrl,
+    ...getConnectionOptions(databaseUrl),
     charset: 'utf8mb4_bin',
     timezone: 'Z',
     connectionLimit: 16,
-    connectTimeout: 2000,
     // Capturing a stack trace per query is costly, and Kysely adds one to each error.
     trace: false,
   });
