@@ -141,6 +141,28 @@ describe('health', () => {
   });
 });
 
+test('a request whose database connection is lost answers 503, and the next one succeeds', async () => {
+  const user = await createUser(server);
+  const patchAccount = async () => user.api.patch('/me').send({ locale: 'it' });
+
+  await server.database.transaction().execute(async (transaction) => {
+    await transaction.selectFrom('users').selectAll().forUpdate().execute();
+    const blockedRequest = patchAccount();
+    const findBlockedConnection = sql`
+      SELECT id FROM information_schema.processlist
+      WHERE db = DATABASE() AND id != CONNECTION_ID() AND info LIKE '%for update'`;
+    const { id } = await vi.waitUntil(
+      async () => (await findBlockedConnection.execute(transaction)).rows[0],
+      { timeout: 5000 },
+    );
+    await sql`KILL CONNECTION ${id}`.execute(transaction);
+
+    expectProblem(await blockedRequest, 503, 'service_unavailable');
+  });
+
+  expect((await patchAccount()).status).toBe(200);
+});
+
 test('shutdown lets a request in progress finish', async () => {
   const handleRequest = vi.fn();
   const { port, stop } = await startServer(createServicesWith({ PORT: 0 }), handleRequest);

@@ -105,6 +105,7 @@ describe('concurrency', () => {
   });
 
   test('no vote lands after the ranking, even from a process whose clock is behind', async () => {
+    server.clock.advance(1);
     const [rival] = await createSubmissionsWithVotes(server, [0]);
     const voters = await createUsers(server, 60);
     const votes = voters.map(async (user, index) => postVote(user, index % 2 ? submission : rival));

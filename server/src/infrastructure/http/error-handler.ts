@@ -25,7 +25,10 @@ function toApiError(error: unknown) {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
-    if (response.headersSent) return next(error);
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
 
     const { status, code, message, fields, headers } = toApiError(error);
     const context = { method: request.method, path: request.path, status, code };

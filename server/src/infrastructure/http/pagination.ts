@@ -18,9 +18,8 @@ export function createCursorSchema<Position>(positionSchema: z.ZodType<Position>
     .string()
     .transform((cursor, context) => {
       const result = positionSchema.safeParse(decodeCursor(cursor));
-      if (result.success) return result.data;
-      context.addIssue('Must be the nextCursor of a previous page');
-      return z.NEVER;
+      if (!result.success) context.addIssue('Must be the nextCursor of a previous page');
+      return result.data;
     })
     .optional();
 }
