@@ -13,7 +13,7 @@ type PhotoCarouselProps = {
   height?: number;
   /** The distance from the page dots to the bottom edge. */
   dotsOffset?: number;
-  /** Whether the next photo loads once the visible one has. */
+  /** When false, the next photo loads only after the carousel has been touched. */
   shouldPreload?: boolean;
   onPress: (photoIndex: number) => void;
 };

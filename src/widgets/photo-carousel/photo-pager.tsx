@@ -42,12 +42,18 @@ export function PhotoPager(props: PhotoPagerProps) {
   const hasSwiped = useRef(false);
   const [activeIndex, setActiveIndex] = useState(0);
   const [lastLoadedIndex, setLastLoadedIndex] = useState(-1);
-  const canPreload = shouldPreload && lastLoadedIndex >= activeIndex;
+  const [wasTouched, setWasTouched] = useState(false);
+  const canPreload = (shouldPreload || wasTouched) && lastLoadedIndex >= activeIndex;
   const lastRequestedIndex = canPreload ? activeIndex + 1 : activeIndex;
 
   const clampIndex = (index: number) => Math.max(0, Math.min(photos.length - 1, index));
   const getLabel = (index: number) =>
     t('home.carousel.photoAt', { handle, position: index + 1, total: photos.length });
+
+  function handlePressIn() {
+    hasSwiped.current = false;
+    setWasTouched(true);
+  }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const index = clampIndex(activeIndex + (nativeEvent.actionName === 'nextPhoto' ? 1 : -1));
@@ -65,7 +71,7 @@ export function PhotoPager(props: PhotoPagerProps) {
         { name: 'previousPhoto', label: t('home.carousel.previousPhoto') },
       ]}
       onAccessibilityAction={handleAccessibilityAction}
-      onPressIn={() => (hasSwiped.current = false)}
+      onPressIn={handlePressIn}
       onPress={() => !hasSwiped.current && onPress(activeIndex)}
     >
       <Carousel

@@ -29,9 +29,11 @@ export function FeedHeader(props: FeedHeaderProps) {
 
   if (!data?.challenge) {
     return (
-      <HomeHeader totalPoints={undefined} savedAt={savedAt}>
-        {isLoading && <HeaderSkeleton />}
-      </HomeHeader>
+      <View style={!isLoading && styles.aboveMessage}>
+        <HomeHeader totalPoints={undefined} savedAt={savedAt}>
+          {isLoading && <HeaderSkeleton />}
+        </HomeHeader>
+      </View>
     );
   }
 
@@ -73,6 +75,7 @@ export function FeedHeader(props: FeedHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  aboveMessage: { paddingBottom: '20%' },
   theme: { marginBottom: spacing.md },
   toolbar: {
     flexDirection: 'row',

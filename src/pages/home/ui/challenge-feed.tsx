@@ -21,15 +21,16 @@ import type { FeedActionHandler } from '../model/feed-action';
 
 type Submission = Schemas['Submission'];
 
-// A mounted card downloads its cover photo, so few are mounted beyond the screen.
-const DRAW_DISTANCE = 120;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 300 };
+// Until the first scroll no card counts as viewable and none is mounted off screen, so that the
+// first screen downloads its visible photos only.
+const DRAW_DISTANCE = 400;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, waitForInteraction: true };
 
 export function ChallengeFeed() {
   const { t } = useTranslation();
   const [order, setOrder] = useState<FeedOrder>('shuffle');
   const [selection, setSelection] = useState<FeedSelection | null>(null);
-  const [viewableIds, setViewableIds] = useState<string[]>([]);
+  const [viewableIndexes, setViewableIndexes] = useState<(number | null)[]>();
   const { current, feed, submissions, combinedQuery } = useChallengeFeed(order);
   const isOnline = useIsOnline();
   const hasClosed = useHasPassed(current.data?.challenge?.closesAt);
@@ -44,7 +45,7 @@ export function ChallengeFeed() {
   );
   const handleViewableItems = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Submission>[] }) =>
-      setViewableIds(viewableItems.map(({ key }) => key)),
+      setViewableIndexes(viewableItems.map(({ index }) => index)),
     [],
   );
 
@@ -53,13 +54,13 @@ export function ChallengeFeed() {
       <FlashList
         ref={list}
         testID="feed"
-        data={submissions}
+        data={submissions ?? []}
         keyExtractor={({ id }) => id}
         getItemType={({ photos }) => (photos.length > 1 ? 'pager' : 'photo')}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <FeedCard
             submission={item}
-            isViewable={viewableIds.includes(item.id)}
+            isViewable={viewableIndexes?.includes(index) ?? false}
             isVotingOpen={isOnline && !hasClosed}
             onAction={handleAction}
           />
@@ -87,7 +88,7 @@ export function ChallengeFeed() {
         ListFooterComponent={<NextPageFooter query={feed} />}
         contentContainerStyle={{ paddingBottom: tabBarInset }}
         refreshControl={refreshControl}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={viewableIndexes ? DRAW_DISTANCE : 0}
         // By default the list would scroll to follow its first card to a new position.
         maintainVisibleContentPosition={{ disabled: true }}
         viewabilityConfig={VIEWABILITY_CONFIG}
