@@ -5,7 +5,7 @@ import type { Schemas } from '@/shared/api/schemas';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { useWriteError } from './use-write-error';
+import { useWriteError } from '@/shared/i18n/use-write-error';
 
 type BlockSheetProps = {
   user: Schemas['UserSummary'];

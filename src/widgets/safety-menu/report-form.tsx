@@ -13,11 +13,11 @@ import { InlineAlert } from '@/shared/components/inline-alert';
 import { SheetHeading } from '@/shared/components/sheet-heading';
 import { TextField } from '@/shared/components/text-field';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { useWriteError } from '@/shared/i18n/use-write-error';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 import { countCodePoints } from '@/shared/lib/text';
 import { ReasonPicker } from './reason-picker';
 import type { SafetyTarget } from './safety-target';
-import { useWriteError } from './use-write-error';
 
 const EMPTY_VALUES: ReportValues = { reason: null, note: '' };
 
