@@ -7,4 +7,9 @@ export function applyBrowserPatches(): void {
   });
   // The browser's own image dragging would cancel a mouse swipe on a carousel.
   document.addEventListener('dragstart', (event) => event.preventDefault());
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
 }
