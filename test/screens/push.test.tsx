@@ -1,0 +1,253 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, type EmitterSubscription } from 'react-native';
+import { endSession, startSession } from '@/shared/session/session-store';
+import { setLanguagePreference } from '@/shared/i18n/language-store';
+import { buildNewBadge } from '../../dev/fake-api/fixtures/builders';
+import { PUSH_TOKEN } from '../support/fake-services';
+import {
+  api,
+  launchAppAs,
+  openTab,
+  pressButton,
+  restartApp,
+  services,
+  shortenRequestTimeout,
+  user,
+} from '../support/test-app';
+
+const PROMPT_TITLE = 'Hear it while it’s hot';
+const PAST_SUBMISSION_TEXT = 'Finished 2nd in week 31';
+
+// Stands in for the operating system, which hands a link with the app's scheme back to the app.
+const urlListeners = new Set<(event: { url: string }) => void>();
+jest.mocked(Linking.addEventListener).mockImplementation((_type, listener) => {
+  urlListeners.add(listener);
+  return { remove: () => urlListeners.delete(listener) } as unknown as EmitterSubscription;
+});
+const openUrl = jest.mocked(Linking.openURL).mockImplementation(async (url) => {
+  await Promise.resolve();
+  urlListeners.forEach((listener) => listener({ url }));
+});
+
+beforeEach(() => openUrl.mockClear());
+
+function buildPushData(type) {
+  const { id: userId, notifications } = api.getUser('ana_bakes');
+  const { id: notificationId, targetId } = notifications.find((item) => item.type === type);
+  return { notificationId, userId, type, targetId };
+}
+
+async function launchHome(handle = 'ana_bakes') {
+  await launchAppAs(handle);
+  await screen.findByText('@dough_ray');
+}
+
+function waitForToken(handle) {
+  return waitFor(() => expect(api.getUser(handle).pushToken).toEqual(PUSH_TOKEN));
+}
+
+describe('registration', () => {
+  test('sends the token once the device is back online', async () => {
+    services.controls.setConnected(false);
+    await launchAppAs('ana_bakes');
+    expect(api.getRequests('PUT /me/push-token')).toHaveLength(0);
+    act(() => services.controls.setConnected(true));
+
+    await waitForToken('ana_bakes');
+  });
+
+  test('sends the token again after a server error', async () => {
+    api.failRouteOnce('PUT /me/push-token', 'serverError');
+    await launchHome();
+
+    await waitForToken('ana_bakes');
+  });
+
+  test('sends no request when the device has no token', async () => {
+    jest.spyOn(services.push, 'register').mockRejectedValue(new Error('No push service'));
+    await launchHome();
+
+    expect(api.getRequests('PUT /me/push-token')).toHaveLength(0);
+  });
+
+  test('registers again when the language changes', async () => {
+    await launchHome();
+    const register = jest.spyOn(services.push, 'register');
+    await act(async () => setLanguagePreference('de'));
+
+    expect(register).toHaveBeenCalledTimes(1);
+    await act(async () => setLanguagePreference('device'));
+  });
+
+  test('unregisters when a 401 ends the session', async () => {
+    await launchHome();
+    api.state.sessions = {};
+    await openTab('Notifications');
+
+    await waitFor(() => expect(services.controls.getPushRegistration()).toBeUndefined());
+  });
+
+  test('moves the token to the next user after an offline sign-out', async () => {
+    await launchHome();
+    await waitForToken('ana_bakes');
+    act(() => services.controls.setConnected(false));
+    await act(async () => endSession());
+    act(() => services.controls.setConnected(true));
+    await act(async () => startSession(api.createSession('jonas')));
+
+    await waitForToken('jonas');
+    expect(api.getUser('ana_bakes').pushToken).toBeNull();
+  });
+});
+
+describe('delivery', () => {
+  test('acceptance check 10: a vote push adds a row that opens the entry', async () => {
+    const pushData = buildPushData('vote');
+    const [voteNotification] = api.getUser('ana_bakes').notifications.splice(0);
+    await launchAppAs('ana_bakes', '/notifications');
+    await screen.findByText('Nothing yet.');
+
+    api.getUser('ana_bakes').notifications.push(voteNotification);
+    act(() => services.controls.receivePush(pushData));
+    await pressButton(/^Your pizza got 3 new votes/);
+
+    expect(await screen.findByText(PAST_SUBMISSION_TEXT)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['comment', PAST_SUBMISSION_TEXT],
+    ['result', 'Past weeks'],
+  ])('a tap on a %s push opens its target from a cold start', async (type, expectedText) => {
+    services.controls.openPush(buildPushData(type));
+    await launchAppAs('ana_bakes');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a tap marks the notification as read', async () => {
+    await launchHome();
+    await act(async () => services.controls.openPush(buildPushData('vote')));
+
+    await waitFor(() => expect(api.getUser('ana_bakes').notifications[0].read).toBe(true));
+  });
+
+  test('the same tap delivered twice navigates once', async () => {
+    await launchHome();
+    await act(async () => services.controls.openPush(buildPushData('vote')));
+    await act(async () => services.controls.openPush(buildPushData('vote')));
+
+    await screen.findByText(PAST_SUBMISSION_TEXT);
+    expect(openUrl).toHaveBeenCalledTimes(1);
+  });
+
+  test('a tap meant for another account is dropped', async () => {
+    await launchHome('jonas');
+    await act(async () => services.controls.openPush(buildPushData('vote')));
+
+    expect(openUrl).not.toHaveBeenCalled();
+  });
+});
+
+describe('permission prompt', () => {
+  beforeEach(() => services.controls.setPermission('push', 'undetermined'));
+
+  async function voteFor(handle) {
+    await pressButton(new RegExp(`^Vote for @${handle},`));
+    await pressButton(`Vote for @${handle}`);
+    await screen.findByRole('button', { name: new RegExp(`^Voted for @${handle},`) });
+  }
+
+  async function expectNoPrompt() {
+    await expect(screen.findByText(PROMPT_TITLE, {}, { timeout: 1800 })).rejects.toThrow();
+  }
+
+  test('asks the system after the first vote, once the user agrees', async () => {
+    await launchHome();
+    await voteFor('dough_ray');
+    await screen.findByText(PROMPT_TITLE);
+    expect(await services.push.getPermission()).toBe('undetermined');
+    await pressButton('Turn on notifications');
+
+    expect(await services.push.getPermission()).toBe('granted');
+  });
+
+  test('does not return after "Not now"', async () => {
+    await launchHome();
+    await voteFor('dough_ray');
+    await pressButton('Not now');
+    await restartApp();
+    await voteFor('giulia_forno');
+
+    await expectNoPrompt();
+  });
+
+  test('waits for a badge celebration to close', async () => {
+    await launchHome();
+    api.getUser('ana_bakes').newBadges = [buildNewBadge({ code: 'tasteTester', points: 0 })];
+    await pressButton(/^Vote for @dough_ray,/);
+    await pressButton('Vote for @dough_ray');
+    await screen.findByText('Taste Tester');
+    await expectNoPrompt();
+    await pressButton('Continue');
+
+    expect(await screen.findByText(PROMPT_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('settings', () => {
+  async function toggleVotes() {
+    await user.press(await screen.findByRole('switch', { name: 'Votes' }));
+  }
+
+  test('a toggle changes before the server responds, and is stored', async () => {
+    const resumeRequest = api.failRoute('PATCH /me/notification-prefs', 'paused');
+    await launchAppAs('ana_bakes', '/settings');
+    await toggleVotes();
+    await screen.findByRole('switch', { name: 'Votes', checked: false });
+    resumeRequest();
+
+    await waitFor(() => expect(api.getUser('ana_bakes').notificationPrefs.votes).toBe(false));
+  });
+
+  test.each(['offline', 'timeout', 'serverError'] as const)(
+    'a toggle rolls back on %s',
+    async (mode) => {
+      api.failRoute('PATCH /me/notification-prefs', mode);
+      await launchAppAs('ana_bakes', '/settings');
+      await screen.findByRole('switch', { name: 'Votes' });
+      shortenRequestTimeout();
+      await toggleVotes();
+
+      await screen.findByText(/Check your connection|on our side/);
+      expect(await screen.findByRole('switch', { name: 'Votes', checked: true })).toBeOnTheScreen();
+    },
+  );
+
+  test('a row asks for an undetermined permission', async () => {
+    services.controls.setPermission('push', 'undetermined');
+    await launchAppAs('ana_bakes', '/settings');
+    await pressButton(/Turn on notifications/);
+
+    expect(await services.push.getPermission()).toBe('granted');
+  });
+
+  test('a row opens system settings for a denied permission', async () => {
+    services.controls.setPermission('push', 'denied');
+    await launchAppAs('ana_bakes', '/settings');
+    await pressButton(/Open Settings/);
+
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('the row leaves on a return to the foreground with permission granted', async () => {
+    services.controls.setPermission('push', 'denied');
+    await launchAppAs('ana_bakes', '/settings');
+    await screen.findByText('Open Settings');
+    act(() => focusManager.setFocused(false));
+    services.controls.setPermission('push', 'granted');
+    await act(async () => focusManager.setFocused(true));
+
+    expect(screen.queryByText('Open Settings')).toBeNull();
+  });
+});
