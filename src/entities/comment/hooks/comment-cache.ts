@@ -26,12 +26,15 @@ export async function addCachedComment(queryClient: QueryClient, comment: Commen
     );
     changeCommentCount(queryClient, comment.submissionId, 1);
   }
+  // A loaded list is not refetched: its pages would shift while it scrolls to the new comment.
+  if (!queryClient.getQueryData(queryKey)) invalidateKeys(queryClient, queryKey);
   invalidateRelatedQueries(queryClient, comment.submissionId);
 }
 
-export function removeCachedComment(queryClient: QueryClient, comment: Comment) {
+export async function removeCachedComment(queryClient: QueryClient, comment: Comment) {
+  const { queryKey } = createCommentsQuery(comment.submissionId);
+  await queryClient.cancelQueries({ queryKey });
   if (isCached(queryClient, comment)) {
-    const { queryKey } = createCommentsQuery(comment.submissionId);
     queryClient.setQueryData<InfiniteData<Schemas['CommentList']>>(queryKey, (data) =>
       transformPages(data, (items) => items.filter(({ id }) => id !== comment.id)),
     );
@@ -56,7 +59,6 @@ function changeCommentCount(queryClient: QueryClient, submissionId: string, delt
 function invalidateRelatedQueries(queryClient: QueryClient, submissionId: string) {
   invalidateKeys(
     queryClient,
-    [...queryKeys.comments, submissionId],
     [...queryKeys.submission, submissionId],
     queryKeys.profile,
     queryKeys.currentChallenge,

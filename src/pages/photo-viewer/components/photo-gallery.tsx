@@ -9,6 +9,9 @@ import { usePullToClose } from '../hooks/use-pull-to-close';
 import { FittedPhoto } from './fitted-photo';
 import { PhotoPager } from './photo-pager';
 
+// A double tap zooms to this scale too.
+const MAX_SCALE = 4;
+
 type PhotoGalleryProps = { submission: Schemas['Submission']; initialIndex: number };
 
 export function PhotoGallery({ submission: { photos, author }, initialIndex }: PhotoGalleryProps) {
@@ -36,6 +39,7 @@ export function PhotoGallery({ submission: { photos, author }, initialIndex }: P
           renderItem={renderPhoto}
           initialIndex={activeIndex}
           gap={spacing.lg}
+          maxScale={MAX_SCALE}
           tapOnEdgeToItem={false}
           onIndexChange={setActiveIndex}
           onVerticalPull={handlePull}

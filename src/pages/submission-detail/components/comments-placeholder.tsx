@@ -39,16 +39,24 @@ function CompactMessage({ mood, message, onRetry }: CompactMessageProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.message}>
-      <Mascot mood={mood} size={72} />
-      <AppText variant="small" color="textSecondary" align="center">
-        {message}
-      </AppText>
-      {onRetry && <TextButton label={t('common.tryAgain')} onPress={onRetry} />}
+      <Mascot mood={mood} size={64} />
+      <View style={styles.text}>
+        <AppText variant="small" color="textSecondary">
+          {message}
+        </AppText>
+        {onRetry && <TextButton label={t('common.tryAgain')} onPress={onRetry} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-  message: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxxl },
+  message: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+  },
+  text: { flex: 1, alignItems: 'flex-start' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentChallenge } from '@/entities/challenge';
 import { useSubmissionHistory } from '@/entities/user';
 import { flattenPages } from '@/shared/api/pagination';
+import { Mascot } from '@/shared/art/mascot';
 import { MascotMessage } from '@/shared/components/mascot-message';
 import { spacing } from '@/shared/design/tokens';
 import { HiddenNotice } from '@/widgets/hidden-notice';
@@ -17,7 +18,8 @@ export function UnavailableMessage({ submissionId, viewerId }: UnavailableMessag
   if (isOwnAndHidden) {
     return (
       <View style={styles.notice}>
-        <HiddenNotice />
+        <Mascot mood="worried" size={170} />
+        <HiddenNotice style={styles.card} />
       </View>
     );
   }
@@ -42,5 +44,12 @@ function useIsOwnAndHidden(submissionId: string, viewerId: string): boolean {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexGrow: 1, justifyContent: 'center', padding: spacing.screen },
+  notice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.screen,
+  },
+  card: { alignSelf: 'stretch' },
 });

@@ -14,7 +14,9 @@ export function SubmissionSheets({ submission, sheet, onSheetChange }: Submissio
   const closeSheet = () => onSheetChange(null);
 
   if (sheet === null) return null;
-  if (sheet === 'vote') return <VoteSheet submission={submission} onClose={closeSheet} />;
+  if (sheet === 'vote') {
+    return <VoteSheet key={submission.id} submission={submission} onClose={closeSheet} />;
+  }
   return (
     <DetailsSheet
       submission={submission}

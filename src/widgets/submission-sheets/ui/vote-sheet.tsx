@@ -24,6 +24,8 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   const status = useVoteStatus(submission);
   const voteMutation = useCastVote();
   const [isVerifying, setIsVerifying] = useState(false);
+  // Dismissal during the request only hides the sheet, so that the outcome is still reported.
+  const [isHidden, setIsHidden] = useState(false);
   const errorMessage = useWriteError(voteMutation.error);
   const [coverPhoto] = submission.photos;
 
@@ -39,6 +41,7 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   }
 
   function handleError(error: Error) {
+    setIsHidden(false);
     if (hasErrorCode(error, 'email_unverified')) {
       setIsVerifying(true);
     } else if (hasErrorCode(error, 'challenge_closed', 'not_found')) {
@@ -50,8 +53,8 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   if (isVerifying) return <VerificationSheet isOpen onClose={onClose} onVerified={castVote} />;
   return (
     <ConfirmSheet
-      isOpen
-      onClose={onClose}
+      isOpen={!isHidden}
+      onClose={voteMutation.isPending ? () => setIsHidden(true) : onClose}
       illustration={
         coverPhoto && <RemotePhoto photo={coverPhoto} size="feed" style={styles.photo} />
       }

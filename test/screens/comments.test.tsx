@@ -1,0 +1,243 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
+import {
+  api,
+  launchAppAs,
+  pressButton,
+  services,
+  shortenRequestTimeout,
+  user,
+} from '../support/test-app';
+
+const PATH = `/submissions/${getSubmissionId(32, 1)}`;
+const CREATE_ROUTE = 'POST /submissions/:id/comments';
+const DELETE_ROUTE = 'DELETE /comments/:id';
+const FAULTS = ['offline', 'timeout', 'serverError', 'lostResponse'] as const;
+const [OLDEST_BODY, MIDDLE_BODY, NEWEST_BODY] = [
+  'What a crust! How long did it rest?',
+  'Two days cold, then an afternoon out.',
+  'I am trying this at the weekend.',
+];
+
+const getInput = () => screen.getByLabelText('Comment');
+const getButton = (name: string) => screen.getByRole('button', { name });
+const listStoredBodies = () => api.state.comments.map(({ body }) => body);
+
+async function openComments(handle = 'ana_bakes') {
+  await launchAppAs(handle, PATH);
+  await screen.findByText(NEWEST_BODY);
+}
+
+async function typeComment(text: string) {
+  await openComments();
+  fireEvent.changeText(getInput(), text);
+}
+
+async function pressAfterReconnect(name: string) {
+  act(() => services.controls.setConnected(true));
+  await waitFor(() => expect(getButton(name)).toBeEnabled());
+  await pressButton(name);
+}
+
+describe('the list', () => {
+  test('shows the newest comment last', async () => {
+    await openComments();
+
+    const authors = screen.getAllByRole('button', { name: /^Options for the comment/ });
+    expect(authors.map(({ props }) => props.accessibilityLabel ?? props['aria-label'])).toEqual([
+      'Options for the comment by @giulia_forno',
+      'Options for the comment by @dough_ray',
+      'Options for the comment by @tomas',
+    ]);
+  });
+
+  test('loads earlier comments on request', async () => {
+    api.state.pageSize = 2;
+    await openComments();
+    expect(screen.queryByText(OLDEST_BODY)).toBeNull();
+    await pressButton('Show earlier comments');
+
+    expect(await screen.findByText(OLDEST_BODY)).toBeOnTheScreen();
+    expect(screen.getByText(MIDDLE_BODY)).toBeOnTheScreen();
+  });
+
+  test('invites the first comment when it is empty', async () => {
+    api.state.comments = [];
+    await launchAppAs('ana_bakes', PATH);
+
+    expect(await screen.findByText(/^No comments yet/)).toBeOnTheScreen();
+  });
+
+  test('loads on retry after a server error', async () => {
+    api.failRouteOnce('GET /submissions/:id/comments', 'serverError');
+    await launchAppAs('ana_bakes', PATH);
+    await pressButton('Try again');
+
+    expect(await screen.findByText(NEWEST_BODY)).toBeOnTheScreen();
+  });
+
+  test('links a handle to its profile', async () => {
+    await openComments();
+    await user.press(screen.getByRole('link', { name: /@tomas/ }));
+
+    await waitFor(() =>
+      expect(api.requests.map(({ path }) => path)).toContain(`/users/${api.getUser('tomas').id}`),
+    );
+  });
+
+  test('drops the comments of a blocked baker', async () => {
+    await openComments();
+    await pressButton('Options for the comment by @tomas');
+    await pressButton('Block @tomas');
+    await pressButton('Block');
+
+    await screen.findByText(OLDEST_BODY);
+    await waitFor(() => expect(screen.queryByText(NEWEST_BODY)).toBeNull());
+  });
+});
+
+describe('sending', () => {
+  test('shows the comment as typed, markup included, and clears the input', async () => {
+    const text = `<script>alert('x')</script> 65% _ {{name}}`;
+    await typeComment(text);
+    await pressButton('Send comment');
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+    await waitFor(() => expect(getInput()).toHaveDisplayValue(''));
+  });
+
+  test('raises the count in the feed', async () => {
+    await typeComment('Bravo');
+    await pressButton('Send comment');
+    await waitFor(() => expect(getInput()).toHaveDisplayValue(''));
+    await pressButton('Back');
+
+    const name = '4 comments on the pizza by @dough_ray';
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('stores 300 emoji intact', async () => {
+    const text = '🍕'.repeat(300);
+    await typeComment(text);
+    expect(screen.getByText('300/300')).toBeOnTheScreen();
+    await pressButton('Send comment');
+
+    await screen.findByText('4 comments');
+    expect(listStoredBodies()).toContain(text);
+  });
+
+  test('refuses 301 emoji', async () => {
+    await typeComment('🍕'.repeat(301));
+
+    expect(screen.getByText('301/300')).toBeOnTheScreen();
+    expect(getButton('Send comment')).toBeDisabled();
+  });
+
+  test('refuses whitespace', async () => {
+    await typeComment(' \n ');
+
+    expect(getButton('Send comment')).toBeDisabled();
+  });
+
+  test('is disabled while offline, and says why', async () => {
+    await typeComment('Bravo');
+    act(() => services.controls.setConnected(false));
+
+    expect(await screen.findByText(/You can send this when you’re back/)).toBeOnTheScreen();
+    expect(getButton('Send comment')).toBeDisabled();
+  });
+
+  test.each(FAULTS)('keeps the text after the fault %s, and a retry stores one', async (mode) => {
+    await typeComment('Bravo');
+    if (mode === 'timeout') shortenRequestTimeout();
+    api.failRouteOnce(CREATE_ROUTE, mode);
+    await pressButton('Send comment');
+    await screen.findAllByRole('alert');
+    expect(getInput()).toHaveDisplayValue('Bravo');
+    await pressAfterReconnect('Send comment');
+
+    await waitFor(() => expect(getInput()).toHaveDisplayValue(''));
+    expect(await screen.findByText('4 comments')).toBeOnTheScreen();
+    expect(screen.getAllByText('Bravo')).toHaveLength(1);
+    expect(listStoredBodies().filter((body) => body === 'Bravo')).toHaveLength(1);
+  });
+
+  test('stores a text that was edited after a lost response', async () => {
+    await typeComment('Bravo');
+    api.failRouteOnce(CREATE_ROUTE, 'lostResponse');
+    await pressButton('Send comment');
+    await screen.findAllByRole('alert');
+    fireEvent.changeText(getInput(), 'Bravissimo');
+    await pressAfterReconnect('Send comment');
+
+    expect(await screen.findByText('Bravissimo')).toBeOnTheScreen();
+  });
+
+  test('sends one request for a double tap', async () => {
+    await typeComment('Bravo');
+    const sendButton = getButton('Send comment');
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+
+    await screen.findByText('4 comments');
+    expect(api.getRequests(CREATE_ROUTE)).toHaveLength(1);
+  });
+
+  test('keeps what is typed while the request is pending', async () => {
+    await typeComment('Bravo.');
+    const resume = api.failRoute(CREATE_ROUTE, 'paused');
+    await pressButton('Send comment');
+    fireEvent.changeText(getInput(), 'Bravo.Which flour?');
+    resume();
+
+    await waitFor(() => expect(getInput()).toHaveDisplayValue('Which flour?'));
+  });
+});
+
+describe('leaving with an unsent comment', () => {
+  test('keeps the text on "Keep writing"', async () => {
+    await typeComment('Bravo');
+    await pressButton('Back');
+    await pressButton('Keep writing');
+
+    expect(await screen.findByDisplayValue('Bravo')).toBeOnTheScreen();
+  });
+
+  test('closes the screen on "Discard"', async () => {
+    await typeComment('Bravo');
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Back to basics')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting your own comment', () => {
+  async function openDeleteConfirmation() {
+    await openComments('tomas');
+    await pressButton('Options for the comment by @tomas');
+    await screen.findByText('Delete your comment?');
+  }
+
+  test('removes it with one request for a double tap', async () => {
+    await openDeleteConfirmation();
+    const deleteButton = getButton('Delete comment');
+    fireEvent.press(deleteButton);
+    fireEvent.press(deleteButton);
+
+    expect(await screen.findByText('2 comments')).toBeOnTheScreen();
+    expect(api.getRequests(DELETE_ROUTE)).toHaveLength(1);
+  });
+
+  test.each(FAULTS)('succeeds on retry after the fault %s', async (mode) => {
+    await openDeleteConfirmation();
+    if (mode === 'timeout') shortenRequestTimeout();
+    api.failRouteOnce(DELETE_ROUTE, mode);
+    await pressButton('Delete comment');
+    await screen.findByRole('alert');
+    await pressAfterReconnect('Delete comment');
+
+    expect(await screen.findByText('2 comments')).toBeOnTheScreen();
+    expect(listStoredBodies()).not.toContain(NEWEST_BODY);
+  });
+});
