@@ -1,6 +1,7 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Clock } from '../../infrastructure/clock.js';
 import type { Database, Tables, Transaction } from '../../infrastructure/database/database.js';
+import { LOCK_CLAUSES, type LockMode } from '../../infrastructure/database/locks.js';
 import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error.js';
 import { toPage } from '../../infrastructure/http/pagination.js';
 import { getCatalogue } from '../../locales/catalogue.js';
@@ -10,10 +11,6 @@ import type { Challenge } from './schemas.js';
 export type ChallengeRow = Selectable<Tables['challenges']>;
 
 const PAGE_SIZE = 26;
-
-// MariaDB rejects FOR SHARE, which Kysely's forShare() emits.
-const LOCK_CLAUSES = { shared: sql`LOCK IN SHARE MODE`, exclusive: sql`FOR UPDATE` };
-type LockMode = keyof typeof LOCK_CLAUSES;
 
 /** The clock decides along with the status, so a late scheduler admits no late write. */
 export function isOpenAt({ status, opensAt, closesAt }: ChallengeRow, now: Date) {
@@ -75,6 +72,24 @@ export async function lockOpenChallenge(
     throw new ApiError('challenge_closed', `Challenge ${challengeId} is not open`);
   }
   return { challenge, now };
+}
+
+/**
+ * Exclusively locks every challenge that holds a submission of the user or can still receive a
+ * write. Scheduled ones are included, so that none opens before the transaction ends.
+ */
+export async function lockChallengesOfUser(transaction: Transaction, userId: string) {
+  const enteredIds = transaction
+    .selectFrom('submissions')
+    .select('challengeId')
+    .where('userId', '=', userId);
+  const rows = await transaction
+    .selectFrom('challenges')
+    .select('id')
+    .where((eb) => eb.or([eb('status', '!=', 'resulted'), eb('id', 'in', enteredIds)]))
+    .orderBy('weekNumber')
+    .execute();
+  for (const { id } of rows) await lockChallenge(transaction, id, 'exclusive');
 }
 
 export async function listFinishedChallenges(

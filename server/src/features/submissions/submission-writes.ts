@@ -7,6 +7,7 @@ import { lockOpenChallenge } from '../challenges/challenges.js';
 import { deletePhotos, lockUnattachedPhotos, markPhotosAttached } from '../media/photos.js';
 import { parsePhotos } from '../media/schemas.js';
 import { grantPoints, withdrawPoints } from '../points/points.js';
+import { lockActiveUser } from '../safety/user-locks.js';
 import type { SubmissionCreate, SubmissionUpdate } from './schemas.js';
 import { getShuffleKey } from './shuffle.js';
 import { findUserSubmission, getSubmission, getSubmissionReference } from './submissions.js';
@@ -24,6 +25,7 @@ export async function createSubmission(
       'exclusive',
       clock,
     );
+    await lockActiveUser(transaction, userId, 'exclusive');
     // Checked before the photos, so that a repeated request gets 409 rather than media_not_found.
     if (await findUserSubmission(transaction, userId, challengeId)) {
       throw new ApiError(
@@ -73,6 +75,7 @@ async function changeOwnSubmission(
 
   await runTransaction(database, async (transaction) => {
     const { now } = await lockOpenChallenge(transaction, challengeId, 'exclusive', clock);
+    await lockActiveUser(transaction, userId, 'exclusive');
     // The submission may have been hidden or deleted during the wait for the lock.
     await getSubmissionReference(transaction, userId, id);
     await change(transaction, challengeId, now);
