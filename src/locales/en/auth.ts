@@ -2,7 +2,7 @@ export const auth = {
   connectionLost: 'The connection dropped. Give it another go.',
   suspended: 'This account has been suspended. If you think that’s a mistake, write to {{email}}.',
   terms:
-    'By continuing you accept the <rules>contest rules</rules> and <privacy>privacy policy</privacy>.',
+    'By continuing you accept the\n<rules>contest rules</rules> and <privacy>privacy policy</privacy>.',
   welcome: {
     tagline: 'One homemade pizza a week.\nYour votes pick the winner.',
     apple: 'Continue with Apple',

@@ -8,6 +8,10 @@ export const settings = {
     title: 'Edit profile',
     edit: 'Edit handle and photo',
     saved: 'Profile saved',
+    discardTitle: 'Discard your changes?',
+    discardBody: 'Your handle and photo will stay as they were.',
+    discard: 'Discard changes',
+    keepEditing: 'Keep editing',
   },
   language: {
     title: 'Language',

@@ -5,6 +5,8 @@ import { TextField, type TextFieldProps } from '@/shared/components/text-field';
 import { fontFamilies } from '@/shared/design/tokens';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 
+const PLACEHOLDER = '·'.repeat(INPUT_LIMITS.codeLength);
+
 type CodeFieldProps = Omit<TextFieldProps, 'label'> & { onChangeText: (code: string) => void };
 
 /** Has no `maxLength`, which would cut a pasted "123 456" before its space is removed. */
@@ -13,6 +15,7 @@ export function CodeField({ onChangeText, ...fieldProps }: CodeFieldProps) {
   return (
     <TextField
       label={t('auth.code.label', { length: INPUT_LIMITS.codeLength })}
+      placeholder={PLACEHOLDER}
       inputMode="numeric"
       autoComplete="one-time-code"
       onChangeText={(text) => onChangeText(normalizeCode(text))}

@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/app-text';
+import { spacing } from '@/shared/design/tokens';
 
 export function FormHeading({ title, body }: { title: string; body: string }) {
   return (
-    <View>
+    <View style={styles.heading}>
       <AppText isHeader variant="display">
         {title}
       </AppText>
@@ -11,3 +12,5 @@ export function FormHeading({ title, body }: { title: string; body: string }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xs } });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getPhotoUrl } from '@/shared/api/photo-url';
 import { Button } from '@/shared/components/button';
+import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormScreen } from '@/shared/components/form-screen';
 import { FormAlert } from '@/widgets/account-form';
 import { AvatarPicker } from './avatar-picker';
@@ -23,6 +25,7 @@ export function ProfileForm({
   submitLabel,
   onSaved,
 }: ProfileFormProps) {
+  const { t } = useTranslation();
   const form = useProfileForm(savedProfile, onSaved);
   const { handle, avatarKey, pickedPhoto } = form.values;
 
@@ -53,6 +56,13 @@ export function ProfileForm({
         readOnly={form.isSaving}
         onChangeText={form.changeHandle}
         onSubmitEditing={form.submitForm}
+      />
+      <DiscardGuard
+        isEnabled={savedProfile.handle !== null && form.hasUnsavedChanges}
+        title={t('settings.profile.discardTitle')}
+        body={t('settings.profile.discardBody')}
+        discardLabel={t('settings.profile.discard')}
+        keepLabel={t('settings.profile.keepEditing')}
       />
     </FormScreen>
   );

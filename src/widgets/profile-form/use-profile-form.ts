@@ -1,4 +1,5 @@
 import { useForm, useStore } from '@tanstack/react-form';
+import { useEffect, useEffectEvent } from 'react';
 import { normalizeHandle, useHandleCheck, useUpdateProfile } from '@/entities/account';
 import { useUploadPhoto } from '@/entities/media';
 import { hasErrorCode } from '@/shared/api/api-error';
@@ -33,6 +34,12 @@ export function useProfileForm(savedProfile: SavedProfile, onSaved?: () => void)
       : handleStatus === 'available' || handleStatus === 'unknown';
   const canSubmit = isSavable && isOnline;
 
+  // Runs after the render that turns the discard guard off, so that `onSaved` can navigate.
+  const notifySaved = useEffectEvent(() => onSaved?.());
+  useEffect(() => {
+    if (update.isSuccess) notifySaved();
+  }, [update.isSuccess]);
+
   function saveProfile({ avatarKey, pickedPhoto }: ProfileValues) {
     if (!pickedPhoto) return updateProfile(avatarKey);
     // A retry reuses the upload of an earlier attempt.
@@ -44,8 +51,9 @@ export function useProfileForm(savedProfile: SavedProfile, onSaved?: () => void)
     update.mutate(
       { handle, avatarKey },
       {
-        onSuccess: onSaved,
-        onError: (error) => hasErrorCode(error, 'media_not_found') && upload.reset(),
+        onError: (error) => {
+          if (hasErrorCode(error, 'media_not_found')) upload.reset();
+        },
       },
     );
   }
@@ -57,15 +65,20 @@ export function useProfileForm(savedProfile: SavedProfile, onSaved?: () => void)
     upload.reset();
   }
 
+  function submitForm() {
+    if (canSubmit) void form.handleSubmit();
+  }
+
   return {
     values,
     handleStatus,
     isSaving,
+    hasUnsavedChanges: (hasPhotoChange || handleStatus !== 'unchanged') && !update.isSuccess,
     canSubmit,
     // The handle field reports a taken handle.
     error: upload.error ?? (hasErrorCode(update.error, 'handle_taken') ? null : update.error),
     changeHandle: (text: string) => form.setFieldValue('handle', text),
     changePhoto,
-    submitForm: () => void (canSubmit && form.handleSubmit()),
+    submitForm,
   };
 }

@@ -1,7 +1,6 @@
 import { useLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListGroup } from '@/shared/components/list-group';
 import { RadioRow } from '@/shared/components/list-row';
 import { ScrollScreen } from '@/shared/components/scroll-screen';
 import { setLanguagePreference, useLanguageStore } from '@/shared/i18n/language-store';
@@ -15,22 +14,20 @@ export function LanguageScreen() {
   return (
     <ScrollScreen title={t('settings.language.title')}>
       <View role="radiogroup" aria-label={t('settings.language.title')}>
-        <ListGroup>
+        <RadioRow
+          label={t('settings.language.device')}
+          value={LOCALE_NAMES[deviceLocale]}
+          isSelected={preference === 'device'}
+          onPress={() => setLanguagePreference('device')}
+        />
+        {LOCALES.map((locale) => (
           <RadioRow
-            label={t('settings.language.device')}
-            value={LOCALE_NAMES[deviceLocale]}
-            isSelected={preference === 'device'}
-            onPress={() => setLanguagePreference('device')}
+            key={locale}
+            label={LOCALE_NAMES[locale]}
+            isSelected={preference === locale}
+            onPress={() => setLanguagePreference(locale)}
           />
-          {LOCALES.map((locale) => (
-            <RadioRow
-              key={locale}
-              label={LOCALE_NAMES[locale]}
-              isSelected={preference === locale}
-              onPress={() => setLanguagePreference(locale)}
-            />
-          ))}
-        </ListGroup>
+        ))}
       </View>
     </ScrollScreen>
   );

@@ -7,15 +7,17 @@ import { createThemedStyles } from '@/shared/design/theme';
 import { radius } from '@/shared/design/tokens';
 
 const CANVAS = { width: 390, height: 392 };
+/** On a short screen the photos stay this much larger than the canvas's scale, and overlap more. */
+const MAX_SIZE_RATIO = 1.15;
 
 /** The centre of an item, as an offset from the centre of the canvas. */
 type Placement = { x: number; y: number; size: number; rotate: string };
 
 const CARDS = [
-  { source: require('@assets/welcome/funghi.webp'), x: -162, y: -66, size: 166, rotate: '-9deg' },
-  { source: require('@assets/welcome/prosciutto.webp'), x: 166, y: -76, size: 166, rotate: '8deg' },
-  { source: require('@assets/welcome/ortolana.webp'), x: -150, y: 110, size: 146, rotate: '7deg' },
-  { source: require('@assets/welcome/diavola.webp'), x: 156, y: 106, size: 152, rotate: '-8deg' },
+  { source: require('@assets/welcome/funghi.webp'), x: -162, y: -76, size: 166, rotate: '-9deg' },
+  { source: require('@assets/welcome/prosciutto.webp'), x: 166, y: -84, size: 166, rotate: '8deg' },
+  { source: require('@assets/welcome/ortolana.webp'), x: -154, y: 102, size: 146, rotate: '7deg' },
+  { source: require('@assets/welcome/diavola.webp'), x: 158, y: 98, size: 152, rotate: '-8deg' },
   { source: require('@assets/welcome/margherita.webp'), x: 0, y: 0, size: 232, rotate: '-3deg' },
 ];
 const TROPHY: Placement = { x: 98, y: -116, size: 78, rotate: '8deg' };
@@ -39,7 +41,7 @@ function CollageItems({ width, height }: { width: number; height: number }) {
   const styles = useStyles();
   const widthRatio = width / CANVAS.width;
   const heightRatio = height / CANVAS.height;
-  const scale = Math.sqrt(widthRatio * heightRatio);
+  const scale = Math.min(Math.sqrt(widthRatio * heightRatio), heightRatio * MAX_SIZE_RATIO);
 
   function getItemStyle({ x, y, size, rotate }: Placement) {
     return {

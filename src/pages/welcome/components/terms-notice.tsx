@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/shared/components/app-text';
+import { spacing } from '@/shared/design/tokens';
 
 export function TermsNotice() {
   return (
@@ -35,6 +36,6 @@ function InlineLink({ href, children }: { href: Href; children?: ReactNode }) {
 const LINE_HEIGHT = 18;
 
 const styles = StyleSheet.create({
-  notice: { alignSelf: 'center', maxWidth: 280, lineHeight: LINE_HEIGHT },
+  notice: { paddingHorizontal: spacing.screen, lineHeight: LINE_HEIGHT },
   link: { textDecorationLine: 'underline', lineHeight: LINE_HEIGHT },
 });

@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { api, launchApp, services, shortenRequestTimeout, user } from './test-app';
+
+export const REQUEST_FAULTS = ['offline', 'timeout', 'serverError'] as const;
+const FAILURE_MESSAGE = /You’re offline\. Check|connection dropped|went wrong on our side/;
+
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export function findEnabledButton(name: string | RegExp) {
+  return screen.findByRole('button', { name, disabled: false });
+}
+
+export async function pressWhenEnabled(name: string | RegExp, pressCount = 1) {
+  const button = await findEnabledButton(name);
+  await act(async () => {
+    for (let index = 0; index < pressCount; index += 1) fireEvent.press(button);
+  });
+}
+
+export async function signIn(email: string, password = 'Fornada1') {
+  await launchApp('/email');
+  await user.press(await screen.findByRole('tab', { name: 'Sign in' }));
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressWhenEnabled('Sign in');
+}
+
+export function failNextRequest(...[route, mode]: Parameters<typeof api.failRouteOnce>) {
+  if (mode === 'timeout') shortenRequestTimeout();
+  api.failRouteOnce(route, mode);
+}
+
+export async function setConnected(isConnected: boolean) {
+  api.faults.offline = !isConnected;
+  await act(async () => services.controls.setConnected(isConnected));
+}
+
+/** Waits for the failure's message, then lets the app notice at once that the server responds. */
+export async function recoverFromFailure() {
+  await screen.findByText(FAILURE_MESSAGE);
+  await setConnected(true);
+}
+
+export function findHomeTab() {
+  return screen.findByRole('tab', { name: 'Challenge' });
+}
+
+export function findWelcomeScreen() {
+  return screen.findByRole('button', { name: 'Continue with email' });
+}
