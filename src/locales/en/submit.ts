@@ -17,7 +17,7 @@ export const submit = {
     failedHint_other: 'We couldn’t add the marked photos. Remove them and try others.',
     remove: 'Remove photo {{position, number}}',
     removeTitle: 'Remove this photo?',
-    removeBody: 'A photo taken in Fornada isn’t kept anywhere else.',
+    removeBody: 'If you took it in Fornada, this is the only copy.',
     removeConfirm: 'Remove photo',
   },
   fields: {
@@ -50,6 +50,7 @@ export const submit = {
     posting: 'Entering the contest',
     percent: '{{value, number(style: percent)}}',
     stopped: 'The upload stopped. Your draft is safe.',
+    stoppedOffline: 'The upload stopped. Your draft is safe, so retry once you’re back online.',
     photoRefused: 'We couldn’t accept photo {{position, number}}. Remove it and try another.',
     offline: 'You’re offline. You can submit once you’re back online.',
     closed: 'This week’s challenge has closed. Your draft is safe for the next one.',

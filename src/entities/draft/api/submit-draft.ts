@@ -5,7 +5,10 @@ import type { Schemas } from '@/shared/api/schemas';
 import type { PhotoFiles } from '@/shared/services/types';
 import { matchesSubmission, type DraftPhoto } from '../model/draft';
 
-/** `fraction` covers all photos, from 0 to 1. `photoIndex` is null once all are uploaded. */
+/** The progress bar keeps the rest for creating the submission, so it never waits at 100%. */
+const PHOTOS_PROGRESS_SHARE = 0.9;
+
+/** `fraction` covers the whole submit, from 0 to 1. `photoIndex` is null once all are uploaded. */
 export type UploadProgress = { photoIndex: number | null; fraction: number };
 
 export type CompleteDraft = {
@@ -39,7 +42,7 @@ export async function submitDraft(draft: CompleteDraft, options: SubmitOptions) 
 
 async function uploadAndCreate({ photos, ...fields }: CompleteDraft, options: SubmitOptions) {
   const photoKeys = await uploadMissingPhotos(photos, options);
-  options.onProgress({ photoIndex: null, fraction: 1 });
+  options.onProgress({ photoIndex: null, fraction: PHOTOS_PROGRESS_SHARE });
   try {
     return await callApi('post', '/submissions', { body: { ...fields, photoKeys } });
   } catch (error) {
@@ -57,7 +60,10 @@ async function uploadMissingPhotos(
 ): Promise<string[]> {
   async function uploadAndStoreKey(path: string, photoIndex: number) {
     const reportProgress = (sentFraction: number) =>
-      onProgress({ photoIndex, fraction: (photoIndex + sentFraction) / photos.length });
+      onProgress({
+        photoIndex,
+        fraction: (PHOTOS_PROGRESS_SHARE * (photoIndex + sentFraction)) / photos.length,
+      });
     reportProgress(0);
     const uri = photoFiles.resolveUri(path);
     const { key } = await uploadPhoto(photoFiles, uri, { signal, onProgress: reportProgress });

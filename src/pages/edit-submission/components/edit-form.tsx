@@ -6,15 +6,15 @@ import { useUpdateSubmission } from '@/entities/submission';
 import { hasErrorCode } from '@/shared/api/api-error';
 import type { Schemas } from '@/shared/api/schemas';
 import { Button } from '@/shared/components/button';
+import { DiscardGuard } from '@/shared/components/discard-guard';
 import { FormScreen } from '@/shared/components/form-screen';
 import { InlineAlert } from '@/shared/components/inline-alert';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { useWriteError } from '@/shared/i18n/use-write-error';
 import { goBack } from '@/shared/lib/navigation';
 import { SubmissionFields, useSubmissionForm } from '@/widgets/submission-fields';
-import { DiscardChangesGuard } from './discard-changes-guard';
 import { PostedPhotos } from './posted-photos';
 
 export function EditForm({ submission }: { submission: Schemas['Submission'] }) {
@@ -22,6 +22,7 @@ export function EditForm({ submission }: { submission: Schemas['Submission'] }) 
   const { id, ingredients, ovenType, description } = submission;
   const update = useUpdateSubmission();
   const isOnline = useIsOnline();
+  const saveError = useWriteError(update.error);
   const isClosed =
     useHasPassed(submission.closesAt) || hasErrorCode(update.error, 'challenge_closed');
 
@@ -47,7 +48,7 @@ export function EditForm({ submission }: { submission: Schemas['Submission'] }) 
       );
     }
     if (!isValid) return <InlineAlert message={t('submit.fields.incomplete')} />;
-    return update.error && <InlineAlert message={getErrorMessage(t, update.error)} />;
+    return saveError && <InlineAlert message={saveError} />;
   }
 
   return (
@@ -68,7 +69,13 @@ export function EditForm({ submission }: { submission: Schemas['Submission'] }) 
     >
       <PostedPhotos photos={submission.photos} />
       <SubmissionFields form={form} isDisabled={update.isPending} />
-      <DiscardChangesGuard hasChanges={hasChanges && !update.isSuccess} />
+      <DiscardGuard
+        isEnabled={hasChanges && !update.isSuccess}
+        title={t('submit.edit.discardTitle')}
+        body={t('submit.edit.discardBody')}
+        discardLabel={t('submit.edit.discard')}
+        keepLabel={t('submit.edit.keepEditing')}
+      />
     </FormScreen>
   );
 }

@@ -2,11 +2,12 @@ import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { hasContent, useDraftEditor, useSubmitDraft, type Draft } from '@/entities/draft';
 import type { Schemas } from '@/shared/api/schemas';
 import { FormScreen } from '@/shared/components/form-screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
+import { spacing } from '@/shared/design/tokens';
 import { goBack } from '@/shared/lib/navigation';
 import { SubmissionFields, useSubmissionForm } from '@/widgets/submission-fields';
 import { usePendingPhotos } from '../hooks/use-pending-photos';
@@ -60,6 +61,7 @@ export function DraftForm({ draft, current }: DraftFormProps) {
   return (
     <FormScreen
       hasFooterDivider
+      contentStyle={styles.content}
       header={
         <ScreenHeader
           title={t('submit.title')}
@@ -91,3 +93,5 @@ export function DraftForm({ draft, current }: DraftFormProps) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });

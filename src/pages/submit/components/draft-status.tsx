@@ -19,6 +19,6 @@ export function DraftStatus({ hasSaveFailed }: { hasSaveFailed: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: -spacing.sm },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: -spacing.xs },
   text: { flex: 1 },
 });

@@ -92,11 +92,14 @@ function SubmitAction({
     );
   }
 
-  const error = isIncomplete ? t('submit.fields.incomplete') : getUploadErrorMessage(t, upload);
+  const error =
+    isIncomplete && isOnline
+      ? t('submit.fields.incomplete')
+      : getUploadErrorMessage(t, upload, isOnline);
   return (
     <>
       {error && <InlineAlert message={error} />}
-      {!isOnline && (
+      {!error && !isOnline && (
         <InlineAlert
           tone="info"
           icon="cloud-offline-outline"
@@ -113,8 +116,9 @@ function SubmitAction({
   );
 }
 
-function getUploadErrorMessage(t: TFunction, { error, progress }: DraftUpload) {
+function getUploadErrorMessage(t: TFunction, { error, progress }: DraftUpload, isOnline: boolean) {
   if (!error) return undefined;
+  if (!isOnline) return t('submit.upload.stoppedOffline');
   if (hasErrorCode(error, 'challenge_closed')) return t('submit.upload.closed');
   if (hasErrorCode(error, 'offline', 'internal_error')) return t('submit.upload.stopped');
   if (

@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/shared/services/services-context';
-import type { SourcePhoto } from '@/shared/services/types';
+import type {
+  PermissionService,
+  PermissionStatus,
+  PickResult,
+  SourcePhoto,
+} from '@/shared/services/types';
 import type { PhotoSourceName, SourceProblem } from '../types';
 
 type AttemptStatus = 'opening' | 'cameraOpen' | SourceProblem;
@@ -23,20 +28,18 @@ export function useSourceAttempt(
     setStatus('failed');
   }
 
-  async function openCamera() {
-    const current = await camera.getPermission();
-    const permission = current === 'undetermined' ? await camera.requestPermission() : current;
+  function handleCameraPermission(permission: PermissionStatus) {
     setStatus(permission === 'granted' ? 'cameraOpen' : 'denied');
   }
 
-  async function openLibrary() {
-    const result = await photoLibrary.pickPhotos(maxCount);
+  function handlePickResult(result: PickResult) {
     if (result.status === 'denied') setStatus('denied');
     else onPicked(result.photos);
   }
 
   const openSource = useEffectEvent(() => {
-    (source === 'camera' ? openCamera() : openLibrary()).catch(reportFailure);
+    if (source === 'camera') obtainPermission(camera).then(handleCameraPermission, reportFailure);
+    else photoLibrary.pickPhotos(maxCount).then(handlePickResult, reportFailure);
   });
 
   const recheckPermission = useEffectEvent(async () => {
@@ -56,4 +59,9 @@ export function useSourceAttempt(
   }, [status]);
 
   return { status, reportFailure, retry: () => setStatus('opening') };
+}
+
+async function obtainPermission({ getPermission, requestPermission }: PermissionService) {
+  const permission = await getPermission();
+  return permission === 'undetermined' ? requestPermission() : permission;
 }

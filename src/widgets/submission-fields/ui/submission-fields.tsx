@@ -22,6 +22,7 @@ export function SubmissionFields({ form, isDisabled }: SubmissionFieldsProps) {
           <CountedTextField
             label={t('submit.fields.ingredients')}
             placeholder={t('submit.fields.ingredientsPlaceholder')}
+            style={styles.ingredients}
             value={state.value}
             maxCodePoints={INPUT_LIMITS.ingredientsLength}
             error={state.meta.isValid ? undefined : t('submit.fields.ingredientsRequired')}
@@ -84,4 +85,4 @@ function CountedTextField({ maxCodePoints, error, ...fieldProps }: CountedTextFi
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });
+const styles = StyleSheet.create({ field: { gap: spacing.sm }, ingredients: { minHeight: 72 } });
