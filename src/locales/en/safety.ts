@@ -24,8 +24,8 @@ export const safety = {
   },
   block: {
     action: 'Block {{handle}}',
-    title: 'Block {{handle}}?',
-    body: 'You won’t see each other’s pizzas, comments or profiles, and we won’t tell them. You can unblock them in Settings.',
+    title: 'Block this baker?',
+    body: 'You and {{handle}} won’t see each other’s pizzas, comments or profiles. We won’t tell them, and you can unblock them in Settings.',
     confirm: 'Block',
     success: '{{handle}} is blocked.',
   },

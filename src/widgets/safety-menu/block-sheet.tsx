@@ -31,8 +31,8 @@ export function BlockSheet({ user, onClose, onBlocked }: BlockSheetProps) {
       isOpen
       onClose={onClose}
       illustration={<Avatar user={user} size={72} />}
-      title={t('safety.block.title', { handle })}
-      body={t('safety.block.body')}
+      title={t('safety.block.title')}
+      body={t('safety.block.body', { handle })}
       error={error}
       confirm={{
         label: t('safety.block.confirm'),

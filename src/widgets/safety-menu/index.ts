@@ -1,2 +1,1 @@
 export { SafetyMenu } from './safety-menu';
-export type { SafetyTarget } from './safety-target';

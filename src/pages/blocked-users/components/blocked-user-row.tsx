@@ -31,7 +31,7 @@ export function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
   return (
     <View style={styles.row}>
       <Avatar user={user} size={AVATAR_SIZE} />
-      <AppText variant="bodyStrong" style={styles.handle}>
+      <AppText variant="bodyStrong" numberOfLines={1} style={styles.handle}>
         {handle}
       </AppText>
       <Button
