@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -15,7 +16,17 @@ export const user = userEvent.setup();
 
 const defaultTimeout = httpClient.defaults.timeout;
 
+// React Query's five-minute garbage collection timers must not keep a Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 beforeAll(async () => {
+  // Real timers and real responses update the app at any moment, as on a phone, not only in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   api = await startFakeApi({ port: 0 });
   // React Native's XMLHttpRequest has no network in Jest.
   httpClient.defaults.adapter = jest.requireActual('axios/dist/node/axios.cjs').getAdapter('http');
