@@ -113,4 +113,8 @@ test('zoomed photo', async ({ page, openAppAs, capture }) => {
   await openAppAs('ana_bakes', `${url}/photos`);
   await page.getByRole('img', { name: /^Photo 1 of 2/ }).dblclick({ delay: 40 });
   await capture('photo-viewer-zoomed');
+
+  // The capture changes the theme, and that render must not reset the zoom.
+  const photoBox = await page.getByTestId('fitted-photo').first().boundingBox();
+  test.expect(photoBox?.width).toBeGreaterThan(page.viewportSize()?.width ?? 0);
 });

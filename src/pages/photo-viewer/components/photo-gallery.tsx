@@ -1,24 +1,19 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
-import { spacing } from '@/shared/design/tokens';
-import { usePullToClose } from '../hooks/use-pull-to-close';
-import { FittedPhoto } from './fitted-photo';
 import { PhotoPager } from './photo-pager';
-
-// A double tap zooms to this scale too.
-const MAX_SCALE = 4;
+import { ZoomablePhotos } from './zoomable-photos';
 
 type PhotoGalleryProps = { submission: Schemas['Submission']; initialIndex: number };
 
 export function PhotoGallery({ submission: { photos, author }, initialIndex }: PhotoGalleryProps) {
   const { t } = useTranslation();
   const galleryRef = useRef<GalleryRefType>(null);
-  const [activeIndex, setActiveIndex] = useState(photos[initialIndex] ? initialIndex : 0);
-  const handlePull = usePullToClose();
+  const startIndex = photos[initialIndex] ? initialIndex : 0;
+  const [activeIndex, setActiveIndex] = useState(startIndex);
 
   return (
     <View style={styles.gallery}>
@@ -32,17 +27,11 @@ export function PhotoGallery({ submission: { photos, author }, initialIndex }: P
         })}
         style={styles.gallery}
       >
-        <Gallery
-          ref={galleryRef}
-          data={photos}
-          keyExtractor={(photo) => photo.key}
-          renderItem={renderPhoto}
-          initialIndex={activeIndex}
-          gap={spacing.lg}
-          maxScale={MAX_SCALE}
-          tapOnEdgeToItem={false}
+        <ZoomablePhotos
+          galleryRef={galleryRef}
+          photos={photos}
+          initialIndex={startIndex}
           onIndexChange={setActiveIndex}
-          onVerticalPull={handlePull}
         />
       </View>
       {photos.length > 1 && (
@@ -54,10 +43,6 @@ export function PhotoGallery({ submission: { photos, author }, initialIndex }: P
       )}
     </View>
   );
-}
-
-function renderPhoto(photo: Schemas['Photo']) {
-  return <FittedPhoto photo={photo} />;
 }
 
 const styles = StyleSheet.create({ gallery: { flex: 1 } });
