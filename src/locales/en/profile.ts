@@ -14,7 +14,6 @@ export const profile = {
   },
   history: {
     title: 'Pizzas',
-    tile: 'Week {{weekNumber}} · {{status}}',
     live: 'Live',
     hidden: 'Hidden',
     hiddenLabel: 'Week {{weekNumber}}, hidden',

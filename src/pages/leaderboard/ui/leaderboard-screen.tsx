@@ -1,9 +1,10 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
-import { View, type FlatList } from 'react-native';
+import { View, type FlatList, type ListRenderItem } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { isOnPodium } from '@/entities/leaderboard';
 import { loadNextPage } from '@/shared/api/pagination';
+import type { Schemas } from '@/shared/api/schemas';
 import { NextPageFooter } from '@/shared/components/next-page-footer';
 import { useTabBarInset } from '@/shared/components/pill-tab-bar';
 import { StatusBarBackdrop } from '@/shared/components/status-bar-backdrop';
@@ -14,9 +15,14 @@ import { StandingRow } from '@/widgets/standings';
 import { EmptyStandings } from '../components/empty-standings';
 import { LeaderboardHeader } from '../components/leaderboard-header';
 import { useStandings } from '../hooks/use-standings';
+import { useVisibleKeys } from '../hooks/use-visible-keys';
 import { useWeekSelection, type WeekSelection } from '../hooks/use-week-selection';
 
 const PINNED_ROW_HEIGHT = 72;
+
+const renderRow: ListRenderItem<Schemas['LeaderboardRow']> = ({ item }) => (
+  <StandingRow row={item} />
+);
 
 export function LeaderboardScreen() {
   const styles = useStyles();
@@ -25,6 +31,7 @@ export function LeaderboardScreen() {
   const standings = useStandings(selection);
   const { query, finishedQuery, rows, viewerRow } = standings;
   const refreshControl = useRefreshControl(query);
+  const { visibleKeys, viewabilityProps } = useVisibleKeys();
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
 
@@ -35,27 +42,29 @@ export function LeaderboardScreen() {
   }
 
   return (
-    <View style={styles.screen}>
+    // The list ends where the pinned row does, so the viewer's row scrolls into the same position.
+    <View style={[styles.screen, viewerRow && { paddingBottom: tabBarInset }]}>
       {/* Not a FlashList: a recycled cell would slide in from the position of its previous row. */}
       <Animated.FlatList
         ref={listRef}
         testID="standings"
         data={rows.filter((row) => !isOnPodium(row))}
         keyExtractor={(row) => row.submissionId}
-        renderItem={({ item }) => <StandingRow row={item} />}
+        renderItem={renderRow}
         itemLayoutAnimation={LinearTransition}
         ListHeaderComponent={<LeaderboardHeader standings={standings} onSelectWeek={showWeek} />}
         ListEmptyComponent={<EmptyStandings standings={standings} onSelectWeek={showWeek} />}
         ListFooterComponent={<NextPageFooter query={query} />}
         onEndReached={() => loadNextPage(query)}
         refreshControl={refreshControl}
+        {...viewabilityProps}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: tabBarInset + (viewerRow ? PINNED_ROW_HEIGHT : 0) },
+          { paddingBottom: viewerRow ? PINNED_ROW_HEIGHT : tabBarInset },
         ]}
       />
-      {viewerRow && (
-        <View testID="pinned-row" style={[styles.pinnedRow, { paddingBottom: tabBarInset }]}>
+      {viewerRow && !visibleKeys.includes(viewerRow.submissionId) && (
+        <View testID="pinned-row" style={[styles.pinnedRow, { bottom: tabBarInset }]}>
           <StandingRow row={viewerRow} />
         </View>
       )}
@@ -71,7 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
     paddingTop: spacing.xs,
     backgroundColor: colors.background,
   },

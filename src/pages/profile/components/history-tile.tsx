@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMedalColor } from '@/entities/leaderboard';
 import type { Schemas } from '@/shared/api/schemas';
-import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
+import { Pill } from '@/shared/components/pill';
 import { RemotePhoto } from '@/shared/components/remote-photo';
 import { SpringPressable } from '@/shared/components/spring-pressable';
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 
 type HistoryTileProps = { item: Schemas['HistoryItem']; onPress: () => void };
@@ -15,10 +15,8 @@ type HistoryTileProps = { item: Schemas['HistoryItem']; onPress: () => void };
 export function HistoryTile({ item, onPress }: HistoryTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { weekNumber, photo, voteCount, finalRank, isHidden } = item;
+  const { weekNumber, photo, voteCount, isHidden } = item;
   const status = formatStatus(t, item);
-  const medalColor = finalRank === null ? undefined : getMedalColor(finalRank);
   const label = isHidden
     ? t('profile.history.hiddenLabel', { weekNumber })
     : t('profile.history.label', { weekNumber, status, count: voteCount });
@@ -31,17 +29,9 @@ export function HistoryTile({ item, onPress }: HistoryTileProps) {
         ) : (
           <Icon name="eye-off-outline" size={28} color="textSecondary" />
         )}
-        <View style={styles.tagRow}>
-          <View style={[styles.tag, { backgroundColor: colors[medalColor ?? 'background'] }]}>
-            <AppText
-              variant="tabLabel"
-              color={medalColor ? 'onMedal' : 'textPrimary'}
-              align="center"
-              maxFontSizeMultiplier={1.4}
-            >
-              {t('profile.history.tile', { weekNumber, status })}
-            </AppText>
-          </View>
+        <View style={styles.tags}>
+          <Pill isSmall label={t('common.week', { weekNumber })} />
+          <Pill isSmall label={status} {...getStatusAppearance(item)} />
         </View>
       </SpringPressable>
     </View>
@@ -54,6 +44,13 @@ function formatStatus(t: TFunction, { isHidden, finalRank }: Schemas['HistoryIte
   return t('common.rank', { count: finalRank, ordinal: true });
 }
 
+function getStatusAppearance({ isHidden, finalRank }: Schemas['HistoryItem']) {
+  if (isHidden) return { color: 'textSecondary' } as const;
+  if (finalRank === null) return { hasDot: true, color: 'success' } as const;
+  const fill = getMedalColor(finalRank);
+  return fill && ({ fill, icon: 'trophy', color: 'onMedal' } as const);
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { padding: spacing.xs },
   tile: {
@@ -64,6 +61,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  tagRow: { position: 'absolute', top: 6, left: 6, right: 6, alignItems: 'flex-start' },
-  tag: { ...corners.sm, paddingHorizontal: 7, paddingVertical: spacing.xs },
+  tags: {
+    position: 'absolute',
+    inset: 6,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
 }));

@@ -59,7 +59,7 @@ export function ProfileContent({
     <View style={styles.header}>
       <TintedHeader style={[styles.summary, isBelowToolbar && styles.summaryBelowToolbar]}>
         <OfflineBanner savedAt={profileQuery.dataUpdatedAt} />
-        <ProfileSummary profile={profile} action={action} />
+        <ProfileSummary profile={profile} isLoading={profileQuery.isLoading} action={action} />
       </TintedHeader>
       {profile ? (
         <>
@@ -99,7 +99,7 @@ export function ProfileContent({
         onClose={closeNotice}
         accessibilityLabel={t('profile.history.hidden')}
       >
-        <HiddenNotice />
+        <HiddenNotice style={styles.notice} />
         <Button label={t('common.done')} variant="tonal" onPress={closeNotice} />
       </Sheet>
     </>
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
   header: { marginHorizontal: -spacing.lg, gap: spacing.md },
   summary: { gap: spacing.md },
   summaryBelowToolbar: { paddingTop: spacing.xs },
+  notice: { borderWidth: 0, paddingHorizontal: 0, paddingTop: spacing.xs },
   historyTitle: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
 });

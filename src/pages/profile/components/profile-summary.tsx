@@ -12,12 +12,21 @@ import { IdentitySkeleton } from './profile-skeleton';
 
 type ProfileProps = { profile: Schemas['Profile'] };
 
-export function ProfileSummary({ profile, action }: Partial<ProfileProps> & { action: ReactNode }) {
+type ProfileSummaryProps = Partial<ProfileProps> & { isLoading: boolean; action: ReactNode };
+
+export function ProfileSummary({ profile, isLoading, action }: ProfileSummaryProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <>
       <View style={styles.identity}>
-        {profile ? <Identity profile={profile} /> : <IdentitySkeleton />}
+        {profile && <Identity profile={profile} />}
+        {isLoading && <IdentitySkeleton />}
+        {!profile && !isLoading && (
+          <AppText isHeader variant="display" style={styles.names}>
+            {t('common.tabs.profile')}
+          </AppText>
+        )}
         {action}
       </View>
       {profile && <Stats profile={profile} />}

@@ -29,6 +29,7 @@ export function Podium({ rows, isCompact = false }: PodiumProps) {
       {RANKS_LEFT_TO_RIGHT.map((rank) => {
         const row = rows.find((candidate) => candidate.rank === rank);
         const frameStyle = isCompact ? styles.compactFrame : styles.frame;
+        const photoSize = rank === 1 && !isCompact ? 'feed' : 'thumbnail';
         return (
           <Animated.View
             key={row?.submissionId ?? rank}
@@ -38,7 +39,7 @@ export function Podium({ rows, isCompact = false }: PodiumProps) {
             {row ? (
               <>
                 <SubmissionLink row={row} style={frameStyle}>
-                  <MedalFrame rank={rank} row={row} />
+                  <MedalFrame rank={rank} row={row} photoSize={photoSize} />
                 </SubmissionLink>
                 <Caption row={row} />
               </>
