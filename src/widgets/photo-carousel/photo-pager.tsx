@@ -7,16 +7,11 @@ import {
   StyleSheet,
   type AccessibilityActionEvent,
 } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import type { Schemas } from '@/shared/api/schemas';
 import { PageDots } from '@/shared/components/page-dots';
 import { RemotePhoto } from '@/shared/components/remote-photo';
-
-const PAN_THRESHOLD = 10;
+import { usePagingGesture } from './use-paging-gesture';
 
 type PhotoPagerProps = {
   photos: Schemas['Photo'][];
@@ -27,18 +22,11 @@ type PhotoPagerProps = {
   onPress: (photoIndex: number) => void;
 };
 
-// A drag that starts vertically fails the pan, which leaves it to the enclosing list.
-function configurePanGesture(gesture: CarouselPanGesture) {
-  gesture
-    .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
-    .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD]);
-  gesture.config.touchAction = 'pan-y';
-}
-
 export function PhotoPager(props: PhotoPagerProps) {
   const { photos, handle, size, dotsOffset, shouldPreload, onPress } = props;
   const { t } = useTranslation();
   const carousel = useRef<CarouselRef>(null);
+  const pagingProps = usePagingGesture(size.width, photos.length);
   const hasSwiped = useRef(false);
   const [activeIndex, setActiveIndex] = useState(0);
   const [lastLoadedIndex, setLastLoadedIndex] = useState(-1);
@@ -79,7 +67,7 @@ export function PhotoPager(props: PhotoPagerProps) {
         data={photos}
         loop={false}
         style={size}
-        onConfigurePanGesture={configurePanGesture}
+        {...pagingProps}
         onScrollStart={() => (hasSwiped.current = true)}
         onSnapToItem={() => (hasSwiped.current = false)}
         onProgressChange={(progress) => setActiveIndex(clampIndex(Math.round(progress)))}
