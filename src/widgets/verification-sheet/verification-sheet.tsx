@@ -75,7 +75,7 @@ function VerificationForm({ onVerified }: Pick<VerificationSheetProps, 'onVerifi
         />
         <ResendButton
           sentAt={codeRequest.data}
-          isSending={codeRequest.isPending}
+          isSending={codeRequest.isIdle || codeRequest.isPending}
           onPress={resendCode}
         />
       </View>
