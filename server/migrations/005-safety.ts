@@ -62,9 +62,10 @@ export async function up(database: Kysely<unknown>) {
      action VARCHAR(32) NOT NULL,
      targetType ENUM('submission', 'comment', 'user', 'challenge') NOT NULL,
      targetId ${UUID} NOT NULL,
+     targetUserId ${UUID},
      detail TEXT,
      createdAt DATETIME(3) NOT NULL,
-     KEY by_target (targetType, targetId),
+     KEY by_user (targetUserId, id),
      FOREIGN KEY (moderatorId) REFERENCES moderators (id)`,
   );
 }

@@ -4,6 +4,19 @@ export const REPORT_TARGET_TYPES = ['submission', 'comment', 'user'] as const;
 export const REPORT_REASONS = ['notHomemade', 'offensive', 'spam', 'notPizza', 'other'] as const;
 
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export type AuditAction =
+  | 'hide'
+  | 'restore'
+  | 'dismiss'
+  | 'suspend'
+  | 'reinstate'
+  | 'removeVotes'
+  | 'resetHandle'
+  | 'resetAvatar'
+  | 'deleteAccount'
+  | 'editChallenge';
 
 export type SafetyTables = {
   blocks: { blockerId: string; blockedId: string; createdAt: Date };
@@ -16,7 +29,7 @@ export type SafetyTables = {
     targetUserId: string;
     /** The target's text at the time of the report. */
     reportedText: string;
-    reason: (typeof REPORT_REASONS)[number];
+    reason: ReportReason;
     note: string | null;
     status: Generated<'open' | 'actioned' | 'dismissed'>;
     createdAt: Date;
@@ -26,9 +39,11 @@ export type SafetyTables = {
   audit_events: {
     id: Generated<number>;
     moderatorId: string;
-    action: string;
+    action: AuditAction;
     targetType: ReportTargetType | 'challenge';
     targetId: string;
+    /** The user concerned; null for a challenge. */
+    targetUserId: string | null;
     detail: string | null;
     createdAt: Date;
   };
