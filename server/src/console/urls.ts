@@ -1,0 +1,13 @@
+export const CONSOLE_PATH = '/console';
+export const SIGN_IN_PATH = '/console/sign-in';
+
+/** Parses a path with its query. The origin of the result is arbitrary. */
+export function parsePath(path: string) {
+  return new URL(path, 'https://console.invalid');
+}
+
+/** Returns the path and query of `url`, with `parameters` replacing those of the same name. */
+export function formatPath(url: URL, parameters: Record<string, string> = {}) {
+  const query = new URLSearchParams({ ...Object.fromEntries(url.searchParams), ...parameters });
+  return query.size === 0 ? url.pathname : `${url.pathname}?${query.toString()}`;
+}
