@@ -7,6 +7,12 @@ import { getDatabaseName } from '../src/infrastructure/database/database.js';
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/fornada_dev';
 
+export const EXAMPLE_OPERATOR = {
+  OPERATOR_NAME: 'Example Operator',
+  OPERATOR_ADDRESS: '1 Example Street, Lisbon',
+  CONTACT_EMAIL: 'contact@example.com',
+};
+
 /** Also loads server/.env, whose values yield to the variables that are already set. */
 export function loadDatabaseUrl() {
   const envFilePath = join(SERVER_DIRECTORY, '.env');
@@ -22,6 +28,7 @@ export function loadDevConfig() {
     throw new ConfigError(`The database name in DATABASE_URL must end in _dev: ${databaseName}`);
   }
   return parseConfig(configSchema, {
+    ...EXAMPLE_OPERATOR,
     ...process.env,
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY || join(SERVER_DIRECTORY, '.media', databaseName),

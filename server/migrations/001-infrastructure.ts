@@ -8,7 +8,7 @@ export async function up(database: Kysely<unknown>) {
     `id BIGINT UNSIGNED NOT NULL AUTO_INCREMENT PRIMARY KEY,
      kind VARCHAR(64) NOT NULL,
      payload MEDIUMTEXT NOT NULL,
-     queue ENUM('urgent', 'bulk') NOT NULL,
+     queue ENUM('urgent', 'mail', 'bulk') NOT NULL,
      runAt DATETIME(3) NOT NULL,
      attemptCount INT NOT NULL DEFAULT 0,
      KEY due (queue, runAt)`,

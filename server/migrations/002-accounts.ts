@@ -40,7 +40,7 @@ export async function up(database: Kysely<unknown>) {
     `id BIGINT UNSIGNED NOT NULL AUTO_INCREMENT PRIMARY KEY,
      userId ${UUID} NOT NULL,
      purpose ENUM('verification', 'passwordReset') NOT NULL,
-     codeHash VARCHAR(255) NOT NULL,
+     codeHash VARCHAR(255),
      failedAttemptCount INT NOT NULL DEFAULT 0,
      createdAt DATETIME(3) NOT NULL,
      expiresAt DATETIME(3) NOT NULL,

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const requiredString = z.string({ error: 'is required' });
+export const requiredString = z.string({ error: 'is required' });
+
+export function splitList(list: string) {
+  return list.split(',').map((item) => item.trim());
+}
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: requiredString.refine(
@@ -12,11 +16,11 @@ export const databaseConfigSchema = z.object({
 export const configSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   MEDIA_DIRECTORY: requiredString,
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(',').map((address) => address.trim()))
-    .default([]),
+  TRUSTED_PROXIES: z.string().transform(splitList).default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  OPERATOR_NAME: requiredString,
+  OPERATOR_ADDRESS: requiredString,
+  CONTACT_EMAIL: requiredString.pipe(z.email('must be an email address')),
 });
 
 export type Config = z.output<typeof configSchema>;

@@ -2,6 +2,8 @@ import { createApp } from './app.js';
 import { configSchema, parseConfig } from './config.js';
 import { systemClock } from './infrastructure/clock.js';
 import { createLogger } from './infrastructure/logger.js';
+import { parseProviderConfig } from './provider-config.js';
+import { createProviders } from './providers.js';
 import { startServer, waitForShutdownSignal } from './server.js';
 import { createServices } from './services.js';
 
@@ -10,12 +12,14 @@ const logger = createLogger('info');
 try {
   const config = parseConfig(configSchema, process.env);
   logger.level = config.LOG_LEVEL;
-  const services = createServices({ config, clock: systemClock, logger });
+  const providers = createProviders(parseProviderConfig(process.env), logger);
+  const services = createServices({ ...providers, config, clock: systemClock, logger });
   const server = await startServer(services, createApp(services));
   logger.info({ port: server.port }, 'Server started');
 
   const signal = await waitForShutdownSignal();
   await server.stop();
+  providers.pushSender.close?.();
   logger.info({ signal }, 'Server stopped');
 } catch (error) {
   logger.fatal({ error }, 'Server failed');

@@ -16,6 +16,7 @@ function startJobs(services: Services) {
   const tasks = {
     scheduler: () => runScheduler(services),
     urgentQueue: (signal: AbortSignal) => drainQueue(services, 'urgent', signal),
+    mailQueue: (signal: AbortSignal) => drainQueue(services, 'mail', signal),
     bulkQueue: (signal: AbortSignal) => drainQueue(services, 'bulk', signal),
   };
   return Object.entries(tasks).map(([name, task]) =>

@@ -10,9 +10,10 @@ import {
 import { createRateLimiter, type RateLimiter } from './infrastructure/http/rate-limiter.js';
 import type { Logger } from './infrastructure/logger.js';
 import { createDirectoryStorage, type MediaStorage } from './infrastructure/media-storage.js';
+import type { Providers } from './providers.js';
 
 /** Everything that routes and jobs reach outside themselves. The entry point builds it once. */
-export type Services = {
+export type Services = Providers & {
   config: Config;
   clock: Clock;
   logger: Logger;
@@ -23,7 +24,7 @@ export type Services = {
 };
 
 /** The parts that differ between the production entry, the dev entry and tests. */
-type ServiceOptions = Pick<Services, 'config' | 'clock' | 'logger'> & {
+type ServiceOptions = Pick<Services, 'config' | 'clock' | 'logger' | keyof Providers> & {
   rateLimitMultiplier?: number;
 };
 

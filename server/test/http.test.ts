@@ -12,7 +12,12 @@ const server = useTestServer({ rateLimitMultiplier: 1 });
 
 function createServicesWith(variables) {
   const { config, clock, logger } = server.services;
-  return createServices({ config: { ...config, ...variables }, clock, logger });
+  return createServices({
+    ...server.local.providers,
+    config: { ...config, ...variables },
+    clock,
+    logger,
+  });
 }
 
 /** Starts another process's worth of services and app, with `variables` replacing its config. */

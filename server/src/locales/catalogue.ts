@@ -1,11 +1,12 @@
-import { themes } from './en/themes.js';
+import { en } from './en/index.js';
 import { DEFAULT_LOCALE, type Locale } from './locale.js';
+import type { LegalTexts, MailTexts, PushTexts } from './texts.js';
 import type { ThemeTexts } from './theme-codes.js';
 
-export type Catalogue = { themes: ThemeTexts };
+export type Catalogue = { themes: ThemeTexts; mail: MailTexts; push: PushTexts; legal: LegalTexts };
 
 const catalogues: Partial<Record<Locale, Catalogue>> & Record<typeof DEFAULT_LOCALE, Catalogue> = {
-  en: { themes },
+  en,
 };
 
 export function getCatalogue(locale: Locale): Catalogue {

@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/database-admin.js';
-import { loadDatabaseUrl } from '../../dev/environment.js';
+import { EXAMPLE_OPERATOR, loadDatabaseUrl } from '../../dev/environment.js';
+import { startLocalProviders } from '../../dev/providers/local-providers.js';
 import { createApp } from '../../src/app.js';
 import { configSchema, parseConfig } from '../../src/config.js';
 import { migrateDatabase } from '../../src/infrastructure/database/migrator.js';
@@ -70,6 +71,8 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
   const server = {
     clock: createFakeClock(),
     logLines: [],
+    /** The local SMTP sink, identity issuer, Apple mock and push recorder. */
+    local: undefined,
     services: undefined,
     database: undefined,
     url: undefined,
@@ -80,6 +83,7 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
 
     async runJobs() {
       await drainQueue(server.services, 'urgent');
+      await drainQueue(server.services, 'mail');
       await drainQueue(server.services, 'bulk');
     },
 
@@ -89,12 +93,15 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
       await rm(server.services.config.MEDIA_DIRECTORY, { recursive: true, force: true });
       server.services.rankingCache.clear();
       server.logLines.length = 0;
+      server.local.smtpSink.messages.length = 0;
+      server.local.pushSender.messages.length = 0;
     },
 
     async reset(time = START_TIME) {
       await server.clear();
       server.clock.setTime(time);
       await server.runScheduler();
+      await server.database.deleteFrom('outbox_jobs').execute();
     },
   };
 
@@ -103,10 +110,18 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
     const config = parseConfig(configSchema, {
       DATABASE_URL: databaseUrl,
       MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'fornada-test-')),
+      ...EXAMPLE_OPERATOR,
       ...environment,
     });
     const logger = createLogger('debug', { write: (line) => server.logLines.push(line) });
-    server.services = createServices({ config, clock: server.clock, logger, rateLimitMultiplier });
+    server.local = await startLocalProviders();
+    server.services = createServices({
+      ...server.local.providers,
+      config,
+      clock: server.clock,
+      logger,
+      rateLimitMultiplier,
+    });
     server.database = server.services.database;
     await migrateDatabase(server.database);
     listener = await listenOnLoopback(createApp(server.services));
@@ -119,6 +134,7 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
   afterAll(async () => {
     if (!server.services) return;
     listener?.close();
+    await server.local.stop();
     await server.database.destroy();
     await rm(server.services.config.MEDIA_DIRECTORY, { recursive: true, force: true });
     await dropDatabase(databaseUrl);

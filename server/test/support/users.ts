@@ -35,6 +35,16 @@ export function signIn(server, email, password = PASSWORD) {
   return server.guest.post('/auth/email').send({ authMode: 'signIn', email, password });
 }
 
+export async function signInWithProvider(server, identity, claimOverrides?) {
+  const body = await server.local.issuer.createSignInBody(identity, claimOverrides);
+  return server.guest.post(`/auth/${identity.provider}`).send(body);
+}
+
+/** Turns the response of a sign-in into a user like that of createUser. */
+export function toSignedInUser(server, { body }) {
+  return { ...body.user, token: body.token, api: createClient(server.url, body.token) };
+}
+
 export async function getProfile(user) {
   return (await user.api.get(`/users/${user.id}`).expect(200)).body;
 }

@@ -6,6 +6,7 @@ import { ApiError, createFieldError } from '../../infrastructure/http/api-error.
 import type { Locale } from '../../locales/locale.js';
 import type { Services } from '../../services.js';
 import { createUser } from '../users/accounts.js';
+import { issueCode } from './email-codes.js';
 
 type Credentials = { email: string; password: string };
 
@@ -23,7 +24,7 @@ export function findEmailUser(database: Database, email: string) {
     .executeTakeFirst();
 }
 
-/** Returns the id of the new user. */
+/** Mails a verification code, and returns the id of the new user. */
 export async function signUpWithEmail(
   { database, clock }: Services,
   { email, password }: Credentials,
@@ -31,16 +32,19 @@ export async function signUpWithEmail(
 ) {
   // The library's default algorithm is argon2id.
   const passwordHash = await hash(password);
-  return runTransaction(database, (transaction) =>
-    createUser(transaction, {
+  return runTransaction(database, async (transaction) => {
+    const createdAt = clock.now();
+    const userId = await createUser(transaction, {
       authProvider: 'email',
       authSubject: getCanonicalEmail(email),
       email,
       passwordHash,
       locale,
-      createdAt: clock.now(),
-    }),
-  ).catch(mapDuplicateKeyError(() => createFieldError('email_taken', 'email', 'Already in use')));
+      createdAt,
+    });
+    await issueCode(transaction, { userId, purpose: 'verification' }, createdAt);
+    return userId;
+  }).catch(mapDuplicateKeyError(() => createFieldError('email_taken', 'email', 'Already in use')));
 }
 
 /** Returns the id of the user that the credentials identify. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { countCodePoints, createTextSchema } from '../../infrastructure/http/validation.js';
 import { localeSchema } from '../../locales/locale.js';
 import { accountSchema } from '../users/schemas.js';
+import { CODE_LENGTH } from './email-codes.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const WEAK_PASSWORD_MESSAGE = `Must have at least ${MIN_PASSWORD_LENGTH} characters, an uppercase letter, a lowercase letter, a digit and no whitespace`;
@@ -35,6 +36,49 @@ export const emailAuthRequestSchema = z
   })
   .meta({ id: 'EmailAuthRequest' });
 
+const identityTokenSchema = z.string().min(1).max(8192);
+
+export const appleAuthRequestSchema = z
+  .object({
+    identityToken: identityTokenSchema,
+    authorizationCode: z.string().min(1).max(1024),
+    nonce: z.string().min(1).max(1024).describe('The value whose SHA-256 was given to Apple'),
+    locale: localeSchema.optional(),
+  })
+  .meta({ id: 'AppleAuthRequest' });
+
+export const googleAuthRequestSchema = z
+  .object({ identityToken: identityTokenSchema, locale: localeSchema.optional() })
+  .meta({ id: 'GoogleAuthRequest' });
+
+/** Accepts a code as it is pasted: with spaces, hyphens, surrounding words or full-width digits. */
+const codeSchema = z
+  .string()
+  .overwrite((text) => text.normalize('NFKC').replace(/\D/g, ''))
+  .length(CODE_LENGTH, `Must have ${CODE_LENGTH} digits`);
+
+export const verificationRequestSchema = z
+  .object({ code: codeSchema })
+  .meta({ id: 'VerificationRequest' });
+
+export const passwordResetCodeRequestSchema = z
+  .object({ email: emailSchema })
+  .meta({ id: 'PasswordResetCodeRequest' });
+
+export const passwordResetRequestSchema = z
+  .object({
+    email: emailSchema,
+    code: codeSchema,
+    password: passwordSchema
+      .refine(isStrongPassword, WEAK_PASSWORD_MESSAGE)
+      .meta({ ...passwordSchema.meta(), minLength: MIN_PASSWORD_LENGTH }),
+  })
+  .meta({ id: 'PasswordResetRequest' });
+
 export const sessionSchema = z
   .object({ token: z.string(), user: accountSchema })
   .meta({ id: 'Session' });
+
+export type AppleAuthRequest = z.output<typeof appleAuthRequestSchema>;
+export type GoogleAuthRequest = z.output<typeof googleAuthRequestSchema>;
+export type PasswordResetRequest = z.output<typeof passwordResetRequestSchema>;

@@ -1,10 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.js';
-import type { Database } from '../../infrastructure/database/database.js';
+import {
+  runTransaction,
+  type Database,
+  type Transaction,
+} from '../../infrastructure/database/database.js';
 import { hashSha256 } from '../../infrastructure/hash.js';
 import { ApiError } from '../../infrastructure/http/api-error.js';
 import type { Locale } from '../../locales/locale.js';
 import type { Services } from '../../services.js';
+import { clearPushToken } from '../notifications/prefs.js';
 import { getAccount } from '../users/accounts.js';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -16,6 +21,7 @@ export type Viewer = {
   handle: string | null;
   locale: Locale;
   totalPoints: number;
+  isEmailVerified: boolean;
   tokenHash: string;
 };
 
@@ -48,7 +54,8 @@ export async function findViewer(
   const session = await database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'handle', 'locale', 'totalPoints', 'expiresAt', 'suspendedAt', 'deletedAt'])
+    .select(['id', 'handle', 'locale', 'totalPoints', 'emailVerifiedAt'])
+    .select(['expiresAt', 'suspendedAt', 'deletedAt'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
   if (!session || session.expiresAt <= now || session.suspendedAt || session.deletedAt) return;
@@ -61,10 +68,29 @@ export async function findViewer(
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  const { id, handle, locale, totalPoints } = session;
-  return { id, handle, locale, totalPoints, tokenHash };
+  const { id, handle, locale, totalPoints, emailVerifiedAt } = session;
+  return { id, handle, locale, totalPoints, isEmailVerified: emailVerifiedAt !== null, tokenHash };
 }
 
+/** Also clears the push token, if this session registered it. */
 export async function revokeSession(database: Database, tokenHash: string) {
-  await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  await runTransaction(database, async (transaction) => {
+    await clearPushToken(transaction, 'pushSessionTokenHash', tokenHash);
+    await transaction.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  });
+}
+
+/** Also clears the user's push token. */
+export async function revokeUserSessions(transaction: Transaction, userId: string) {
+  await clearPushToken(transaction, 'userId', userId);
+  await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export async function deleteExpiredSessions({ database, clock }: Services) {
+  const sessions = await database
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('expiresAt', '<=', clock.now())
+    .execute();
+  for (const { tokenHash } of sessions) await revokeSession(database, tokenHash);
 }

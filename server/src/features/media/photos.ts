@@ -8,6 +8,7 @@ import {
 import { createFieldError } from '../../infrastructure/http/api-error.js';
 import { enqueueJob } from '../../jobs/outbox.js';
 import type { Services } from '../../services.js';
+import { lockActiveUser } from '../safety/user-locks.js';
 import { writePhotoFiles } from './photo-files.js';
 import type { ProcessedPhoto } from './photo-processing.js';
 import type { Photo } from './schemas.js';
@@ -25,6 +26,7 @@ export async function storePhoto(
 
   // The row and its expiry come first, so a failure while writing leaves no orphaned file.
   await runTransaction(database, async (transaction) => {
+    await lockActiveUser(transaction, ownerId);
     await transaction
       .insertInto('photos')
       .values({ ...photo, ownerId, createdAt })

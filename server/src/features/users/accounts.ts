@@ -10,6 +10,7 @@ import { mapDuplicateKeyError } from '../../infrastructure/database/errors.js';
 import { createFieldError } from '../../infrastructure/http/api-error.js';
 import type { Services } from '../../services.js';
 import { attachAvatar, deletePhotos } from '../media/photos.js';
+import { lockActiveUser } from '../safety/user-locks.js';
 import { isHandleReserved } from './handles.js';
 import type { Account, AccountUpdate } from './schemas.js';
 
@@ -47,13 +48,7 @@ export async function updateAccount(
   if (update.handle && isHandleReserved(update.handle)) throw createHandleTakenError();
 
   await runTransaction(database, async (transaction) => {
-    const current = await transaction
-      .selectFrom('users')
-      .select('avatarKey')
-      .where('id', '=', userId)
-      .forUpdate()
-      .executeTakeFirstOrThrow();
-
+    const current = await lockActiveUser(transaction, userId, 'exclusive');
     const { handle, locale, avatarKey = current.avatarKey } = update;
     if (avatarKey !== current.avatarKey) {
       if (avatarKey) await attachAvatar(transaction, userId, avatarKey);

@@ -14,6 +14,10 @@ export function isDeadlockError(error: unknown) {
   return getErrorCode(error) === 'ER_LOCK_DEADLOCK';
 }
 
+export function isDuplicateKeyError(error: unknown) {
+  return getErrorCode(error) === 'ER_DUP_ENTRY';
+}
+
 export function isDatabaseUnavailableError(error: unknown) {
   // mysql2 sets `fatal` on every error that ends or prevents a connection.
   const isConnectionError = error instanceof Error && 'fatal' in error && error.fatal === true;
@@ -23,6 +27,6 @@ export function isDatabaseUnavailableError(error: unknown) {
 /** Returns a rejection handler that replaces a unique key violation and rethrows anything else. */
 export function mapDuplicateKeyError(createError: () => Error) {
   return (error: unknown): never => {
-    throw getErrorCode(error) === 'ER_DUP_ENTRY' ? createError() : error;
+    throw isDuplicateKeyError(error) ? createError() : error;
   };
 }

@@ -6,7 +6,7 @@ import { ApiError, createFieldError } from './api-error.js';
 
 export const MAX_JSON_BYTES = 64 * 1024;
 
-function toApiError(error: unknown) {
+export function toApiError(error: unknown) {
   if (error instanceof ApiError) return error;
   if (isDatabaseUnavailableError(error)) {
     return new ApiError('service_unavailable', 'The database is unavailable');

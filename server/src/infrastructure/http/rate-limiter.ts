@@ -8,6 +8,10 @@ export const RATE_LIMITS = {
   signInPerAccount: { maxRequests: 10, windowSeconds: 15 * 60 },
   signUpPerAddress: { maxRequests: 10, windowSeconds: 60 * 60 },
   uploadPerUser: { maxRequests: 40, windowSeconds: 60 * 60 },
+  commentPerUser: { maxRequests: 30, windowSeconds: 10 * 60 },
+  report: { maxRequests: 30, windowSeconds: 60 * 60 },
+  block: { maxRequests: 60, windowSeconds: 60 * 60 },
+  consoleSignIn: { maxRequests: 10, windowSeconds: 15 * 60 },
 };
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
@@ -16,6 +20,17 @@ export type RateLimiter = {
   /** Counts one request of `subject`, and throws rate_limited when it exceeds the limit. */
   consume: (name: RateLimitName, subject: string) => Promise<void>;
 };
+
+export function createRateLimitError(retryAfterMs: number) {
+  const seconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
+  return new ApiError('rate_limited', `Too many requests; retry in ${seconds} seconds`, {
+    headers: { 'Retry-After': String(seconds) },
+  });
+}
+
+export function isRateLimitError(error: unknown) {
+  return error instanceof ApiError && error.code === 'rate_limited';
+}
 
 /** The counters live in MySQL, so all processes share them. `multiplier` scales every limit. */
 export function createRateLimiter(pool: Pool, databaseName: string, multiplier = 1): RateLimiter {
@@ -44,10 +59,7 @@ export function createRateLimiter(pool: Pool, databaseName: string, multiplier =
         await getLimiter(name).consume(hashSha256(subject));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
-        const seconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
-        throw new ApiError('rate_limited', `Too many requests; retry in ${seconds} seconds`, {
-          headers: { 'Retry-After': String(seconds) },
-        });
+        throw createRateLimitError(error.msBeforeNext);
       }
     },
   };

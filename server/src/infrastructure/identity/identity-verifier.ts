@@ -11,7 +11,8 @@ export type IdentityKeySets = { apple: JWTVerifyGetKey; google: JWTVerifyGetKey 
 
 export type IdentityVerifierOptions = {
   keySets: IdentityKeySets;
-  appleBundleId: string;
+  /** Undefined refuses every Apple token, as an empty `googleClientIds` does for Google. */
+  appleBundleId: string | undefined;
   googleClientIds: string[];
 };
 
@@ -40,7 +41,7 @@ export function createIdentityVerifier(options: IdentityVerifierOptions): Identi
     verifyAppleToken: (identityToken, rawNonce) =>
       verifyToken(identityToken, options.keySets.apple, {
         issuer: APPLE_ISSUER,
-        audience: options.appleBundleId,
+        audience: options.appleBundleId ?? [],
         nonce: hashNonce(rawNonce),
       }),
     // The Google sign-in library accepts no nonce, and its iOS tokens can carry an unrelated one.

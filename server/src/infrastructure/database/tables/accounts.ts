@@ -3,6 +3,8 @@ import type { Locale } from '../../../locales/locale.js';
 
 export const AUTH_PROVIDERS = ['apple', 'google', 'email'] as const;
 
+export type CodePurpose = 'verification' | 'passwordReset';
+
 export type AccountTables = {
   users: {
     id: string;
@@ -28,11 +30,13 @@ export type AccountTables = {
   email_codes: {
     id: Generated<number>;
     userId: string;
-    purpose: 'verification' | 'passwordReset';
-    codeHash: string;
+    purpose: CodePurpose;
+    /** Null until the first attempt to mail the code. */
+    codeHash: string | null;
     failedAttemptCount: Generated<number>;
     createdAt: Date;
     expiresAt: Date;
+    /** Set when the code is redeemed or replaced. */
     consumedAt: Date | null;
   };
 };

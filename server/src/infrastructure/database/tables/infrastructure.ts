@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-export type JobQueue = 'urgent' | 'bulk';
+export type JobQueue = 'urgent' | 'mail' | 'bulk';
 
 export type InfrastructureTables = {
   outbox_jobs: {
