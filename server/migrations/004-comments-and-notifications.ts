@@ -18,6 +18,7 @@ export async function up(database: Kysely<unknown>) {
      FOREIGN KEY (authorId) REFERENCES users (id)`,
   );
 
+  // by_group allows one announcement per challenge and one unread vote group per submission.
   await createTable(
     database,
     'notifications',
@@ -25,12 +26,14 @@ export async function up(database: Kysely<unknown>) {
      userId ${UUID} NOT NULL,
      type ENUM('vote', 'comment', 'challenge', 'result') NOT NULL,
      targetId ${UUID} NOT NULL,
-     groupKey ${UUID} NOT NULL,
      commentId ${UUID},
+     voteCount INT NOT NULL DEFAULT 0,
+     unpushedVoteCount INT NOT NULL DEFAULT 0,
      isRead BOOLEAN NOT NULL DEFAULT FALSE,
+     groupMarker BOOLEAN AS (IF(type = 'comment' OR (type = 'vote' AND isRead), NULL, TRUE)) STORED,
      createdAt DATETIME(3) NOT NULL,
      pushedAt DATETIME(3),
-     UNIQUE KEY by_group (userId, type, groupKey),
+     UNIQUE KEY by_group (userId, type, targetId, groupMarker),
      KEY by_time (userId, createdAt, id),
      KEY by_unread (userId, isRead),
      FOREIGN KEY (userId) REFERENCES users (id),

@@ -9,7 +9,7 @@ import { JOB_KINDS, RetryJobError, type JobKind, type JobPayload } from './outbo
 type Job = Selectable<Tables['outbox_jobs']>;
 
 // The bulk batch is small so that it leaves most of the connection pool to requests.
-const BATCH_SIZES: Record<JobQueue, number> = { urgent: 20, bulk: 4 };
+const BATCH_SIZES: Record<JobQueue, number> = { urgent: 20, mail: 5, bulk: 4 };
 const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = 10 * MINUTE_MS;
 export const LEASE_MS = 2 * MINUTE_MS;

@@ -2,10 +2,31 @@ import { z } from 'zod';
 import type { Database } from '../infrastructure/database/database.js';
 import type { JobQueue } from '../infrastructure/database/tables/infrastructure.js';
 
-/** Each queue has its own worker loop, so a backlog of bulk jobs never delays an urgent one. */
+/** Each queue has its own worker loop, so neither a backlog nor slow SMTP delays an urgent job. */
 export const JOB_KINDS = {
   deletePhotoFiles: { queue: 'bulk', payloadSchema: z.object({ key: z.string() }) },
   expireUpload: { queue: 'bulk', payloadSchema: z.object({ key: z.string() }) },
+  deleteExpiredSessions: { queue: 'bulk', payloadSchema: z.object({}) },
+  revokeAppleToken: {
+    queue: 'bulk',
+    payloadSchema: z.object({ encryptedRefreshToken: z.string() }),
+  },
+  mailCode: { queue: 'mail', payloadSchema: z.object({ codeId: z.int() }) },
+  pushVotes: { queue: 'urgent', payloadSchema: z.object({ notificationId: z.string() }) },
+  pushComment: { queue: 'urgent', payloadSchema: z.object({ notificationId: z.string() }) },
+  announce: {
+    queue: 'bulk',
+    payloadSchema: z.object({
+      type: z.enum(['challenge', 'result']),
+      challengeId: z.string(),
+      announcedAt: z.iso.datetime(),
+      afterUserId: z.string(),
+    }),
+  },
+  pushAnnouncements: {
+    queue: 'bulk',
+    payloadSchema: z.object({ notificationIds: z.array(z.string()) }),
+  },
 } satisfies Record<string, { queue: JobQueue; payloadSchema: z.ZodType }>;
 
 export type JobKind = keyof typeof JOB_KINDS;

@@ -1,8 +1,10 @@
 import { lockChallenge } from '../features/challenges/challenges.js';
 import { awardResults } from '../features/challenges/results.js';
 import { advanceSchedule } from '../features/challenges/schedule.js';
+import { startAnnouncement } from '../features/notifications/announcements.js';
 import { runTransaction } from '../infrastructure/database/database.js';
 import type { Services } from '../services.js';
+import { enqueueJob } from './outbox.js';
 
 async function finishChallenge(services: Services, challengeId: string, now: Date) {
   const { database, rankingCache, logger } = services;
@@ -25,6 +27,9 @@ async function finishChallenge(services: Services, challengeId: string, now: Dat
       .set({ status: 'resulted' })
       .where('id', '=', challengeId)
       .execute();
+    if (challenge.submissionCount > 0) {
+      await startAnnouncement(transaction, 'result', challengeId, challenge.closesAt);
+    }
   });
   rankingCache.clear();
   logger.info({ challengeId }, 'Challenge resulted');
@@ -47,5 +52,10 @@ export async function runScheduler(services: Services) {
     .execute();
   for (const { id } of expiredChallenges) await finishChallenge(services, id, now);
 
-  await runTransaction(database, (transaction) => advanceSchedule(transaction, now));
+  await runTransaction(database, async (transaction) => {
+    const openedChallengeId = await advanceSchedule(transaction, now);
+    if (!openedChallengeId) return;
+    await startAnnouncement(transaction, 'challenge', openedChallengeId, now);
+    await enqueueJob(transaction, 'deleteExpiredSessions', {}, now);
+  });
 }

@@ -27,7 +27,8 @@ function planChallenge(weekNumber: number, opensAt: Date) {
 /**
  * Opens the challenge of the week that contains `now`, unless that has happened, and schedules the
  * following ones. After downtime the scheduled challenges move to later dates, so no challenge
- * exists that nobody could enter and week numbers have no gaps.
+ * exists that nobody could enter and week numbers have no gaps. Returns the id of the
+ * challenge that it opened, if any.
  */
 export async function advanceSchedule(transaction: Transaction, now: Date) {
   await acquireLock(transaction, 'schedule');
@@ -48,4 +49,5 @@ export async function advanceSchedule(transaction: Transaction, now: Date) {
     .set({ status: 'open' })
     .where('weekNumber', '=', weekNumber)
     .execute();
+  return (await findLatestStartedChallenge(transaction))?.id;
 }

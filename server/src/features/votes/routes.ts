@@ -14,7 +14,12 @@ export const voteRoutes = [
     params: idParamsSchema,
     response: z.object({ voteCount: z.int() }).meta({ id: 'VoteResult' }),
     status: 201,
-    handle: ({ viewer, params }, services) => castVote(services, viewer.id, params.id),
+    handle({ viewer, params }, services) {
+      if (!viewer.isEmailVerified) {
+        throw new ApiError('email_unverified', 'Verify the address with POST /auth/verification');
+      }
+      return castVote(services, viewer.id, params.id);
+    },
   }),
   defineRoute({
     method: 'delete',

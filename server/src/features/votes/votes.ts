@@ -6,23 +6,31 @@ import type { Services } from '../../services.js';
 import { countCastVotes } from '../badges/activity.js';
 import { awardBadgeAtThreshold } from '../badges/awards.js';
 import { lockOpenChallenge } from '../challenges/challenges.js';
+import { notifyOfVote } from '../notifications/activity-notifications.js';
+import { lockActiveUser } from '../safety/user-locks.js';
 import { isContentVisible } from '../safety/visibility.js';
 import { getSubmissionReference } from '../submissions/submissions.js';
 
-/** Returns the new count, which LAST_INSERT_ID(value) passes back without a second query. */
+/**
+ * Returns the new count, which LAST_INSERT_ID(value) passes back without a second query. The voter
+ * needs no lock, because deletion and suspension lock the open challenge exclusively.
+ */
 async function incrementVoteCount(transaction: Transaction, voterId: string, submissionId: string) {
   const { insertId } = await sql`
     UPDATE submissions SET voteCount = LAST_INSERT_ID(voteCount + 1)
     WHERE id = ${submissionId} AND ${isContentVisible(voterId, 'submissions')}
+      AND EXISTS (SELECT 1 FROM users WHERE id = ${voterId} AND deletedAt IS NULL AND suspendedAt IS NULL)
   `.execute(transaction);
-  if (insertId === undefined) throw createNotFoundError('Submission', submissionId);
-  return Number(insertId);
+  if (insertId !== undefined) return Number(insertId);
+
+  await lockActiveUser(transaction, voterId);
+  throw createNotFoundError('Submission', submissionId);
 }
 
 /**
- * The lock order is challenge, submission, vote. The challenge's shared lock makes the close wait
- * for votes in progress. Inserting the vote before the update would take a shared foreign-key lock
- * on the submission, and concurrent voters would deadlock when they upgrade it.
+ * The lock order is challenge, submission, vote, notification. The challenge's shared lock makes the
+ * close wait for votes in progress. Inserting the vote before the update would take a shared
+ * foreign-key lock on the submission, and concurrent voters would deadlock upgrading it.
  */
 export async function castVote(services: Services, voterId: string, submissionId: string) {
   const { database, clock, rankingCache } = services;
@@ -43,6 +51,7 @@ export async function castVote(services: Services, voterId: string, submissionId
       .catch(mapDuplicateKeyError(createDuplicateError));
     const award = { userId, challengeId, awardedAt: now };
     await awardBadgeAtThreshold(transaction, 'crowdFavorite', count, award);
+    await notifyOfVote(transaction, userId, submissionId, now);
     return count;
   });
   rankingCache.invalidateForUser(voterId);

@@ -16,10 +16,12 @@ export type CommentAndNotificationTables = {
     type: 'vote' | 'comment' | 'challenge' | 'result';
     /** The submission for vote and comment, the challenge for challenge and result. */
     targetId: string;
-    /** Unique per user and type: commentId for a comment, else targetId. */
-    groupKey: string;
     commentId: string | null;
+    /** The votes that this row has gathered while unread. */
+    voteCount: Generated<number>;
+    unpushedVoteCount: Generated<number>;
     isRead: Generated<SqlBool>;
+    /** For a vote group, the time of its latest vote. */
     createdAt: Date;
     pushedAt: Date | null;
   };

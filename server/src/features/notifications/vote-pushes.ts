@@ -1,0 +1,56 @@
+import { addMilliseconds, SECOND_MS } from '../../infrastructure/clock.js';
+import { runTransaction, type Database } from '../../infrastructure/database/database.js';
+import { enqueueJob } from '../../jobs/outbox.js';
+import type { Services } from '../../services.js';
+import { sendPushes } from './pushes.js';
+
+const PUSH_INTERVAL_MS = 30 * SECOND_MS;
+
+/** `lastPushedAt` covers the submission's read groups too, so reading does not reset the interval. */
+function findUnpushedGroup(database: Database, id: string) {
+  return database
+    .selectFrom('notifications')
+    .select((eb) => [
+      'voteCount',
+      eb
+        .selectFrom('notifications as sibling')
+        .select(({ fn }) => fn.max('sibling.pushedAt').as('pushedAt'))
+        .whereRef('sibling.userId', '=', 'notifications.userId')
+        .whereRef('sibling.type', '=', 'notifications.type')
+        .whereRef('sibling.targetId', '=', 'notifications.targetId')
+        .as('lastPushedAt'),
+    ])
+    .where('id', '=', id)
+    .where('isRead', '=', false)
+    .where('unpushedVoteCount', '>', 0)
+    .executeTakeFirst();
+}
+
+/** Votes that arrived during the send enqueued no job of their own, so this enqueues theirs. */
+async function markVotesPushed({ database, clock }: Services, id: string, pushedVoteCount: number) {
+  await runTransaction(database, async (transaction) => {
+    await transaction
+      .updateTable('notifications')
+      .set((eb) => ({ unpushedVoteCount: eb('voteCount', '-', pushedVoteCount) }))
+      .where('id', '=', id)
+      .execute();
+    if (await findUnpushedGroup(transaction, id)) {
+      await enqueueJob(transaction, 'pushVotes', { notificationId: id }, clock.now());
+    }
+  });
+}
+
+/** Pushes a vote group, or reschedules itself when the submission's last push is too recent. */
+export async function pushVotes(services: Services, notificationId: string) {
+  const { database, clock } = services;
+  const group = await findUnpushedGroup(database, notificationId);
+  if (!group) return;
+
+  const dueAt = group.lastPushedAt && addMilliseconds(group.lastPushedAt, PUSH_INTERVAL_MS);
+  if (dueAt && dueAt > clock.now()) {
+    await enqueueJob(database, 'pushVotes', { notificationId }, dueAt);
+    return;
+  }
+  await sendPushes(services, [notificationId]);
+  await markVotesPushed(services, notificationId, group.voteCount);
+}
