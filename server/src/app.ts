@@ -1,6 +1,9 @@
 import express from 'express';
 import helmet from 'helmet';
 import { routes } from './api/routes.js';
+import { createConsoleRouter } from './console/router.js';
+import { createLegalRouter } from './features/legal/pages.js';
+import { createStaticRouter } from './infrastructure/html/static-files.js';
 import { ApiError } from './infrastructure/http/api-error.js';
 import { createErrorHandler, MAX_JSON_BYTES } from './infrastructure/http/error-handler.js';
 import type { Services } from './services.js';
@@ -10,11 +13,15 @@ export function createApp(services: Services) {
   app.disable('etag');
   app.set('trust proxy', services.config.TRUSTED_PROXIES);
   app.use(helmet());
+  app.use('/console', createConsoleRouter(services));
   app.use(express.json({ limit: MAX_JSON_BYTES }));
 
   for (const route of routes) {
     app[route.method](route.path, (request, response) => route.serve(request, response, services));
   }
+
+  app.use(createStaticRouter());
+  app.use(createLegalRouter(services.config));
 
   app.use((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);

@@ -1,0 +1,58 @@
+import { Router } from 'express';
+import type { Config } from '../../config.js';
+import { Document, sendPage, Wordmark } from '../../infrastructure/html/document.js';
+import { getCatalogue } from '../../locales/catalogue.js';
+import type { Locale } from '../../locales/locale.js';
+import type { LegalDocument, Operator } from '../../locales/texts.js';
+import { getOperator, getRequestLocale } from './routes.js';
+
+const PAGES = [
+  ['/rules', 'rules'],
+  ['/privacy', 'privacy'],
+  ['/delete-account', 'deleteAccount'],
+] as const;
+
+type LegalPageProps = { document: LegalDocument; operator: Operator; locale: Locale };
+
+function LegalPage({ document, operator, locale }: LegalPageProps) {
+  return (
+    <Document title={document.title} language={locale}>
+      <header class="site-header">
+        <div class="container narrow">
+          <Wordmark />
+        </div>
+      </header>
+      <main class="container narrow prose">
+        <h1>{document.title}</h1>
+        {document.sections.map(({ heading, body }) => (
+          <section>
+            <h2>{heading}</h2>
+            <p>{body}</p>
+          </section>
+        ))}
+        <h2>{operator.operatorName}</h2>
+        <p class="secondary">{operator.operatorAddress}</p>
+        <p>
+          <a class="button primary" href={`mailto:${operator.contactEmail}`}>
+            {operator.contactEmail}
+          </a>
+        </p>
+      </main>
+    </Document>
+  );
+}
+
+/** The public pages that the store listings link to. */
+export function createLegalRouter(config: Config) {
+  const router = Router();
+  const operator = getOperator(config);
+  for (const [path, name] of PAGES) {
+    router.get(path, (request, response) => {
+      const locale = getRequestLocale(request);
+      const document = getCatalogue(locale).legal[name](operator);
+      response.vary('Accept-Language');
+      sendPage(response, <LegalPage document={document} operator={operator} locale={locale} />);
+    });
+  }
+  return router;
+}
