@@ -8,6 +8,8 @@ import { createErrorHandler } from '../src/infrastructure/http/error-handler.js'
 import { parseInput } from '../src/infrastructure/http/validation.js';
 import { runScheduler } from '../src/jobs/scheduler.js';
 import type { DevServices } from './dev-services.js';
+import { createProviderRouter } from './provider-router.js';
+import type { LocalProviders } from './providers/local-providers.js';
 
 const clockSchema = z.object({ now: z.iso.datetime({ offset: true }) });
 
@@ -42,12 +44,13 @@ function createFaultRouter() {
     });
 }
 
-export function createDevApp(services: DevServices) {
+export function createDevApp(services: DevServices, local: LocalProviders) {
   return express()
     .disable('x-powered-by')
     .use(cors({ exposedHeaders: ['Retry-After'], maxAge: 600 }))
     .use('/dev', express.json())
     .use(createClockRouter(services))
+    .use(createProviderRouter(local))
     .use(createFaultRouter())
     .use(createApp(services))
     .use(createErrorHandler(services.logger));

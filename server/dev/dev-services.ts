@@ -5,6 +5,7 @@ import { PHOTO_PATH_PREFIX } from '../src/features/media/photo-files.js';
 import { migrateDatabase } from '../src/infrastructure/database/migrator.js';
 import { createLogger } from '../src/infrastructure/logger.js';
 import { createDirectoryStorage } from '../src/infrastructure/media-storage.js';
+import type { Providers } from '../src/providers.js';
 import { createServices, type Services } from '../src/services.js';
 import { createDatabaseIfMissing, dropDatabase } from './database-admin.js';
 import { createDevClock, type DevClock } from './dev-clock.js';
@@ -36,13 +37,22 @@ async function seedIfEmpty(services: DevServices) {
 }
 
 /** Creates, migrates and seeds the database as needed. */
-export async function prepareDevServices(config: Config): Promise<DevServices> {
+export async function prepareDevServices(
+  config: Config,
+  providers: Providers,
+): Promise<DevServices> {
   await createDatabaseIfMissing(config.DATABASE_URL);
   const clock = createDevClock();
   const stream = createPrettyStream({ ignore: 'pid,hostname', singleLine: true, sync: true });
   const logger = createLogger(config.LOG_LEVEL, stream);
   const services = {
-    ...createServices({ config, clock, logger, rateLimitMultiplier: RATE_LIMIT_MULTIPLIER }),
+    ...createServices({
+      ...providers,
+      config,
+      clock,
+      logger,
+      rateLimitMultiplier: RATE_LIMIT_MULTIPLIER,
+    }),
     clock,
   };
 
@@ -50,7 +60,7 @@ export async function prepareDevServices(config: Config): Promise<DevServices> {
   if (tables.some((table) => table.name === SEED_MARKER_TABLE)) {
     await services.database.destroy();
     await deleteDevData(config);
-    return prepareDevServices(config);
+    return prepareDevServices(config, providers);
   }
   await migrateDatabase(services.database);
   await seedIfEmpty(services);

@@ -6,17 +6,24 @@ import { processPhoto, type ProcessedPhoto } from '../../src/features/media/phot
 import { storePhoto } from '../../src/features/media/photos.js';
 import { createSubmission } from '../../src/features/submissions/submission-writes.js';
 import { createUser, updateAccount } from '../../src/features/users/accounts.js';
-import { castVote } from '../../src/features/votes/votes.js';
 import { addMilliseconds, WEEK_MS } from '../../src/infrastructure/clock.js';
 import { runTransaction } from '../../src/infrastructure/database/database.js';
-import { hashSha256 } from '../../src/infrastructure/hash.js';
+import { drainQueue } from '../../src/jobs/outbox-worker.js';
 import { runScheduler } from '../../src/jobs/scheduler.js';
 import type { Services } from '../../src/services.js';
+import {
+  getUser,
+  seedComment,
+  seedUnreadActivity,
+  seedVotes,
+  type SeedUser,
+  type StoredSubmission,
+} from './activity.js';
+import { COMMENTS } from './comments.js';
 import { PIZZAS, type PizzaName } from './pizzas.js';
+import { seedSafety } from './safety.js';
 import { AVATARS, getSeedEmail, HANDLES, SEED_PASSWORD, type Handle } from './users.js';
 import { WEEKS, type SeedSubmission } from './weeks.js';
-
-type SeedUser = { id: string; handle: Handle };
 
 /** Returns a function that stores a copy of a seed photo, and processes each file only once. */
 function createPhotoUploader(services: Services) {
@@ -59,45 +66,48 @@ async function seedUser(
   return { id, handle };
 }
 
-/** The choice looks random and is the same in every run. */
-function chooseVoters(users: SeedUser[], [author, pizza, voteCount]: SeedSubmission) {
-  const getSortKey = (user: SeedUser) => hashSha256(`${author}:${pizza}:${user.handle}`);
-  return users
-    .filter(({ handle }) => handle !== author && handle !== 'first_timer')
-    .sort((left, right) => getSortKey(left).localeCompare(getSortKey(right)))
-    .slice(0, voteCount);
-}
-
 async function seedSubmission(context: SeedContext, users: SeedUser[], seed: SeedSubmission) {
   const { services, uploadPhoto } = context;
-  const [handle, pizza] = seed;
-  const author = users.find((user) => user.handle === handle);
+  const [handle, pizza, voteCount] = seed;
+  const author = getUser(users, handle);
   const challenge = await findOpenChallenge(services.database, services.clock.now());
-  if (!author || !challenge) throw new Error(`No user or no open challenge for @${handle}`);
+  if (!challenge) throw new Error(`No open challenge for @${handle}`);
 
   const photoKeys = await Promise.all(
     [1, 2].map((number) => uploadPhoto(author.id, pizza, number)),
   );
   const request = { ...PIZZAS[pizza], challengeId: challenge.id, photoKeys };
   const { id } = await createSubmission(services, author.id, request);
-  await Promise.all(chooseVoters(users, seed).map((voter) => castVote(services, voter.id, id)));
+  const submission = { id, seed };
+  await seedVotes(services, users, submission, 0, voteCount);
+  return submission;
 }
 
-/** Spreads the submissions evenly over `durationMs` from `opensAt`. */
+/** Spreads the submissions evenly over `durationMs` from `opensAt`, each followed by its comments. */
 async function seedWeek(
   context: SeedContext,
   users: SeedUser[],
-  submissions: SeedSubmission[],
+  seeds: SeedSubmission[],
   { opensAt, durationMs }: { opensAt: Date; durationMs: number },
 ) {
-  context.setTime(opensAt);
-  await runScheduler(context.services);
-  for (const [index, submission] of submissions.entries()) {
-    context.setTime(
-      addMilliseconds(opensAt, (durationMs * (index + 1)) / (submissions.length + 1)),
-    );
-    await seedSubmission(context, users, submission);
+  const { services, setTime } = context;
+  setTime(opensAt);
+  await runScheduler(services);
+  await drainQueue(services, 'bulk');
+
+  const intervalMs = durationMs / (seeds.length + 1);
+  const submissions = [];
+  for (const [index, seed] of seeds.entries()) {
+    setTime(addMilliseconds(opensAt, intervalMs * (index + 1)));
+    const submission = await seedSubmission(context, users, seed);
+    const thread = COMMENTS[seed[1]].slice(0, seeds === WEEKS.at(-1) ? undefined : 1);
+    for (const comment of thread) {
+      setTime(addMilliseconds(services.clock.now(), intervalMs / (thread.length + 1)));
+      await seedComment(services, users, submission, comment);
+    }
+    submissions.push(submission);
   }
+  return submissions;
 }
 
 /** Replays six weeks, up to the present of `baseServices.clock`, through the server's own code. */
@@ -115,10 +125,17 @@ export async function seedDatabase(baseServices: Services) {
 
   const passwordHash = await hash(SEED_PASSWORD);
   const users = await Promise.all(HANDLES.map((handle) => seedUser(context, handle, passwordHash)));
-  for (const [index, submissions] of WEEKS.entries()) {
+  let latestSubmissions: StoredSubmission[] = [];
+  for (const [index, seeds] of WEEKS.entries()) {
     const opensAt = addMilliseconds(firstOpensAt, index * WEEK_MS);
     const durationMs = Math.min(WEEK_MS, present.getTime() - opensAt.getTime());
-    await seedWeek(context, users, submissions, { opensAt, durationMs });
+    latestSubmissions = await seedWeek(context, users, seeds, { opensAt, durationMs });
   }
+  await seedSafety(services);
+
+  context.setTime(present);
+  await seedUnreadActivity(services, users, latestSubmissions);
   await services.database.updateTable('user_badges').set({ acknowledgedAt: present }).execute();
+  // No device is registered, so the push jobs end without sending.
+  await drainQueue(services, 'urgent');
 }

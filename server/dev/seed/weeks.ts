@@ -52,7 +52,7 @@ export const WEEKS: SeedSubmission[][] = [
     ['giulia_forno', 'margherita', 19],
     ['nonna_lu', 'marinara', 14],
     ['tomas', 'prosciutto-e-rucola', 16],
-    ['ana_bakes', 'pesto', 13],
+    ['ana_bakes', 'pesto', 10],
     ['crustpunk', 'pepperoni', 11],
     ['marta_b', 'heart-shaped', 10],
     ['jonas', 'funghi', 7],
