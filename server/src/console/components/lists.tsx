@@ -15,7 +15,7 @@ type PagedListProps = {
 };
 
 function EmptyState({ text, isCompact }: { text: string; isCompact?: boolean }) {
-  if (isCompact) return <p class="secondary">{text}</p>;
+  if (isCompact) return <p class="card secondary">{text}</p>;
   return (
     <div class="empty">
       <Mascot mood="sleeping" />

@@ -34,7 +34,7 @@ function RankedEntry({ submission, rank, newAccountVoteCount }: RankedEntryProps
           <p class="secondary">
             {formatCount(submission.voteCount, 'vote')}{' '}
             {newAccountVoteCount && (
-              <span class="tag">{newAccountVoteCount} from new accounts</span>
+              <span class="tag">{formatCount(newAccountVoteCount, 'new account')}</span>
             )}
           </p>
         </div>

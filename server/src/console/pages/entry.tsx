@@ -40,12 +40,12 @@ function VoterRow({ voter, isSelectable }: { voter: Voter; isSelectable: boolean
           <UserLink user={voter} />
         </div>
       </td>
-      <td>
+      <td data-label="Account age">
         {formatDuration(voter.joinedAt, voter.votedAt)}{' '}
         {Boolean(voter.isNewAccount) && <span class="tag alert">New</span>}
       </td>
-      <td>{formatTime(voter.votedAt)}</td>
-      <td>{voter.castVoteCount}</td>
+      <td data-label="Voted (UTC)">{formatTime(voter.votedAt)}</td>
+      <td data-label="Votes ever cast">{voter.castVoteCount}</td>
     </tr>
   );
 }
@@ -65,6 +65,10 @@ function Voters({ voters, isWeekOpen }: { voters: Voter[]; isWeekOpen: boolean }
             <p>
               The selected accounts are suspended and lose all their votes of this week, for good.
             </p>
+            {/* Required, so that Enter on a voter's checkbox cannot submit the form. */}
+            <label class="checkbox">
+              <input type="checkbox" required /> I have checked these accounts
+            </label>
             <button class="button primary">Suspend and remove votes</button>
           </div>
         </details>

@@ -8,9 +8,11 @@ import type { ModerationContext } from './moderation.js';
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_THEME_LENGTH = 200;
 
+const singleLineSchema = z.string().overwrite((text) => text.trim().replace(/\s+/g, ' '));
+
 export const challengeTextsSchema = z.object({
-  title: createTextSchema({ maxLength: MAX_TITLE_LENGTH }),
-  theme: createTextSchema({ maxLength: MAX_THEME_LENGTH }),
+  title: createTextSchema({ maxLength: MAX_TITLE_LENGTH }, singleLineSchema),
+  theme: createTextSchema({ maxLength: MAX_THEME_LENGTH }, singleLineSchema),
 });
 
 /** A text that is empty or equal to the catalogue's is not stored, so it stays translated. */

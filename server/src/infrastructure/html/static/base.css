@@ -1,4 +1,11 @@
-/* The font is under the SIL Open Font License; see OFL.txt. */
+/* Both fonts are under the SIL Open Font License; see the *-license.txt files. */
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  src: url('inter-latin.woff2');
+  font-display: swap;
+}
+
 @font-face {
   font-family: 'Bagel Fat One';
   src: url('bagel-fat-one-latin.ttf');

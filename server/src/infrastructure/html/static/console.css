@@ -244,6 +244,11 @@ blockquote {
   gap: 16px;
 }
 
+.card.secondary {
+  border-radius: 16px;
+  padding-block: 16px;
+}
+
 .empty {
   padding-block: 40px;
   color: var(--text-secondary);
@@ -388,9 +393,35 @@ td {
     flex: none;
   }
 
-  th,
+  /* Each row becomes a block, in which the cells carry their own labels. */
+  thead {
+    display: none;
+  }
+
+  tr {
+    display: block;
+    padding: 0 16px 12px;
+  }
+
+  tr + tr {
+    border-top: 1px solid var(--border);
+  }
+
   td {
-    padding-inline: 12px 4px;
-    font-size: 0.875rem;
+    display: block;
+    height: auto;
+    padding: 0;
+    border: 0;
+  }
+
+  td[data-label]::before {
+    content: attr(data-label);
+    display: inline-block;
+    width: 7.5rem;
+    color: var(--text-secondary);
+  }
+
+  .voter {
+    min-height: 48px;
   }
 }
