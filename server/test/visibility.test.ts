@@ -1,101 +1,163 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { routes } from '../src/api/routes.js';
+import { createComment, listNotifications, postComment } from './support/activity.js';
 import { expectProblem } from './support/assertions.js';
+import { createModerator } from './support/console.js';
 import {
   closeWeek,
   createSubmission,
   getCurrent,
-  getLeaderboard,
   postSubmission,
   postVote,
-  setHiddenColumn,
 } from './support/contest.js';
+import { createBlock, postReport } from './support/safety.js';
 import { useTestServer } from './support/test-server.js';
-import { createUsers, insertBlock } from './support/users.js';
+import { createUsers } from './support/users.js';
 
 const server = useTestServer();
-let viewer, author, submission;
+/** `author` owns `submission`, and wrote `comment` on the viewer's `ownSubmission`. */
+let viewer, author, submission, ownSubmission, comment;
 
 beforeEach(async () => {
   [viewer, author] = await createUsers(server, 2);
   submission = await createSubmission(author);
+  ownSubmission = await createSubmission(viewer);
+  comment = await createComment(author, ownSubmission);
 });
+
+async function hideContent() {
+  const moderator = await createModerator(server);
+  await moderator.runAction(`/entries/${submission.id}/hide`);
+  await moderator.runAction(`/comments/${comment.id}/hide`);
+}
+
+const get = (path) => viewer.api.get(path);
+
+async function getPodium() {
+  await closeWeek(server);
+  return get('/challenges/current');
+}
+
+/** The outcome of a JSON 200 is whether it contains the author's submission or comment. */
+function getOutcome({ status, type, text }) {
+  if (status !== 200 || type !== 'application/json') return status;
+  return [submission.id, comment.id, comment.body].some((part) => text.includes(part))
+    ? 'shown'
+    : 'omitted';
+}
+
+// operationId, variant, request, outcome: while visible, across a block, when hidden
+const CASES = [
+  ['listSubmissions', 'shuffle', () => get('/submissions'), 'shown', 'omitted', 'omitted'],
+  [
+    'listSubmissions',
+    'newest',
+    () => get('/submissions?order=newest'),
+    'shown',
+    'omitted',
+    'omitted',
+  ],
+  ['getLeaderboard', '', () => get('/leaderboard'), 'shown', 'omitted', 'omitted'],
+  ['getSubmission', '', () => get(`/submissions/${submission.id}`), 'shown', 404, 404],
+  ['getProfile', '', () => get(`/users/${author.id}`), 'omitted', 404, 'omitted'],
+  ['listHistory', '', () => get(`/users/${author.id}/submissions`), 'shown', 404, 'omitted'],
+  [
+    'listComments',
+    'their entry',
+    () => get(`/submissions/${submission.id}/comments`),
+    'omitted',
+    404,
+    404,
+  ],
+  [
+    'listComments',
+    'own entry',
+    () => get(`/submissions/${ownSubmission.id}/comments`),
+    'shown',
+    'omitted',
+    'omitted',
+  ],
+  ['listNotifications', '', () => get('/notifications'), 'shown', 'omitted', 'omitted'],
+  ['getPhotoFile', '', () => get(`/media/${submission.photos[0].key}/feed`), 200, 200, 404],
+  ['castVote', '', () => postVote(viewer, submission), 201, 404, 404],
+  ['createComment', '', () => postComment(viewer, submission, { body: 'Hi' }), 201, 404, 404],
+  [
+    'updateSubmission',
+    '',
+    () => viewer.api.patch(`/submissions/${submission.id}`).send({}),
+    404,
+    404,
+    404,
+  ],
+  ['deleteSubmission', '', () => viewer.api.delete(`/submissions/${submission.id}`), 404, 404, 404],
+  ['deleteComment', '', () => viewer.api.delete(`/comments/${comment.id}`), 404, 404, 404],
+  ['deleteVote', '', () => viewer.api.delete(`/submissions/${submission.id}/votes`), 405, 405, 405],
+  ['createReport', 'submission', () => postReport(viewer, 'submission', submission), 204, 204, 404],
+  ['createReport', 'comment', () => postReport(viewer, 'comment', comment), 204, 204, 404],
+  ['createReport', 'user', () => postReport(viewer, 'user', author), 204, 204, 204],
+  // Last, because it closes the week.
+  ['getCurrentChallenge', 'podium', getPodium, 'shown', 'omitted', 'omitted'],
+].map(([operationId, variant, send, visible, blocked, hidden]) => ({
+  operationId,
+  variant,
+  send,
+  outcomes: { visible, blocked, hidden },
+}));
 
 describe.each([
-  ['the viewer blocks the author', () => insertBlock(server, viewer, author)],
-  ['the author blocks the viewer', () => insertBlock(server, author, viewer)],
-  ['the submission is hidden', () => setHiddenColumn(server, submission, true)],
-])('when %s', (_name, conceal) => {
-  beforeEach(conceal);
-
-  test.each(['/submissions', '/submissions?order=newest', '/leaderboard'])(
-    '%s omits it',
-    async (path) => {
-      expect((await viewer.api.get(path).expect(200)).body.items).toEqual([]);
-    },
-  );
-
-  test('reading it answers 404', async () => {
-    expectProblem(await viewer.api.get(`/submissions/${submission.id}`), 404, 'not_found');
+  ['nothing is concealed', 'visible', () => undefined],
+  ['the viewer blocks the author', 'blocked', () => createBlock(viewer, author)],
+  ['the author blocks the viewer', 'blocked', () => createBlock(author, viewer)],
+  ['the content is hidden', 'hidden', hideContent],
+])('when %s', (_name, state, conceal) => {
+  beforeEach(async () => {
+    await conceal();
   });
 
-  test('voting for it answers 404', async () => {
-    expectProblem(await postVote(viewer, submission), 404, 'not_found');
+  test('each read and write route has the outcome of the table', async () => {
+    for (const { operationId, variant, send, outcomes } of CASES) {
+      expect.soft(getOutcome(await send()), `${operationId} ${variant}`).toBe(outcomes[state]);
+    }
   });
 
-  test("last week's podium omits it", async () => {
-    await closeWeek(server);
+  test('the unread count agrees with the notification list', async () => {
+    const { items, unreadCount } = await listNotifications(viewer);
 
-    expect((await getCurrent(viewer)).lastResults.podium).toEqual([]);
+    expect(unreadCount).toBe(items.length);
+    expect((await getCurrent(viewer)).viewer.unreadNotificationCount).toBe(items.length);
   });
 });
 
-test.each(['', '/submissions'])('/users/:id%s answers 404 across a block', async (suffix) => {
-  await insertBlock(server, author, viewer);
+test('the table covers every route with a path parameter', () => {
+  const operationIds = routes
+    .filter(({ path }) => path.includes(':'))
+    .map((route) => route.operationId);
 
-  expectProblem(await viewer.api.get(`/users/${author.id}${suffix}`), 404, 'not_found');
-  expectProblem(await author.api.get(`/users/${viewer.id}${suffix}`), 404, 'not_found');
+  expect(CASES.map(({ operationId }) => operationId)).toEqual(expect.arrayContaining(operationIds));
 });
 
-describe('a hidden submission', () => {
-  beforeEach(() => setHiddenColumn(server, submission, true));
+describe('for its author, a hidden submission', () => {
+  beforeEach(hideContent);
 
-  test("still uses its author's one submission of the week", async () => {
+  test('still uses the one submission of the week', async () => {
     expect((await getCurrent(author)).viewer.submission).toEqual({
       id: submission.id,
       isHidden: true,
     });
-    await author.api.delete(`/submissions/${submission.id}`).expect(404);
     expectProblem(await postSubmission(author), 409, 'already_submitted');
   });
 
-  test('is in the history for its author only, without a photo', async () => {
-    const path = `/users/${author.id}/submissions`;
-
-    expect((await author.api.get(path)).body.items).toMatchObject([
-      { isHidden: true, photo: null },
-    ]);
-    expect((await viewer.api.get(path)).body.items).toEqual([]);
-  });
-
-  test('has photo URLs that answer 404', async () => {
+  test.each(['get', 'patch', 'delete'])('answers %s with 404', async (method) => {
     expectProblem(
-      await server.guest.get(`/media/${submission.photos[0].key}/feed`),
+      await author.api[method](`/submissions/${submission.id}`).send({}),
       404,
       'not_found',
     );
   });
-});
 
-test("a deleted user's submission remains only as an anonymous leaderboard row", async () => {
-  await closeWeek(server);
-  await server.database
-    .updateTable('users')
-    .set({ handle: null, deletedAt: server.clock.now() })
-    .where('id', '=', author.id)
-    .execute();
+  test('is in the history without a photo', async () => {
+    const { body } = await author.api.get(`/users/${author.id}/submissions`);
 
-  const { items } = await getLeaderboard(viewer, { challengeId: submission.challengeId });
-
-  expect(items).toMatchObject([{ rank: 1, author: { handle: null }, photo: null }]);
-  await viewer.api.get(`/submissions/${submission.id}`).expect(404);
+    expect(body.items).toMatchObject([{ isHidden: true, photo: null }]);
+  });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createModerator } from '../support/console.js';
 import {
   expectCountersToMatchRows,
   getLeaderboard,
@@ -30,11 +31,7 @@ async function expectLeaderboardsToMatch({ model }) {
   for (const { id, weekNumber } of (await listChallengeRows(server)).slice(0, model.weekNumber)) {
     const { items } = await getLeaderboard(observer, { challengeId: id });
     expect(items.map((row) => [row.rank, row.submissionId, row.voteCount])).toEqual(
-      rankWeek(model, weekNumber).map((item, index) => [
-        index + 1,
-        item.id,
-        item.voterIndexes.size,
-      ]),
+      rankWeek(model, weekNumber).map((item, index) => [index + 1, item.id, item.voters.size]),
     );
   }
 }
@@ -46,6 +43,7 @@ test('random weeks give the ranks, counters, points and badges of the reference 
     const context = {
       server,
       model: createModel(USER_COUNT),
+      moderator: await createModerator(server),
       users: await createUsers(server, USER_COUNT),
     };
 
