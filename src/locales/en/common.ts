@@ -6,6 +6,9 @@ export const common = {
   done: 'Done',
   tryAgain: 'Try again',
   loading: 'Loading',
+  moreOptions: 'More options',
+  openSettings: 'Open Settings',
+  you: 'You',
   deletedUser: 'deleted baker',
   week: 'Week {{weekNumber}}',
   votes_one: '{{count, number}} vote',
@@ -34,9 +37,13 @@ export const common = {
   },
   loadError: {
     title: 'That didn’t load',
-    body: 'Something went wrong on our side. Give it another go.',
     nextPage: 'We couldn’t load any more.',
     refresh: 'We couldn’t refresh. Try again in a moment.',
+  },
+  discardChanges: {
+    title: 'Discard your changes?',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
   },
   crash: {
     title: 'We burnt this one',

@@ -25,7 +25,6 @@ export const home = {
     emptyBody: 'The oven is hot and the table is empty.',
   },
   card: {
-    you: 'You',
     menu: 'More options for the pizza by {{handle}}',
     vote_one: 'Vote for {{handle}}, {{count, number}} vote',
     vote_other: 'Vote for {{handle}}, {{count, number}} votes',

@@ -3,7 +3,6 @@ export const leaderboard = {
   live: 'Live',
   final: 'Final',
   period: { label: 'Weeks to show', current: 'This week', past: 'Past weeks' },
-  you: 'You',
   rowLabel_one: '{{rank}} place, {{handle}}, {{count, number}} vote',
   rowLabel_other: '{{rank}} place, {{handle}}, {{count, number}} votes',
   ownRowLabel_one: '{{rank}} place, your pizza, {{count, number}} vote',

@@ -33,7 +33,6 @@ export const notifications = {
     results: 'Results',
     undetermined: 'Notifications aren’t on yet for this phone.',
     denied: 'Notifications are off in your phone’s settings.',
-    openSettings: 'Open Settings',
     offline: 'You can change these when you’re back online.',
     loadError: 'We couldn’t load your choices.',
   },

@@ -1,6 +1,4 @@
 export const profile = {
-  settings: 'Settings',
-  moreOptions: 'More options',
   bakingSince: 'Baking since {{month}}',
   // Each caption stands below its number.
   stats: {

@@ -41,6 +41,5 @@ export const safety = {
   hidden: {
     title: 'Your pizza was hidden',
     body: 'A moderator took it out of the contest. It earns no points, and still counts as your entry for that week. If that’s a mistake, write to us.',
-    contactLink: 'Rules, privacy and contact',
   },
 };

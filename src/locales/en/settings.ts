@@ -1,17 +1,13 @@
 export const settings = {
   title: 'Settings',
   general: 'General',
-  blockedUsers: 'Blocked bakers',
   countAtLeast: '{{value, number}}+',
   release: 'Version {{release}}',
   profile: {
     title: 'Edit profile',
     edit: 'Edit handle and photo',
     saved: 'Profile saved',
-    discardTitle: 'Discard your changes?',
     discardBody: 'Your handle and photo will stay as they were.',
-    discard: 'Discard changes',
-    keepEditing: 'Keep editing',
   },
   language: {
     title: 'Language',

@@ -8,7 +8,6 @@ export const submission = {
   },
   byline: '{{oven}} · {{age}}',
   openProfile: 'Opens their profile',
-  options: 'More options',
   voteUnit_one: 'vote',
   voteUnit_other: 'votes',
   finalRank: 'Finished {{rank}} in week {{weekNumber}}',
@@ -52,7 +51,5 @@ export const submission = {
   viewer: {
     counter: '{{position}} of {{photoCount}}',
     photo: 'Photo {{position}} of {{photoCount}} of the pizza by {{handle}}',
-    previous: 'Previous photo',
-    next: 'Next photo',
   },
 };

@@ -21,12 +21,9 @@ export const submit = {
     removeConfirm: 'Remove photo',
   },
   fields: {
-    ingredients: 'Ingredients',
     ingredientsPlaceholder: 'Flour, sauce, cheese, toppings…',
     ingredientsRequired: 'Tell us what’s on your pizza.',
-    oven: 'Oven',
     ovenRequired: 'Choose the oven you baked it in.',
-    description: 'Description',
     descriptionPlaceholder: 'The dough, the bake, the story behind it…',
     tooLong_one: 'That’s {{count, number}} character too many.',
     tooLong_other: 'That’s {{count, number}} characters too many.',
@@ -44,7 +41,6 @@ export const submit = {
     useForWeek: 'Use it for week {{weekNumber}}',
   },
   upload: {
-    submit: 'Submit your pizza',
     retry: 'Retry',
     photo: 'Uploading photo {{position, number}} of {{photoCount, number}}',
     posting: 'Entering the contest',
@@ -54,7 +50,6 @@ export const submit = {
     photoRefused: 'We couldn’t accept photo {{position, number}}. Remove it and try another.',
     offline: 'You’re offline. You can submit once you’re back online.',
     closed: 'This week’s challenge has closed. Your draft is safe for the next one.',
-    viewEntry: 'View your entry',
   },
   edit: {
     title: 'Edit your entry',
@@ -65,10 +60,7 @@ export const submit = {
     closed: 'This week’s challenge has closed, so your entry can’t be changed any more.',
     unavailableTitle: 'You can’t edit this entry',
     unavailableBody: 'It was removed, or it belongs to another baker.',
-    discardTitle: 'Discard your changes?',
     discardBody: 'Your entry will stay as it was.',
-    discard: 'Discard changes',
-    keepEditing: 'Keep editing',
   },
   camera: {
     guide: {
@@ -85,7 +77,6 @@ export const submit = {
     captureFailed: 'That photo didn’t take. Try again.',
   },
   source: {
-    openSettings: 'Open Settings',
     camera: {
       deniedTitle: 'The camera is off',
       deniedBody: {

@@ -30,7 +30,7 @@ export function MenuSheet({ title, actions, ...sheetProps }: MenuSheetProps) {
           <ListRow key={action.label} {...action} onPress={() => runAction(action)} />
         ))}
       </ListGroup>
-      <Button variant="plain" label={t('components.cancel')} onPress={sheetProps.onClose} />
+      <Button variant="plain" label={t('common.cancel')} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
     <MascotMessage
       mood="worried"
       title={t('common.loadError.title')}
-      body={t('common.loadError.body')}
+      body={t('errors.internal_error')}
       action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: () => void query.refetch() }}
     />
   );

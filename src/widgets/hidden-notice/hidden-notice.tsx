@@ -34,7 +34,7 @@ export function HiddenNotice({ style }: { style?: StyleProp<ViewStyle> }) {
         </AppText>
         <TextButton
           role="link"
-          label={contactEmail ?? t('safety.hidden.contactLink')}
+          label={contactEmail ?? t('settings.legal.title')}
           onPress={contactEmail ? composeEmail : openContactPage}
         />
       </View>

@@ -59,10 +59,10 @@ export function ProfileForm({
       />
       <DiscardGuard
         isEnabled={savedProfile.handle !== null && form.hasUnsavedChanges}
-        title={t('settings.profile.discardTitle')}
+        title={t('common.discardChanges.title')}
         body={t('settings.profile.discardBody')}
-        discardLabel={t('settings.profile.discard')}
-        keepLabel={t('settings.profile.keepEditing')}
+        discardLabel={t('common.discardChanges.confirm')}
+        keepLabel={t('common.discardChanges.cancel')}
       />
     </FormScreen>
   );

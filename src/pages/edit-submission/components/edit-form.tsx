@@ -71,10 +71,10 @@ export function EditForm({ submission }: { submission: Schemas['Submission'] }) 
       <SubmissionFields form={form} isDisabled={update.isPending} />
       <DiscardGuard
         isEnabled={hasChanges && !update.isSuccess}
-        title={t('submit.edit.discardTitle')}
+        title={t('common.discardChanges.title')}
         body={t('submit.edit.discardBody')}
-        discardLabel={t('submit.edit.discard')}
-        keepLabel={t('submit.edit.keepEditing')}
+        discardLabel={t('common.discardChanges.confirm')}
+        keepLabel={t('common.discardChanges.cancel')}
       />
     </FormScreen>
   );

@@ -26,7 +26,7 @@ export function PhotoPager({ activeIndex, photoCount, onIndexChange }: PhotoPage
       <IconButton
         icon="chevron-back"
         variant="onPhoto"
-        label={t('submission.viewer.previous')}
+        label={t('home.carousel.previousPhoto')}
         isDisabled={activeIndex === 0}
         onPress={() => onIndexChange(activeIndex - 1)}
         style={styles.button}
@@ -37,7 +37,7 @@ export function PhotoPager({ activeIndex, photoCount, onIndexChange }: PhotoPage
       <IconButton
         icon="chevron-forward"
         variant="onPhoto"
-        label={t('submission.viewer.next')}
+        label={t('home.carousel.nextPhoto')}
         isDisabled={activeIndex === photoCount - 1}
         onPress={() => onIndexChange(activeIndex + 1)}
         style={styles.button}

@@ -7,7 +7,7 @@ export function SettingsButton() {
   return (
     <IconButton
       icon="settings-outline"
-      label={t('profile.settings')}
+      label={t('settings.title')}
       variant="background"
       onPress={() => router.navigate('/settings')}
     />

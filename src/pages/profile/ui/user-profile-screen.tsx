@@ -42,7 +42,7 @@ export function UserProfileScreen({ userId }: { userId: string }) {
             {!isViewer && profile && (
               <IconButton
                 icon="ellipsis-horizontal"
-                label={t('profile.moreOptions')}
+                label={t('common.moreOptions')}
                 variant="background"
                 onPress={() => setIsMenuOpen(true)}
               />

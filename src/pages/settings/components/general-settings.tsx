@@ -26,7 +26,7 @@ export function GeneralSettings() {
       <ListRow
         hasChevron
         icon="ban-outline"
-        label={t('settings.blockedUsers')}
+        label={t('safety.blockedUsers.title')}
         value={blockedCount > 0 ? t(countKey, { value: blockedCount }) : undefined}
         onPress={() => router.navigate('/settings/blocked')}
       />

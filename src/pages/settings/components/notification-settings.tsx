@@ -49,7 +49,7 @@ function PermissionRow() {
     <NoticeRow
       icon="notifications-off-outline"
       message={t(`notifications.settings.${status}`)}
-      action={t(isDenied ? 'notifications.settings.openSettings' : 'notifications.prompt.allow')}
+      action={t(isDenied ? 'common.openSettings' : 'notifications.prompt.allow')}
       onPress={isDenied ? () => void openSystemSettings() : requestPermission}
     />
   );

@@ -44,10 +44,7 @@ function AlreadyEntered({ id, isHidden }: { id: string; isHidden: boolean }) {
     <>
       <InlineAlert tone="info" message={t('errors.already_submitted')} />
       {!isHidden && (
-        <Button
-          label={t('submit.upload.viewEntry')}
-          onPress={() => router.replace(`/submissions/${id}`)}
-        />
+        <Button label={t('home.viewEntry')} onPress={() => router.replace(`/submissions/${id}`)} />
       )}
     </>
   );
@@ -87,7 +84,7 @@ function SubmitAction({
     return (
       <>
         <InlineAlert tone="info" icon="time-outline" message={t('submit.upload.closed')} />
-        <Button label={t('submit.upload.submit')} isDisabled />
+        <Button label={t('home.submit')} isDisabled />
       </>
     );
   }
@@ -107,7 +104,7 @@ function SubmitAction({
         />
       )}
       <Button
-        label={upload.error ? t('submit.upload.retry') : t('submit.upload.submit')}
+        label={upload.error ? t('submit.upload.retry') : t('home.submit')}
         icon={upload.error ? 'refresh' : undefined}
         isDisabled={!isOnline || isConverting}
         onPress={onSubmit}

@@ -27,7 +27,7 @@ export function SourceProblemSheet({
     denied: {
       title: t(`submit.source.${source}.deniedTitle`),
       body: t(`submit.source.${source}.deniedBody.${subject}`),
-      confirm: { label: t('submit.source.openSettings'), onPress: () => void openSystemSettings() },
+      confirm: { label: t('common.openSettings'), onPress: () => void openSystemSettings() },
     },
     failed: {
       title: t(`submit.source.${source}.failedTitle`),

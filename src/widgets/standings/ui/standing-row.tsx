@@ -49,7 +49,7 @@ export function StandingRow({ row }: { row: Schemas['LeaderboardRow'] }) {
         </AppText>
         {isViewer && (
           <AppText variant="captionStrong" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t('leaderboard.you')}
+            {t('common.you')}
           </AppText>
         )}
       </AuthorLink>

@@ -20,7 +20,7 @@ export function SubmissionFields({ form, isDisabled }: SubmissionFieldsProps) {
       <form.Field name="ingredients">
         {({ state, handleChange }) => (
           <CountedTextField
-            label={t('submit.fields.ingredients')}
+            label={t('submission.details.ingredients')}
             placeholder={t('submit.fields.ingredientsPlaceholder')}
             style={styles.ingredients}
             value={state.value}
@@ -34,8 +34,8 @@ export function SubmissionFields({ form, isDisabled }: SubmissionFieldsProps) {
       <form.Field name="ovenType">
         {({ state, handleChange }) => (
           <View style={styles.field}>
-            <FieldLabel label={t('submit.fields.oven')} />
-            <ChipGroup label={t('submit.fields.oven')}>
+            <FieldLabel label={t('submission.details.oven')} />
+            <ChipGroup label={t('submission.details.oven')}>
               {OVEN_TYPES.map((ovenType) => (
                 <Chip
                   key={ovenType}
@@ -53,7 +53,7 @@ export function SubmissionFields({ form, isDisabled }: SubmissionFieldsProps) {
       <form.Field name="description">
         {({ state, handleChange }) => (
           <CountedTextField
-            label={t('submit.fields.description')}
+            label={t('submission.details.description')}
             isOptional
             placeholder={t('submit.fields.descriptionPlaceholder')}
             value={state.value}

@@ -1,0 +1,86 @@
+export const auth = {
+  connectionLost: 'Die Verbindung ist abgebrochen. Versuch es noch mal.',
+  suspended: 'Dieses Konto wurde gesperrt. Wenn das ein Irrtum ist, schreib an {{email}}.',
+  terms:
+    'Wenn du fortfährst, akzeptierst du\n<rules>Regeln</rules> und <privacy>Datenschutzerklärung</privacy>.',
+  welcome: {
+    tagline: 'Jede Woche eine selbst gemachte Pizza.\nEure Stimmen entscheiden.',
+    apple: 'Mit Apple fortfahren',
+    google: 'Weiter mit Google',
+    email: 'Weiter mit E-Mail',
+  },
+  signIn: {
+    title: 'Willkommen zurück',
+    body: 'Der Ofen ist noch warm.',
+    action: 'Anmelden',
+    forgotPassword: 'Passwort vergessen?',
+  },
+  signUp: {
+    title: 'Setz dich dazu',
+    body: 'Kostenlos und nur für Hobbyküchen.',
+    action: 'Registrieren',
+  },
+  modeLabel: 'Anmelden oder Konto erstellen',
+  email: {
+    label: 'E-Mail',
+    invalid: 'Das sieht nicht nach einer E-Mail-Adresse aus.',
+  },
+  password: {
+    label: 'Passwort',
+    show: 'Passwort anzeigen',
+    hide: 'Passwort verbergen',
+    tooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
+    ruleMet: '{{rule}}: erfüllt',
+    ruleUnmet: '{{rule}}: noch offen',
+    allRulesMet: 'Dein Passwort erfüllt alle Regeln.',
+    rules: {
+      minLength: 'Mindestens {{minLength}} Zeichen',
+      uppercase: 'Ein Großbuchstabe',
+      lowercase: 'Ein Kleinbuchstabe',
+      digit: 'Eine Ziffer',
+      noSpaces: 'Keine Leerzeichen',
+    },
+  },
+  code: {
+    label: '{{length}}-stelliger Code',
+    sending: 'Code wird gesendet …',
+    resend: 'Neuen Code senden',
+    resendIn: 'Neuer Code in {{seconds}} s',
+  },
+  verification: {
+    title: 'Bestätige deine E-Mail',
+    body: 'Nur einmal, damit die Abstimmung fair bleibt. Gib den neuesten Code ein, den wir an {{email}} geschickt haben.',
+    bodyNoEmail:
+      'Nur einmal, damit die Abstimmung fair bleibt. Gib den neuesten Code aus unserer E-Mail ein.',
+    confirm: 'Bestätigen',
+  },
+  passwordReset: {
+    requestTitle: 'Passwort vergessen?',
+    requestBody: 'Kommt vor. Wir mailen dir einen Code, mit dem du ein neues festlegst.',
+    sendCode: 'Code senden',
+    title: 'Schau in dein Postfach',
+    body: 'Falls es für {{email}} ein Konto gibt, ist ein Code unterwegs. Er gilt 15 Minuten.',
+    newPassword: 'Neues Passwort',
+    submit: 'Speichern und anmelden',
+  },
+  profileSetup: {
+    title: 'Wer backt denn da?',
+    body: 'Das sehen die anderen neben deinen Pizzen.',
+  },
+  handle: {
+    label: 'Profilname',
+    hint: '{{minLength}} bis {{maxLength}} Zeichen: a–z, 0–9 und _',
+    invalid: 'Verwende {{minLength}} bis {{maxLength}} Zeichen aus a–z, 0–9 und _.',
+    available: '@{{handle}} ist noch frei.',
+    taken: '@{{handle}} ist vergeben. Versuch einen anderen.',
+    unknown: 'Wir können den Namen gerade nicht prüfen. Das holen wir beim Speichern nach.',
+  },
+  photo: {
+    title: 'Profilbild',
+    add: 'Foto hinzufügen (optional)',
+    change: 'Foto ändern',
+    camera: 'Foto aufnehmen',
+    library: 'Aus Galerie wählen',
+    remove: 'Foto entfernen',
+  },
+};

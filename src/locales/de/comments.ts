@@ -1,0 +1,32 @@
+export const comments = {
+  title: 'Kommentare',
+  count_one: '{{count, number}} Kommentar',
+  count_other: '{{count, number}} Kommentare',
+  showEarlier: 'Ältere Kommentare anzeigen',
+  empty: 'Noch keine Kommentare. Mach den Anfang und sag was Nettes.',
+  loading: 'Kommentare werden geladen',
+  loadError: 'Wir konnten die Kommentare nicht laden.',
+  offline: 'Die Kommentare laden, sobald du wieder online bist.',
+  options: 'Optionen für den Kommentar von {{handle}}',
+  composer: {
+    label: 'Kommentar',
+    placeholder: 'Kommentieren …',
+    offline: 'Du bist offline. Senden geht, sobald du wieder online bist.',
+    tooLong: 'Ein Kommentar darf bis zu {{maxLength}} Zeichen haben.',
+    send: 'Kommentar senden',
+    sending: 'Dein Kommentar wird gesendet',
+    sent: 'Kommentar gesendet.',
+    notSent: 'Wir konnten deinen Kommentar nicht senden. Versuch es noch mal.',
+  },
+  delete: {
+    title: 'Kommentar löschen?',
+    confirm: 'Kommentar löschen',
+    done: 'Dein Kommentar wurde gelöscht.',
+  },
+  discard: {
+    title: 'Kommentar verwerfen?',
+    body: 'Du hast ihn noch nicht gesendet.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiterschreiben',
+  },
+};

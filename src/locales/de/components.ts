@@ -1,0 +1,6 @@
+export const components = {
+  back: 'Zurück',
+  close: 'Schließen',
+  optional: 'optional',
+  characterCount: '{{length}} von {{maxLength}} Zeichen',
+};

@@ -1,0 +1,55 @@
+export const submission = {
+  ovenTypes: {
+    homeOven: 'Backofen',
+    pizzaOven: 'Pizzaofen',
+    woodFired: 'Holzofen',
+    grill: 'Grill',
+    other: 'Anderer Ofen',
+  },
+  byline: '{{oven}} · {{age}}',
+  openProfile: 'Öffnet das Profil',
+  voteUnit_one: 'Stimme',
+  voteUnit_other: 'Stimmen',
+  finalRank: '{{rank}} Platz in Woche {{weekNumber}}',
+  unavailable: {
+    title: 'Diese Pizza gibt es nicht mehr',
+    body: 'Sie wurde vielleicht gelöscht oder entfernt.',
+    action: 'Zu den Pizzen der Woche',
+  },
+  details: {
+    show: 'Details',
+    title: 'So wurde sie gemacht',
+    ingredients: 'Zutaten',
+    oven: 'Ofen',
+    description: 'Beschreibung',
+  },
+  vote: {
+    status: {
+      available: 'Abstimmen',
+      voted: 'Abgestimmt',
+      own: 'Deine Pizza',
+      closed: 'Beendet',
+      offline: 'Offline',
+    },
+    question: 'Deine Stimme ist endgültig.\nFür diese Pizza stimmen?',
+    confirm: 'Für {{handle}} stimmen',
+    cancel: 'Noch nicht',
+    counted_one: 'Deine Stimme zählt. Diese Pizza hat {{count, number}} Stimme.',
+    counted_other: 'Deine Stimme zählt. Diese Pizza hat {{count, number}} Stimmen.',
+  },
+  own: {
+    title: 'Deine Pizza',
+    closed: 'Die Woche ist beendet, dein Beitrag lässt sich nicht mehr ändern.',
+    edit: 'Details bearbeiten',
+    delete: 'Beitrag löschen',
+    deleteTitle: 'Beitrag löschen?',
+    deleteBody:
+      'Stimmen, Kommentare und die Punkte fürs Mitmachen gehen verloren. Bis die Woche endet, kannst du neu einreichen.',
+    keep: 'Behalten',
+    deleted: 'Dein Beitrag wurde gelöscht.',
+  },
+  viewer: {
+    counter: '{{position}} von {{photoCount}}',
+    photo: 'Foto {{position}} von {{photoCount}} der Pizza von {{handle}}',
+  },
+};

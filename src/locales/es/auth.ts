@@ -1,0 +1,86 @@
+export const auth = {
+  connectionLost: 'Se ha cortado la conexión. Inténtalo de nuevo.',
+  suspended: 'Esta cuenta está suspendida. Si crees que es un error, escribe a {{email}}.',
+  terms:
+    'Al continuar, aceptas las\n<rules>bases</rules> y la <privacy>política de privacidad</privacy>.',
+  welcome: {
+    tagline: 'Una pizza casera por semana.\nTus votos deciden quién gana.',
+    apple: 'Continuar con Apple',
+    google: 'Continuar con Google',
+    email: 'Continuar con correo',
+  },
+  signIn: {
+    title: '¡Hola de nuevo!',
+    body: 'El horno sigue caliente.',
+    action: 'Entrar',
+    forgotPassword: '¿Has olvidado la contraseña?',
+  },
+  signUp: {
+    title: 'Siéntate a la mesa',
+    body: 'Gratis y solo para quien cocina en casa.',
+    action: 'Crear cuenta',
+  },
+  modeLabel: 'Entrar o crear una cuenta',
+  email: {
+    label: 'Correo electrónico',
+    invalid: 'Eso no parece una dirección de correo.',
+  },
+  password: {
+    label: 'Contraseña',
+    show: 'Mostrar contraseña',
+    hide: 'Ocultar contraseña',
+    tooLong: 'Usa {{maxLength}} caracteres como máximo.',
+    ruleMet: '{{rule}}: listo',
+    ruleUnmet: '{{rule}}: todavía no',
+    allRulesMet: 'Tu contraseña cumple todas las reglas.',
+    rules: {
+      minLength: 'Al menos {{minLength}} caracteres',
+      uppercase: 'Una mayúscula',
+      lowercase: 'Una minúscula',
+      digit: 'Un número',
+      noSpaces: 'Sin espacios',
+    },
+  },
+  code: {
+    label: 'Código de {{length}} dígitos',
+    sending: 'Enviando el código…',
+    resend: 'Enviar otro código',
+    resendIn: 'Otro código en {{seconds}} s',
+  },
+  verification: {
+    title: 'Confirma tu correo',
+    body: 'Solo una vez, para que la votación sea justa. Escribe el último código que enviamos a {{email}}.',
+    bodyNoEmail:
+      'Solo una vez, para que la votación sea justa. Escribe el último código que te enviamos por correo.',
+    confirm: 'Confirmar',
+  },
+  passwordReset: {
+    requestTitle: '¿Has olvidado la contraseña?',
+    requestBody: 'Cosas que pasan. Te enviamos un código por correo para que elijas otra.',
+    sendCode: 'Enviar código',
+    title: 'Revisa tu correo',
+    body: 'Si {{email}} tiene cuenta, el código va en camino. Vale durante 15 minutos.',
+    newPassword: 'Nueva contraseña',
+    submit: 'Guardar y entrar',
+  },
+  profileSetup: {
+    title: '¿Quién hornea?',
+    body: 'Esto es lo que aparece junto a tus pizzas.',
+  },
+  handle: {
+    label: 'Nombre de usuario',
+    hint: 'De {{minLength}} a {{maxLength}} caracteres: a–z, 0–9 y _',
+    invalid: 'Usa de {{minLength}} a {{maxLength}} caracteres, solo a–z, 0–9 y _.',
+    available: '@{{handle}} está disponible.',
+    taken: '@{{handle}} ya está en uso. Prueba otro.',
+    unknown: 'Ahora no podemos comprobar este nombre. Lo haremos cuando guardes.',
+  },
+  photo: {
+    title: 'Foto de perfil',
+    add: 'Añadir foto (opcional)',
+    change: 'Cambiar foto',
+    camera: 'Hacer una foto',
+    library: 'Elegir de la galería',
+    remove: 'Quitar foto',
+  },
+};

@@ -1,0 +1,32 @@
+export const comments = {
+  title: 'Comentarios',
+  count_one: '{{count, number}} comentario',
+  count_other: '{{count, number}} comentarios',
+  showEarlier: 'Ver comentarios anteriores',
+  empty: 'Aún no hay comentarios. Empieza tú con algo bonito.',
+  loading: 'Cargando comentarios',
+  loadError: 'No hemos podido cargar los comentarios.',
+  offline: 'Los comentarios se cargarán cuando vuelva la conexión.',
+  options: 'Opciones del comentario de {{handle}}',
+  composer: {
+    label: 'Comentario',
+    placeholder: 'Añade un comentario…',
+    offline: 'No tienes conexión. Podrás enviarlo cuando vuelva.',
+    tooLong: 'Un comentario puede tener hasta {{maxLength}} caracteres.',
+    send: 'Enviar comentario',
+    sending: 'Enviando tu comentario',
+    sent: 'Comentario enviado.',
+    notSent: 'No hemos podido enviar tu comentario. Inténtalo de nuevo.',
+  },
+  delete: {
+    title: '¿Eliminar tu comentario?',
+    confirm: 'Eliminar comentario',
+    done: 'Tu comentario se ha eliminado.',
+  },
+  discard: {
+    title: '¿Descartar el comentario?',
+    body: 'Todavía no lo has enviado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir escribiendo',
+  },
+};

@@ -1,0 +1,55 @@
+export const submission = {
+  ovenTypes: {
+    homeOven: 'Horno de casa',
+    pizzaOven: 'Horno de pizza',
+    woodFired: 'Horno de leña',
+    grill: 'Parrilla',
+    other: 'Otro',
+  },
+  byline: '{{oven}} · {{age}}',
+  openProfile: 'Abre su perfil',
+  voteUnit_one: 'voto',
+  voteUnit_other: 'votos',
+  finalRank: '{{rank}} posición en la semana {{weekNumber}}',
+  unavailable: {
+    title: 'Esta pizza ya no está disponible',
+    body: 'Puede que se haya eliminado o retirado.',
+    action: 'Ver las pizzas de la semana',
+  },
+  details: {
+    show: 'Ver detalles',
+    title: 'Cómo se hizo',
+    ingredients: 'Ingredientes',
+    oven: 'Horno',
+    description: 'Descripción',
+  },
+  vote: {
+    status: {
+      available: 'Votar',
+      voted: 'Votada',
+      own: 'Tu pizza',
+      closed: 'Votación cerrada',
+      offline: 'Sin conexión',
+    },
+    question: 'El voto es definitivo.\n¿Votar por esta pizza?',
+    confirm: 'Votar por {{handle}}',
+    cancel: 'Todavía no',
+    counted_one: 'Voto registrado. Esta pizza tiene {{count, number}} voto.',
+    counted_other: 'Voto registrado. Esta pizza tiene {{count, number}} votos.',
+  },
+  own: {
+    title: 'Tu pizza',
+    closed: 'La semana ha terminado, así que ya no puedes cambiar tu participación.',
+    edit: 'Editar detalles',
+    delete: 'Eliminar participación',
+    deleteTitle: '¿Eliminar tu participación?',
+    deleteBody:
+      'Perderás sus votos, sus comentarios y los puntos por participar. Puedes volver a participar hasta que termine la semana.',
+    keep: 'Conservarla',
+    deleted: 'Tu participación se ha eliminado.',
+  },
+  viewer: {
+    counter: '{{position}} de {{photoCount}}',
+    photo: 'Foto {{position}} de {{photoCount}} de la pizza de {{handle}}',
+  },
+};

@@ -1,0 +1,32 @@
+export const comments = {
+  title: 'Commentaires',
+  count_one: '{{count, number}} commentaire',
+  count_other: '{{count, number}} commentaires',
+  showEarlier: 'Voir les commentaires précédents',
+  empty: 'Pas encore de commentaire. Lance-toi avec un mot gentil.',
+  loading: 'Chargement des commentaires',
+  loadError: 'Impossible de charger les commentaires.',
+  offline: 'Les commentaires s’afficheront dès le retour du réseau.',
+  options: 'Options du commentaire de {{handle}}',
+  composer: {
+    label: 'Commentaire',
+    placeholder: 'Ton commentaire…',
+    offline: 'Tu es hors ligne. Tu pourras l’envoyer au retour du réseau.',
+    tooLong: 'Un commentaire peut contenir {{maxLength}} caractères au maximum.',
+    send: 'Envoyer le commentaire',
+    sending: 'Envoi de ton commentaire',
+    sent: 'Commentaire envoyé.',
+    notSent: 'Impossible d’envoyer ton commentaire. Réessaie.',
+  },
+  delete: {
+    title: 'Supprimer ton commentaire ?',
+    confirm: 'Supprimer le commentaire',
+    done: 'Ton commentaire a été supprimé.',
+  },
+  discard: {
+    title: 'Abandonner ce commentaire ?',
+    body: 'Tu ne l’as pas encore envoyé.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer à écrire',
+  },
+};

@@ -1,0 +1,6 @@
+export const components = {
+  back: 'Retour',
+  close: 'Fermer',
+  optional: 'facultatif',
+  characterCount: 'Caractères : {{length}} sur {{maxLength}}',
+};

@@ -1,0 +1,48 @@
+export const safety = {
+  menuLabel: 'Signaler ou bloquer',
+  report: {
+    title: {
+      submission: 'Signaler cette pizza',
+      comment: 'Signaler ce commentaire',
+      user: 'Signaler ce profil',
+    },
+    body: 'La personne ne saura pas qui l’a signalée.',
+    reasonLabel: 'Motif',
+    reasons: {
+      notHomemade: 'Pas faite maison',
+      offensive: 'Contenu offensant',
+      spam: 'Spam',
+      notPizza: 'Pas une pizza',
+      other: 'Autre',
+    },
+    noteLabel: 'Quel est le problème ?',
+    notePlaceholder: 'Décris à la modération ce que tu as vu',
+    noteTooLong: 'Utilise {{maxLength, number}} caractères au maximum.',
+    send: 'Envoyer le signalement',
+    thanksTitle: 'Merci',
+    thanksBody:
+      'La modération va regarder. Grâce aux signalements comme le tien, Fornada reste convivial et équitable.',
+  },
+  block: {
+    action: 'Bloquer {{handle}}',
+    title: 'Bloquer ce profil ?',
+    body: '{{handle}} et toi ne verrez plus vos pizzas, commentaires et profils respectifs. On ne lui dira rien, et tu peux lever le blocage dans les Réglages.',
+    confirm: 'Bloquer',
+    success: 'Tu as bloqué {{handle}}.',
+  },
+  blockedUsers: {
+    title: 'Profils bloqués',
+    explanation:
+      'Ces personnes et toi ne voyez pas vos pizzas, commentaires et profils respectifs.',
+    unblock: 'Débloquer',
+    unblockLabel: 'Débloquer {{handle}}',
+    success: 'Tu as débloqué {{handle}}.',
+    emptyTitle: 'Aucun profil bloqué',
+    emptyBody:
+      'Si une personne t’importune, bloque-la depuis sa pizza, son commentaire ou son profil.',
+  },
+  hidden: {
+    title: 'Ta pizza a été masquée',
+    body: 'La modération l’a retirée du concours. Elle ne rapporte aucun point, mais compte comme ta participation de la semaine. Si c’est une erreur, écris-nous.',
+  },
+};

@@ -1,0 +1,55 @@
+export const submission = {
+  ovenTypes: {
+    homeOven: 'Four classique',
+    pizzaOven: 'Four à pizza',
+    woodFired: 'Feu de bois',
+    grill: 'Barbecue',
+    other: 'Autre',
+  },
+  byline: '{{oven}} · {{age}}',
+  openProfile: 'Ouvre son profil',
+  voteUnit_one: 'vote',
+  voteUnit_other: 'votes',
+  finalRank: '{{rank}} place en semaine {{weekNumber}}',
+  unavailable: {
+    title: 'Cette pizza n’est plus disponible',
+    body: 'Elle a peut-être été supprimée ou retirée.',
+    action: 'Voir les pizzas de la semaine',
+  },
+  details: {
+    show: 'Détails',
+    title: 'Les secrets de cette pizza',
+    ingredients: 'Ingrédients',
+    oven: 'Four',
+    description: 'Description',
+  },
+  vote: {
+    status: {
+      available: 'Voter',
+      voted: 'A voté',
+      own: 'Ta pizza',
+      closed: 'Votes clos',
+      offline: 'Hors ligne',
+    },
+    question: 'Le vote est définitif.\nVoter pour cette pizza ?',
+    confirm: 'Voter pour {{handle}}',
+    cancel: 'Pas encore',
+    counted_one: 'A voté ! Cette pizza a {{count, number}} vote.',
+    counted_other: 'A voté ! Cette pizza a {{count, number}} votes.',
+  },
+  own: {
+    title: 'Ta pizza',
+    closed: 'La semaine est terminée, tu ne peux plus modifier ta participation.',
+    edit: 'Modifier les détails',
+    delete: 'Supprimer ma participation',
+    deleteTitle: 'Supprimer ta participation ?',
+    deleteBody:
+      'Tu perdras ses votes, ses commentaires et les points de participation. Tu peux participer à nouveau jusqu’à la fin de la semaine.',
+    keep: 'La garder',
+    deleted: 'Ta participation a été supprimée.',
+  },
+  viewer: {
+    counter: '{{position}} sur {{photoCount}}',
+    photo: 'Photo {{position}} sur {{photoCount}} de la pizza de {{handle}}',
+  },
+};

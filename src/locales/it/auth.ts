@@ -1,0 +1,86 @@
+export const auth = {
+  connectionLost: 'La connessione è caduta. Riprova.',
+  suspended: 'Questo account è stato sospeso. Se pensi che sia un errore, scrivi a {{email}}.',
+  terms:
+    'Continuando accetti il\n<rules>regolamento</rules> e l’<privacy>informativa privacy</privacy>.',
+  welcome: {
+    tagline: 'Una pizza fatta in casa a settimana.\nChi vince lo decidi tu.',
+    apple: 'Continua con Apple',
+    google: 'Continua con Google',
+    email: 'Continua con l’email',
+  },
+  signIn: {
+    title: 'Che bello rivederti',
+    body: 'Il forno è ancora caldo.',
+    action: 'Accedi',
+    forgotPassword: 'Password dimenticata?',
+  },
+  signUp: {
+    title: 'Siediti a tavola',
+    body: 'Gratis, e solo per chi cucina a casa.',
+    action: 'Crea account',
+  },
+  modeLabel: 'Accedi o crea un account',
+  email: {
+    label: 'Email',
+    invalid: 'Non sembra un indirizzo email.',
+  },
+  password: {
+    label: 'Password',
+    show: 'Mostra password',
+    hide: 'Nascondi password',
+    tooLong: 'Usa al massimo {{maxLength}} caratteri.',
+    ruleMet: '{{rule}}: fatto',
+    ruleUnmet: '{{rule}}: non ancora',
+    allRulesMet: 'La tua password rispetta tutte le regole.',
+    rules: {
+      minLength: 'Almeno {{minLength}} caratteri',
+      uppercase: 'Una maiuscola',
+      lowercase: 'Una minuscola',
+      digit: 'Un numero',
+      noSpaces: 'Nessuno spazio',
+    },
+  },
+  code: {
+    label: 'Codice di {{length}} cifre',
+    sending: 'Invio del codice…',
+    resend: 'Invia un nuovo codice',
+    resendIn: 'Nuovo codice tra {{seconds}} s',
+  },
+  verification: {
+    title: 'Conferma la tua email',
+    body: 'Una volta sola, per un voto leale. Inserisci l’ultimo codice che abbiamo inviato a {{email}}.',
+    bodyNoEmail:
+      'Una volta sola, per un voto leale. Inserisci l’ultimo codice che ti abbiamo inviato per email.',
+    confirm: 'Conferma',
+  },
+  passwordReset: {
+    requestTitle: 'Password dimenticata?',
+    requestBody: 'Capita. Ti mandiamo un codice per email, così ne scegli una nuova.',
+    sendCode: 'Invia codice',
+    title: 'Controlla la posta',
+    body: 'Se {{email}} ha un account, il codice è in arrivo. Vale 15 minuti.',
+    newPassword: 'Nuova password',
+    submit: 'Salva e accedi',
+  },
+  profileSetup: {
+    title: 'Chi c’è al forno?',
+    body: 'È quello che compare accanto alle tue pizze.',
+  },
+  handle: {
+    label: 'Nome utente',
+    hint: 'Da {{minLength}} a {{maxLength}} caratteri: a–z, 0–9 e _',
+    invalid: 'Usa da {{minLength}} a {{maxLength}} caratteri tra a–z, 0–9 e _.',
+    available: '@{{handle}} è disponibile.',
+    taken: '@{{handle}} è già in uso. Provane un altro.',
+    unknown: 'Ora non riusciamo a verificare questo nome. Lo faremo quando salvi.',
+  },
+  photo: {
+    title: 'Foto del profilo',
+    add: 'Aggiungi foto (facoltativa)',
+    change: 'Cambia foto',
+    camera: 'Scatta una foto',
+    library: 'Scegli dalla galleria',
+    remove: 'Rimuovi foto',
+  },
+};

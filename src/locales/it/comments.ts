@@ -1,0 +1,32 @@
+export const comments = {
+  title: 'Commenti',
+  count_one: '{{count, number}} commento',
+  count_other: '{{count, number}} commenti',
+  showEarlier: 'Mostra i commenti precedenti',
+  empty: 'Ancora nessun commento. Inizia tu con una parola gentile.',
+  loading: 'Caricamento dei commenti',
+  loadError: 'Non siamo riusciti a caricare i commenti.',
+  offline: 'I commenti arrivano appena torni online.',
+  options: 'Opzioni per il commento di {{handle}}',
+  composer: {
+    label: 'Commento',
+    placeholder: 'Scrivi un commento…',
+    offline: 'Sei offline. Potrai inviarlo quando torni online.',
+    tooLong: 'Un commento può avere fino a {{maxLength}} caratteri.',
+    send: 'Invia commento',
+    sending: 'Invio del commento',
+    sent: 'Commento inviato.',
+    notSent: 'Non siamo riusciti a inviare il commento. Riprova.',
+  },
+  delete: {
+    title: 'Eliminare il commento?',
+    confirm: 'Elimina commento',
+    done: 'Il tuo commento è stato eliminato.',
+  },
+  discard: {
+    title: 'Scartare il commento?',
+    body: 'Non l’hai ancora inviato.',
+    confirm: 'Scarta',
+    cancel: 'Continua a scrivere',
+  },
+};

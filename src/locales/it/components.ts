@@ -1,0 +1,6 @@
+export const components = {
+  back: 'Indietro',
+  close: 'Chiudi',
+  optional: 'facoltativo',
+  characterCount: '{{length}} caratteri su {{maxLength}}',
+};

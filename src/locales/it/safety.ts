@@ -1,0 +1,47 @@
+export const safety = {
+  menuLabel: 'Segnala o blocca',
+  report: {
+    title: {
+      submission: 'Segnala questa pizza',
+      comment: 'Segnala questo commento',
+      user: 'Segnala questo profilo',
+    },
+    body: 'La persona non saprà chi l’ha segnalata.',
+    reasonLabel: 'Motivo',
+    reasons: {
+      notHomemade: 'Non è fatta in casa',
+      offensive: 'Contenuto offensivo',
+      spam: 'Spam',
+      notPizza: 'Non è una pizza',
+      other: 'Altro',
+    },
+    noteLabel: 'Cosa c’è che non va?',
+    notePlaceholder: 'Racconta a chi modera cosa hai visto',
+    noteTooLong: 'Usa al massimo {{maxLength, number}} caratteri.',
+    send: 'Invia segnalazione',
+    thanksTitle: 'Grazie',
+    thanksBody:
+      'La moderazione darà un’occhiata. Segnalazioni come la tua mantengono Fornada accogliente e leale.',
+  },
+  block: {
+    action: 'Blocca {{handle}}',
+    title: 'Bloccare questo profilo?',
+    body: 'Tu e {{handle}} non vedrete più le rispettive pizze, i commenti e i profili. Non lo diremo a nessuno, e puoi togliere il blocco nelle Impostazioni.',
+    confirm: 'Blocca',
+    success: 'Hai bloccato {{handle}}.',
+  },
+  blockedUsers: {
+    title: 'Profili bloccati',
+    explanation: 'Tu e queste persone non vedete le rispettive pizze, i commenti e i profili.',
+    unblock: 'Sblocca',
+    unblockLabel: 'Sblocca {{handle}}',
+    success: 'Hai sbloccato {{handle}}.',
+    emptyTitle: 'Nessun profilo bloccato',
+    emptyBody:
+      'Se una persona ti dà fastidio, bloccala dalla sua pizza, dal commento o dal profilo.',
+  },
+  hidden: {
+    title: 'La tua pizza è stata nascosta',
+    body: 'La moderazione l’ha tolta dalla gara. Non dà punti, ma conta come la tua pizza di quella settimana. Se è un errore, scrivici.',
+  },
+};

@@ -1,0 +1,55 @@
+export const submission = {
+  ovenTypes: {
+    homeOven: 'Forno di casa',
+    pizzaOven: 'Forno per pizza',
+    woodFired: 'Forno a legna',
+    grill: 'Barbecue',
+    other: 'Altro',
+  },
+  byline: '{{oven}} · {{age}}',
+  openProfile: 'Apre il profilo',
+  voteUnit_one: 'voto',
+  voteUnit_other: 'voti',
+  finalRank: '{{rank}} posto nella settimana {{weekNumber}}',
+  unavailable: {
+    title: 'Questa pizza non è più disponibile',
+    body: 'Forse è stata eliminata o rimossa.',
+    action: 'Vedi le pizze della settimana',
+  },
+  details: {
+    show: 'Dettagli',
+    title: 'Com’è stata fatta',
+    ingredients: 'Ingredienti',
+    oven: 'Forno',
+    description: 'Descrizione',
+  },
+  vote: {
+    status: {
+      available: 'Vota',
+      voted: 'Votata',
+      own: 'La tua pizza',
+      closed: 'Voto chiuso',
+      offline: 'Offline',
+    },
+    question: 'Il voto è definitivo.\nVuoi votare questa pizza?',
+    confirm: 'Vota {{handle}}',
+    cancel: 'Non ancora',
+    counted_one: 'Voto registrato. Questa pizza ha {{count, number}} voto.',
+    counted_other: 'Voto registrato. Questa pizza ha {{count, number}} voti.',
+  },
+  own: {
+    title: 'La tua pizza',
+    closed: 'La settimana è chiusa, quindi non puoi più modificare la tua pizza.',
+    edit: 'Modifica i dettagli',
+    delete: 'Elimina la pizza',
+    deleteTitle: 'Eliminare la tua pizza?',
+    deleteBody:
+      'Perderai i voti, i commenti e i punti di partecipazione. Puoi partecipare di nuovo fino alla fine della settimana.',
+    keep: 'Tienila',
+    deleted: 'La tua pizza è stata eliminata.',
+  },
+  viewer: {
+    counter: '{{position}} di {{photoCount}}',
+    photo: 'Foto {{position}} di {{photoCount}} della pizza di {{handle}}',
+  },
+};

@@ -1,0 +1,86 @@
+export const auth = {
+  connectionLost: 'A conexão caiu. Tente de novo.',
+  suspended: 'Esta conta foi suspensa. Se você acha que foi engano, escreva para {{email}}.',
+  terms:
+    'Ao continuar, você aceita o\n<rules>regulamento</rules> e a <privacy>política de privacidade</privacy>.',
+  welcome: {
+    tagline: 'Uma pizza caseira por semana.\nSeu voto decide quem ganha.',
+    apple: 'Continuar com a Apple',
+    google: 'Continuar com o Google',
+    email: 'Continuar com e-mail',
+  },
+  signIn: {
+    title: 'Que bom te ver',
+    body: 'O forno ainda está quentinho.',
+    action: 'Entrar',
+    forgotPassword: 'Esqueceu a senha?',
+  },
+  signUp: {
+    title: 'Puxe uma cadeira',
+    body: 'É grátis e só para quem cozinha em casa.',
+    action: 'Criar conta',
+  },
+  modeLabel: 'Entrar ou criar conta',
+  email: {
+    label: 'E-mail',
+    invalid: 'Isso não parece um endereço de e-mail.',
+  },
+  password: {
+    label: 'Senha',
+    show: 'Mostrar senha',
+    hide: 'Ocultar senha',
+    tooLong: 'Use no máximo {{maxLength}} caracteres.',
+    ruleMet: '{{rule}}: ok',
+    ruleUnmet: '{{rule}}: ainda não',
+    allRulesMet: 'Sua senha atende a todas as regras.',
+    rules: {
+      minLength: 'Pelo menos {{minLength}} caracteres',
+      uppercase: 'Uma letra maiúscula',
+      lowercase: 'Uma letra minúscula',
+      digit: 'Um número',
+      noSpaces: 'Sem espaços',
+    },
+  },
+  code: {
+    label: 'Código de {{length}} dígitos',
+    sending: 'Enviando o código…',
+    resend: 'Enviar novo código',
+    resendIn: 'Novo código em {{seconds}} s',
+  },
+  verification: {
+    title: 'Confirme seu e-mail',
+    body: 'É só uma vez, para a votação ser justa. Digite o último código que enviamos para {{email}}.',
+    bodyNoEmail:
+      'É só uma vez, para a votação ser justa. Digite o último código que enviamos por e-mail.',
+    confirm: 'Confirmar',
+  },
+  passwordReset: {
+    requestTitle: 'Esqueceu a senha?',
+    requestBody: 'Acontece. Vamos mandar um código por e-mail para você criar outra.',
+    sendCode: 'Enviar código',
+    title: 'Confira seu e-mail',
+    body: 'Se {{email}} tiver uma conta, o código está a caminho. Ele vale por 15 minutos.',
+    newPassword: 'Nova senha',
+    submit: 'Salvar e entrar',
+  },
+  profileSetup: {
+    title: 'Quem põe a mão na massa?',
+    body: 'É isso que aparece ao lado das suas pizzas.',
+  },
+  handle: {
+    label: 'Nome de usuário',
+    hint: 'De {{minLength}} a {{maxLength}} caracteres: a–z, 0–9 e _',
+    invalid: 'Use de {{minLength}} a {{maxLength}} caracteres, só a–z, 0–9 e _.',
+    available: '@{{handle}} está disponível.',
+    taken: '@{{handle}} já está em uso. Tente outro.',
+    unknown: 'Não deu para verificar este nome agora. Vamos conferir quando você salvar.',
+  },
+  photo: {
+    title: 'Foto do perfil',
+    add: 'Adicionar foto (opcional)',
+    change: 'Trocar foto',
+    camera: 'Tirar foto',
+    library: 'Escolher da galeria',
+    remove: 'Remover foto',
+  },
+};

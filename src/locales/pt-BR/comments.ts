@@ -1,0 +1,32 @@
+export const comments = {
+  title: 'Comentários',
+  count_one: '{{count, number}} comentário',
+  count_other: '{{count, number}} comentários',
+  showEarlier: 'Ver comentários anteriores',
+  empty: 'Nenhum comentário ainda. Que tal começar com um elogio?',
+  loading: 'Carregando comentários',
+  loadError: 'Não deu para carregar os comentários.',
+  offline: 'Os comentários aparecem assim que a conexão voltar.',
+  options: 'Opções do comentário de {{handle}}',
+  composer: {
+    label: 'Comentário',
+    placeholder: 'Deixe um comentário…',
+    offline: 'Você está offline. Envie quando a conexão voltar.',
+    tooLong: 'Um comentário pode ter até {{maxLength}} caracteres.',
+    send: 'Enviar comentário',
+    sending: 'Enviando seu comentário',
+    sent: 'Comentário enviado.',
+    notSent: 'Não deu para enviar seu comentário. Tente de novo.',
+  },
+  delete: {
+    title: 'Excluir seu comentário?',
+    confirm: 'Excluir comentário',
+    done: 'Seu comentário foi excluído.',
+  },
+  discard: {
+    title: 'Descartar o comentário?',
+    body: 'Ele ainda não foi enviado.',
+    confirm: 'Descartar',
+    cancel: 'Continuar escrevendo',
+  },
+};

@@ -1,0 +1,55 @@
+export const submission = {
+  ovenTypes: {
+    homeOven: 'Forno comum',
+    pizzaOven: 'Forno de pizza',
+    woodFired: 'Forno a lenha',
+    grill: 'Churrasqueira',
+    other: 'Outro',
+  },
+  byline: '{{oven}} · {{age}}',
+  openProfile: 'Abre o perfil',
+  voteUnit_one: 'voto',
+  voteUnit_other: 'votos',
+  finalRank: '{{rank}} lugar na semana {{weekNumber}}',
+  unavailable: {
+    title: 'Esta pizza não está mais disponível',
+    body: 'Ela pode ter sido excluída ou removida.',
+    action: 'Ver as pizzas da semana',
+  },
+  details: {
+    show: 'Ver detalhes',
+    title: 'Como foi feita',
+    ingredients: 'Ingredientes',
+    oven: 'Forno',
+    description: 'Descrição',
+  },
+  vote: {
+    status: {
+      available: 'Votar',
+      voted: 'Você votou',
+      own: 'Sua pizza',
+      closed: 'Votação encerrada',
+      offline: 'Offline',
+    },
+    question: 'O voto é definitivo.\nVotar nesta pizza?',
+    confirm: 'Votar em {{handle}}',
+    cancel: 'Ainda não',
+    counted_one: 'Voto confirmado. Esta pizza tem {{count, number}} voto.',
+    counted_other: 'Voto confirmado. Esta pizza tem {{count, number}} votos.',
+  },
+  own: {
+    title: 'Sua pizza',
+    closed: 'A semana acabou, então não dá mais para alterar sua participação.',
+    edit: 'Editar detalhes',
+    delete: 'Excluir participação',
+    deleteTitle: 'Excluir sua participação?',
+    deleteBody:
+      'Os votos, os comentários e os pontos de participação vão junto. Você pode participar de novo até a semana acabar.',
+    keep: 'Manter',
+    deleted: 'Sua participação foi excluída.',
+  },
+  viewer: {
+    counter: '{{position}} de {{photoCount}}',
+    photo: 'Foto {{position}} de {{photoCount}} da pizza de {{handle}}',
+  },
+};

@@ -1,0 +1,86 @@
+export const auth = {
+  connectionLost: 'A ligação caiu. Tenta outra vez.',
+  suspended: 'Esta conta foi suspensa. Se achas que é engano, escreve para {{email}}.',
+  terms:
+    'Ao continuar, aceitas o\n<rules>regulamento</rules> e a <privacy>política de privacidade</privacy>.',
+  welcome: {
+    tagline: 'Uma pizza caseira por semana.\nOs teus votos decidem quem ganha.',
+    apple: 'Continuar com a Apple',
+    google: 'Continuar com o Google',
+    email: 'Continuar com e-mail',
+  },
+  signIn: {
+    title: 'Olá outra vez',
+    body: 'O forno ainda está quente.',
+    action: 'Entrar',
+    forgotPassword: 'Esqueceste-te da palavra-passe?',
+  },
+  signUp: {
+    title: 'Junta-te à mesa',
+    body: 'Grátis e só para quem cozinha em casa.',
+    action: 'Criar conta',
+  },
+  modeLabel: 'Entrar ou criar conta',
+  email: {
+    label: 'E-mail',
+    invalid: 'Isto não parece um endereço de e-mail.',
+  },
+  password: {
+    label: 'Palavra-passe',
+    show: 'Mostrar palavra-passe',
+    hide: 'Ocultar palavra-passe',
+    tooLong: 'Usa no máximo {{maxLength}} caracteres.',
+    ruleMet: '{{rule}}: cumprido',
+    ruleUnmet: '{{rule}}: ainda não',
+    allRulesMet: 'A tua palavra-passe cumpre todas as regras.',
+    rules: {
+      minLength: 'Pelo menos {{minLength}} caracteres',
+      uppercase: 'Uma maiúscula',
+      lowercase: 'Uma minúscula',
+      digit: 'Um algarismo',
+      noSpaces: 'Sem espaços',
+    },
+  },
+  code: {
+    label: 'Código de {{length}} dígitos',
+    sending: 'A enviar o código…',
+    resend: 'Enviar novo código',
+    resendIn: 'Novo código dentro de {{seconds}} s',
+  },
+  verification: {
+    title: 'Confirma o teu e-mail',
+    body: 'Só uma vez, para a votação ser justa. Introduz o último código que enviámos para {{email}}.',
+    bodyNoEmail:
+      'Só uma vez, para a votação ser justa. Introduz o último código que te enviámos por e-mail.',
+    confirm: 'Confirmar',
+  },
+  passwordReset: {
+    requestTitle: 'Esqueceste-te da palavra-passe?',
+    requestBody: 'Acontece. Enviamos-te um código por e-mail para escolheres outra.',
+    sendCode: 'Enviar código',
+    title: 'Vê o teu e-mail',
+    body: 'Se {{email}} tiver conta, vai um código a caminho. É válido por 15 minutos.',
+    newPassword: 'Nova palavra-passe',
+    submit: 'Guardar e entrar',
+  },
+  profileSetup: {
+    title: 'Quem está ao forno?',
+    body: 'É isto que aparece ao lado das tuas pizzas.',
+  },
+  handle: {
+    label: 'Nome de utilizador',
+    hint: '{{minLength}} a {{maxLength}} caracteres: a–z, 0–9 e _',
+    invalid: 'Usa {{minLength}} a {{maxLength}} caracteres, só a–z, 0–9 e _.',
+    available: '@{{handle}} está disponível.',
+    taken: '@{{handle}} já está ocupado. Tenta outro.',
+    unknown: 'Não conseguimos verificar este nome agora. Verificamos quando guardares.',
+  },
+  photo: {
+    title: 'Foto de perfil',
+    add: 'Adicionar foto (opcional)',
+    change: 'Mudar de foto',
+    camera: 'Tirar uma foto',
+    library: 'Escolher da galeria',
+    remove: 'Remover foto',
+  },
+};

@@ -1,0 +1,32 @@
+export const comments = {
+  title: 'Comentários',
+  count_one: '{{count, number}} comentário',
+  count_other: '{{count, number}} comentários',
+  showEarlier: 'Ver comentários anteriores',
+  empty: 'Ainda não há comentários. Começa tu com uma palavra simpática.',
+  loading: 'A carregar comentários',
+  loadError: 'Não conseguimos carregar os comentários.',
+  offline: 'Os comentários aparecem assim que voltares a ter ligação.',
+  options: 'Opções do comentário de {{handle}}',
+  composer: {
+    label: 'Comentário',
+    placeholder: 'Escreve um comentário…',
+    offline: 'Estás sem ligação. Podes enviar quando ela voltar.',
+    tooLong: 'Um comentário pode ter até {{maxLength}} caracteres.',
+    send: 'Enviar comentário',
+    sending: 'A enviar o teu comentário',
+    sent: 'Comentário enviado.',
+    notSent: 'Não conseguimos enviar o comentário. Tenta outra vez.',
+  },
+  delete: {
+    title: 'Eliminar o teu comentário?',
+    confirm: 'Eliminar comentário',
+    done: 'O teu comentário foi eliminado.',
+  },
+  discard: {
+    title: 'Descartar o comentário?',
+    body: 'Ainda não o enviaste.',
+    confirm: 'Descartar',
+    cancel: 'Continuar a escrever',
+  },
+};

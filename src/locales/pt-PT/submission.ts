@@ -1,0 +1,55 @@
+export const submission = {
+  ovenTypes: {
+    homeOven: 'Forno de casa',
+    pizzaOven: 'Forno de pizza',
+    woodFired: 'Forno a lenha',
+    grill: 'Grelhador',
+    other: 'Outro',
+  },
+  byline: '{{oven}} · {{age}}',
+  openProfile: 'Abre o perfil',
+  voteUnit_one: 'voto',
+  voteUnit_other: 'votos',
+  finalRank: '{{rank}} lugar na semana {{weekNumber}}',
+  unavailable: {
+    title: 'Esta pizza já não está disponível',
+    body: 'Pode ter sido eliminada ou retirada.',
+    action: 'Ver as pizzas da semana',
+  },
+  details: {
+    show: 'Ver detalhes',
+    title: 'Como foi feita',
+    ingredients: 'Ingredientes',
+    oven: 'Forno',
+    description: 'Descrição',
+  },
+  vote: {
+    status: {
+      available: 'Votar',
+      voted: 'Votaste',
+      own: 'A tua pizza',
+      closed: 'Votação fechada',
+      offline: 'Sem ligação',
+    },
+    question: 'O voto é definitivo.\nVotar nesta pizza?',
+    confirm: 'Votar em {{handle}}',
+    cancel: 'Ainda não',
+    counted_one: 'Voto registado. Esta pizza tem {{count, number}} voto.',
+    counted_other: 'Voto registado. Esta pizza tem {{count, number}} votos.',
+  },
+  own: {
+    title: 'A tua pizza',
+    closed: 'A semana terminou, por isso já não podes alterar a tua participação.',
+    edit: 'Editar detalhes',
+    delete: 'Eliminar participação',
+    deleteTitle: 'Eliminar a tua participação?',
+    deleteBody:
+      'Perdes os votos, os comentários e os pontos de participação. Podes voltar a participar até a semana terminar.',
+    keep: 'Manter',
+    deleted: 'A tua participação foi eliminada.',
+  },
+  viewer: {
+    counter: '{{position}} de {{photoCount}}',
+    photo: 'Foto {{position}} de {{photoCount}} da pizza de {{handle}}',
+  },
+};
