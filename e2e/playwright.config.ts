@@ -7,6 +7,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
+  // Each worker of the flows seeds a server of its own, which outweighs the gain from more.
+  workers: 2,
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
@@ -19,7 +21,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testDir: 'flows' },
+    { name: 'flows', testDir: 'flows', fullyParallel: true },
     {
       name: 'screenshots',
       testDir: 'screenshots',

@@ -62,6 +62,8 @@ export function createApp({
   addSubmissionRoutes(router, state);
   addCommentRoutes(router, state);
   router.addPublicRoute('get', '/legal', () => state.legal);
+  router.addPublicRoute('get', '/health/live', () => ({ status: 'ok' }));
+  router.addPublicRoute('get', '/health/ready', () => ({ status: 'ok' }));
 
   app.get('/media/:key/:size', (request, response, next) => {
     // A key is a seed photo's name; an upload's key appends "_" and a random suffix.
