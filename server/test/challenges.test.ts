@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../src/infrastructure/clock.js';
+import { createComment } from './support/activity.js';
 import {
   closeWeek,
   createSubmission,
@@ -8,6 +8,7 @@ import {
   getCurrent,
   listAllPages,
   moveClockToClose,
+  postVote,
 } from './support/contest.js';
 import { START_TIME, useTestServer } from './support/test-server.js';
 import { createUser, createUsers, insertBlock } from './support/users.js';
@@ -75,36 +76,9 @@ describe('the current challenge', () => {
 
   test('counts unread notifications, except those about a comment across a block', async () => {
     const [user, commenter] = await createUsers(server, 2);
-    const { id: targetId } = await createSubmission(user);
-    const [commentId, createdAt] = [randomUUID(), server.clock.now()];
-    await server.database
-      .insertInto('comments')
-      .values({
-        id: commentId,
-        submissionId: targetId,
-        authorId: commenter.id,
-        body: 'Yum',
-        createdAt,
-      })
-      .execute();
-    const rows = [
-      { type: 'vote' },
-      { type: 'result', isRead: true },
-      { type: 'comment', commentId },
-    ];
-    await server.database
-      .insertInto('notifications')
-      .values(
-        rows.map((row) => ({
-          ...row,
-          id: randomUUID(),
-          userId: user.id,
-          targetId,
-          groupKey: targetId,
-          createdAt,
-        })),
-      )
-      .execute();
+    const submission = await createSubmission(user);
+    await postVote(commenter, submission);
+    await createComment(commenter, submission);
     expect((await getCurrent(user)).viewer.unreadNotificationCount).toBe(2);
 
     await insertBlock(server, user, commenter);
