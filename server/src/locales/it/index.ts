@@ -1,0 +1,6 @@
+import { legal } from './legal.js';
+import { mail } from './mail.js';
+import { push } from './push.js';
+import { themes } from './themes.js';
+
+export const it = { themes, mail, push, legal };
