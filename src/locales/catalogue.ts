@@ -12,14 +12,15 @@ export type Catalogue = Translation<typeof en>;
 type Texts = { [key: string]: string | Texts };
 
 /**
- * Copies each `_other` form to `_many`. CLDR gives the Romance languages that category for whole
- * millions and for Italian ordinals such as 8 and 11, where i18next would fall back to English.
+ * Copies each cardinal `_other` form to `_many`, the CLDR category of whole millions in the Romance
+ * languages. Without that form, i18next would fall back to English.
  */
 export function addManyForms(texts: Texts): Texts {
   const result: Texts = {};
   for (const [key, value] of Object.entries(texts)) {
     result[key] = typeof value === 'string' ? value : addManyForms(value);
-    if (key.endsWith('_other')) result[key.replace(/_other$/, '_many')] ??= value;
+    const isCardinalOther = key.endsWith('_other') && !key.endsWith('_ordinal_other');
+    if (isCardinalOther) result[key.replace(/_other$/, '_many')] ??= value;
   }
   return result;
 }

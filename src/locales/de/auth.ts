@@ -4,10 +4,10 @@ export const auth = {
   terms:
     'Wenn du fortfährst, akzeptierst du\n<rules>Regeln</rules> und <privacy>Datenschutzerklärung</privacy>.',
   welcome: {
-    tagline: 'Jede Woche eine selbst gemachte Pizza.\nEure Stimmen entscheiden.',
+    tagline: 'Jede Woche Pizza, hausgemacht.\nDeine Stimme entscheidet.',
     apple: 'Mit Apple fortfahren',
-    google: 'Weiter mit Google',
-    email: 'Weiter mit E-Mail',
+    google: 'Mit Google fortfahren',
+    email: 'Mit E-Mail fortfahren',
   },
   signIn: {
     title: 'Willkommen zurück',
@@ -17,7 +17,7 @@ export const auth = {
   },
   signUp: {
     title: 'Setz dich dazu',
-    body: 'Kostenlos und nur für Hobbyküchen.',
+    body: 'Kostenlos, für alle, die zu Hause backen.',
     action: 'Registrieren',
   },
   modeLabel: 'Anmelden oder Konto erstellen',

@@ -7,7 +7,7 @@ export const badges = {
   lockedLabel: '{{name}}, noch offen. {{caption}}',
   earned: 'Verdient',
   earnedInWeek_one: 'Verdient in Woche {{weekNumber}}',
-  earnedInWeek_other: '{{count, number}}-mal verdient, zuletzt in Woche {{weekNumber}}',
+  earnedInWeek_other: '{{count, number}}-mal, zuletzt in Woche {{weekNumber}}',
   locked: 'Noch nicht verdient',
   progressTitle: 'Fortschritt',
   celebration: {
@@ -30,7 +30,7 @@ export const badges = {
     praise: 'Fünf Pizzen eingereicht. Das wird zur Gewohnheit.',
   },
   weeklyWinner: {
-    name: 'Pizza der Woche',
+    name: 'Wochensieg',
     goal: 'Ein Sieg',
     criterion: 'Beende eine Woche auf dem ersten Platz. Jeder Sieg zählt erneut.',
     praise: 'Deine Pizza hat die Woche gewonnen. Applaus!',
@@ -55,19 +55,19 @@ export const badges = {
   },
   commentCrust: {
     name: 'Senf dazu',
-    goal: '20× mitreden',
+    goal: 'Mitreden',
     criterion: 'Schreib 20 Kommentare.',
     praise: '20 Kommentare. Mit dir wird es am Tisch nie still.',
   },
   tasteTester: {
     name: 'Feiner Gaumen',
-    goal: '50× abstimmen',
+    goal: 'Abstimmen',
     criterion: 'Stimm für 50 Pizzen.',
     praise: '50 Stimmen vergeben. Du erkennst gute Pizza auf einen Blick.',
   },
   ovenExplorer: {
     name: 'Ofenkunde',
-    goal: '3 Ofenarten',
+    goal: '3 Öfen',
     criterion: 'Reiche Pizzen aus 3 verschiedenen Ofenarten ein.',
     praise: 'Drei Ofenarten, alle gezähmt.',
   },

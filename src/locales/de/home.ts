@@ -4,8 +4,8 @@ export const home = {
   draftWaiting: 'Dein Entwurf ist gespeichert und wartet auf dich.',
   countdown: {
     days: '{{days}} T. {{hours}} Std.',
-    hours: '{{hours}} h {{minutes}} min',
-    minutes: '{{minutes}} min {{seconds}} s',
+    hours: '{{hours}} Std. {{minutes}} Min.',
+    minutes: '{{minutes}} Min. {{seconds}} Sek.',
     leftToEnter: 'zum Mitmachen',
     leftToVote: 'zum Abstimmen',
     closesAt: 'Diese Woche endet am {{weekday}} um {{time}} Uhr',
@@ -50,7 +50,7 @@ export const home = {
   },
   next: {
     week: 'Nächste Woche',
-    opensOn: 'Die nächste Challenge startet am {{weekday}}',
+    opensOn: 'Nächste Challenge am {{weekday}}',
     opensAt: 'um {{time}} Uhr deiner Zeit',
     opensSoon: 'Die nächste Challenge startet bald',
     preheating: 'Der Ofen heizt vor.',

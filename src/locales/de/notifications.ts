@@ -26,6 +26,7 @@ export const notifications = {
     decline: 'Nicht jetzt',
   },
   settings: {
+    title: 'Mitteilungen',
     votes: 'Stimmen',
     comments: 'Kommentare',
     challenges: 'Neue Challenges',

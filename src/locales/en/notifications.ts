@@ -27,6 +27,7 @@ export const notifications = {
     decline: 'Not now',
   },
   settings: {
+    title: 'Notifications',
     votes: 'Votes',
     comments: 'Comments',
     challenges: 'New challenges',

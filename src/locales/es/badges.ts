@@ -55,7 +55,7 @@ export const badges = {
   },
   commentCrust: {
     name: 'Sobremesa',
-    goal: 'Comenta 20×',
+    goal: 'Comentar',
     criterion: 'Escribe 20 comentarios.',
     praise: '20 comentarios. Contigo la sobremesa no termina.',
   },

@@ -26,6 +26,7 @@ export const notifications = {
     decline: 'Ahora no',
   },
   settings: {
+    title: 'Avisos',
     votes: 'Votos',
     comments: 'Comentarios',
     challenges: 'Nuevos retos',

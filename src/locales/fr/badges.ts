@@ -55,7 +55,7 @@ export const badges = {
   },
   commentCrust: {
     name: 'Grain de sel',
-    goal: '20 messages',
+    goal: 'Commenter',
     criterion: 'Écris 20 commentaires.',
     praise: '20 commentaires. Avec toi, on ne s’ennuie pas à table.',
   },

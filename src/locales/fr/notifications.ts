@@ -26,6 +26,7 @@ export const notifications = {
     decline: 'Plus tard',
   },
   settings: {
+    title: 'Notifications',
     votes: 'Votes',
     comments: 'Commentaires',
     challenges: 'Nouveaux défis',

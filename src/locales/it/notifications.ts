@@ -26,6 +26,7 @@ export const notifications = {
     decline: 'Non ora',
   },
   settings: {
+    title: 'Notifiche',
     votes: 'Voti',
     comments: 'Commenti',
     challenges: 'Nuove sfide',

@@ -55,12 +55,12 @@ export const badges = {
   },
   commentCrust: {
     name: 'Papo Recheado',
-    goal: 'Comente 20×',
+    goal: 'Comentar',
     criterion: 'Escreva 20 comentários.',
     praise: '20 comentários. Com você, não falta assunto na mesa.',
   },
   tasteTester: {
-    name: 'Bom de Garfo',
+    name: 'Paladar Fino',
     goal: 'Dê 50 votos',
     criterion: 'Vote em 50 pizzas.',
     praise: '50 votos dados. Você reconhece uma boa pizza de longe.',

@@ -55,7 +55,7 @@ export const badges = {
   },
   commentCrust: {
     name: 'Conversa à Mesa',
-    goal: 'Comenta 20×',
+    goal: 'Comentar',
     criterion: 'Escreve 20 comentários.',
     praise: '20 comentários. Contigo, a mesa nunca fica calada.',
   },

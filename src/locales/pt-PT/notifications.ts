@@ -26,6 +26,7 @@ export const notifications = {
     decline: 'Agora não',
   },
   settings: {
+    title: 'Notificações',
     votes: 'Votos',
     comments: 'Comentários',
     challenges: 'Novos desafios',

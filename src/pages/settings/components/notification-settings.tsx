@@ -26,7 +26,7 @@ export function NotificationSettings() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <ListGroup title={t('notifications.title')}>
+    <ListGroup title={t('notifications.settings.title')}>
       <PermissionRow />
       <PreferenceRows />
       {!isOnline && (

@@ -1,0 +1,128 @@
+import { buildChallenge, buildNewBadge } from '../../dev/fake-api/fixtures/builders';
+import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
+import { catalogues } from '../../src/locales';
+import { de } from '../../src/locales/de';
+import { getButton } from '../support/preview';
+import { test } from '../support/screenshots';
+
+const ENTRY_URL = `/submissions/${getSubmissionId(32, 1)}`;
+const VIEWER_HANDLE = 'mozzarella_marathons';
+const AUTHOR_HANDLE = 'margherita_massima20';
+
+async function scrollDown(page, distance: number) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+test.describe('German on a small phone', () => {
+  test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
+
+  test.beforeEach(async ({ page, api }) => {
+    api.getUser('ana_bakes').handle = VIEWER_HANDLE;
+    api.getUser('dough_ray').handle = AUTHOR_HANDLE;
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20, bottom: 0 } });
+  });
+
+  test('sign-up', async ({ page, capture }) => {
+    await page.goto('/welcome');
+    await getButton(page, de.auth.welcome.email).waitFor();
+    await capture('de-welcome');
+    await getButton(page, de.auth.welcome.email).click();
+    await capture('de-email');
+  });
+
+  test('home', async ({ page, openAppAs, capture }) => {
+    await openAppAs(VIEWER_HANDLE);
+    await getButton(page, de.home.submit).waitFor();
+    await capture('de-home');
+    await page.context().setOffline(true);
+    await capture('de-home-offline');
+  });
+
+  test('home between weeks', async ({ page, api, openAppAs, capture }) => {
+    const [challenge] = api.state.finishedChallenges;
+    api.state.currentChallenge = null;
+    api.state.nextChallenge = buildChallenge({ weekNumber: 33 });
+    api.state.lastResults = { challenge, podium: api.state.leaderboards[challenge.id].slice(0, 3) };
+    await openAppAs(VIEWER_HANDLE);
+    await page.getByText(challenge.title).waitFor();
+    await capture('de-home-between-weeks');
+  });
+
+  test('entry', async ({ page, openAppAs, capture }) => {
+    await openAppAs(VIEWER_HANDLE, ENTRY_URL);
+    await getButton(page, de.submission.details.show).waitFor();
+    await capture('de-entry');
+    await getButton(page, de.submission.details.show).click();
+    await capture('de-entry-details');
+    await getButton(page, de.submission.vote.status.available).click();
+    await capture('de-entry-vote');
+  });
+
+  test('report and block', async ({ page, openAppAs, capture }) => {
+    await openAppAs(VIEWER_HANDLE, ENTRY_URL);
+    await getButton(page, de.common.moreOptions).click();
+    await capture('de-safety-menu');
+    await getButton(page, de.safety.report.title.submission).click();
+    await capture('de-report');
+    await page.reload();
+    await getButton(page, de.common.moreOptions).click();
+    await getButton(page, new RegExp(`^@${AUTHOR_HANDLE} blockieren`)).click();
+    await capture('de-block');
+  });
+
+  test('profile', async ({ page, openAppAs, capture }) => {
+    await openAppAs(VIEWER_HANDLE, '/profile');
+    await page.getByText(de.badges.title).waitFor();
+    await capture('de-profile');
+    await scrollDown(page, 330);
+    await capture('de-profile-badges');
+    await getButton(page, new RegExp(`^${de.badges.podium.name}`)).click();
+    await capture('de-profile-badge-sheet');
+  });
+
+  test('badge celebration', async ({ page, api, openAppAs, capture }) => {
+    api.getUser(VIEWER_HANDLE).newBadges = [buildNewBadge({ code: 'weeklyWinner' })];
+    await openAppAs(VIEWER_HANDLE);
+    await page.getByText(de.badges.weeklyWinner.praise).waitFor();
+    await capture('de-badge-celebration');
+  });
+
+  for (const [name, url, readyText] of [
+    ['submit', '/submit', de.submit.photos.library],
+    ['leaderboard', '/leaderboard', de.leaderboard.live],
+    ['notifications', '/notifications', de.notifications.markAllRead],
+    ['settings', '/settings', de.notifications.settings.challenges],
+    ['language', '/settings/language', de.settings.language.device],
+    ['delete-account', '/settings/delete-account', de.settings.deleteAccount.title],
+  ]) {
+    test(name, async ({ page, openAppAs, capture }) => {
+      await openAppAs(VIEWER_HANDLE, url);
+      await page.getByText(readyText, { exact: true }).waitFor();
+      await capture(`de-${name}`);
+    });
+  }
+});
+
+for (const locale of ['pt-PT', 'pt-BR', 'it', 'es', 'fr'] as const) {
+  const texts = catalogues[locale].translation;
+
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    for (const [name, url, readyText] of [
+      ['home', '/', texts.home.submit],
+      ['entry', ENTRY_URL, texts.submission.details.show],
+      ['submit', '/submit', texts.submit.photos.library],
+      ['leaderboard', '/leaderboard', texts.leaderboard.live],
+      ['profile', '/profile', texts.badges.title],
+    ]) {
+      test(name, async ({ page, openAppAs, capture }) => {
+        await openAppAs('ana_bakes', url);
+        await page.getByText(readyText, { exact: true }).waitFor();
+        await capture(`${locale}-${name}`);
+      });
+    }
+  });
+}
