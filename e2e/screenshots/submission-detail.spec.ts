@@ -51,8 +51,15 @@ test('writing a comment', async ({ page, api, openAppAs, capture }) => {
 });
 
 test('scrolled', async ({ page, api, openAppAs, capture }) => {
-  for (const handle of ['nonna_lu', 'crustpunk', 'marta_b', 'jonas', 'tomas', 'jonas'] as const) {
-    api.state.comments.push(buildComment({ submissionId, author: getAuthor(handle) }));
+  for (const [handle, body] of [
+    ['nonna_lu', 'Those little cups of pepperoni are just right.'],
+    ['crustpunk', 'Steel or stone?'],
+    ['dough_ray', 'Stone, heated for a full hour.'],
+    ['marta_b', 'A spoon of hot honey and it would be perfect.'],
+    ['jonas', 'Mine always sticks to the peel. Any tips?'],
+    ['tomas', 'Semolina, and work fast.'],
+  ] as const) {
+    api.state.comments.push(buildComment({ submissionId, author: getAuthor(handle), body }));
   }
   await openAppAs('ana_bakes', '/');
   await getButton(page, /^Pizza by @dough_ray/).click();
@@ -64,12 +71,10 @@ test('scrolled', async ({ page, api, openAppAs, capture }) => {
   await capture('entry-discard-comment');
 });
 
-test('narrow screen with a long handle', async ({ page, api, openAppAs, capture }) => {
-  api.getUser('dough_ray').handle = 'wood_oven_weekend_wm';
-  await page.setViewportSize({ width: 320, height: 690 });
+test('comment over the length limit', async ({ page, openAppAs, capture }) => {
   await openAppAs('ana_bakes', `/submissions/${getSubmissionId(30, 2)}`);
   await page.getByRole('textbox', { name: 'Comment' }).fill('Bravo! '.repeat(44));
-  await capture('entry-narrow');
+  await capture('entry-comment-too-long');
 });
 
 test('offline', async ({ page, api, openAppAs, capture }) => {

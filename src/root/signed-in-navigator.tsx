@@ -5,11 +5,10 @@ import { BadgeCelebration } from '@/widgets/badge-celebration';
 import { PushListener, PushPermissionPrompt } from '@/widgets/push';
 
 // These are stack cards, because a native modal would cover the root's sheets and toasts.
-const ROUTE_ANIMATIONS: Record<string, 'slide_from_bottom' | 'fade'> = {
-  submit: 'slide_from_bottom',
-  'submissions/[id]/edit': 'slide_from_bottom',
-  'submissions/[id]/photos': 'fade',
-};
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+// iOS 26 starts the back gesture anywhere on the screen, where it would compete with photo paging.
+const PAGING_OPTIONS = { fullScreenGestureEnabled: false };
+const VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 export function SignedInNavigator() {
   useChallengeSync();
@@ -17,13 +16,12 @@ export function SignedInNavigator() {
 
   return (
     <>
-      <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          animation: ROUTE_ANIMATIONS[route.name],
-        })}
-      >
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="submit" options={FORM_OPTIONS} />
+        <Stack.Screen name="submissions/[id]/edit" options={FORM_OPTIONS} />
+        <Stack.Screen name="submissions/[id]/index" options={PAGING_OPTIONS} />
+        <Stack.Screen name="submissions/[id]/photos" options={VIEWER_OPTIONS} />
       </Stack>
       <BadgeCelebration />
       <PushListener />

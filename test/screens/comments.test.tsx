@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
+import { keepFeedSubmissionsOf, pressAfterReconnect, WRITE_FAULTS } from '../support/contest-steps';
 import {
   api,
   launchAppAs,
@@ -12,7 +13,6 @@ import {
 const PATH = `/submissions/${getSubmissionId(32, 1)}`;
 const CREATE_ROUTE = 'POST /submissions/:id/comments';
 const DELETE_ROUTE = 'DELETE /comments/:id';
-const FAULTS = ['offline', 'timeout', 'serverError', 'lostResponse'] as const;
 const [OLDEST_BODY, MIDDLE_BODY, NEWEST_BODY] = [
   'What a crust! How long did it rest?',
   'Two days cold, then an afternoon out.',
@@ -33,11 +33,7 @@ async function typeComment(text: string) {
   fireEvent.changeText(getInput(), text);
 }
 
-async function pressAfterReconnect(name: string) {
-  act(() => services.controls.setConnected(true));
-  await waitFor(() => expect(getButton(name)).toBeEnabled());
-  await pressButton(name);
-}
+beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
 
 describe('the list', () => {
   test('shows the newest comment last', async () => {
@@ -85,7 +81,7 @@ describe('the list', () => {
     );
   });
 
-  test('drops the comments of a blocked baker', async () => {
+  test('drops the comments of a blocked user', async () => {
     await openComments();
     await pressButton('Options for the comment by @tomas');
     await pressButton('Block @tomas');
@@ -147,20 +143,23 @@ describe('sending', () => {
     expect(getButton('Send comment')).toBeDisabled();
   });
 
-  test.each(FAULTS)('keeps the text after the fault %s, and a retry stores one', async (mode) => {
-    await typeComment('Bravo');
-    if (mode === 'timeout') shortenRequestTimeout();
-    api.failRouteOnce(CREATE_ROUTE, mode);
-    await pressButton('Send comment');
-    await screen.findAllByRole('alert');
-    expect(getInput()).toHaveDisplayValue('Bravo');
-    await pressAfterReconnect('Send comment');
+  test.each(WRITE_FAULTS)(
+    'keeps the text after the fault %s, and a retry stores one',
+    async (mode) => {
+      await typeComment('Bravo');
+      if (mode === 'timeout') shortenRequestTimeout();
+      api.failRouteOnce(CREATE_ROUTE, mode);
+      await pressButton('Send comment');
+      await screen.findAllByRole('alert');
+      expect(getInput()).toHaveDisplayValue('Bravo');
+      await pressAfterReconnect('Send comment');
 
-    await waitFor(() => expect(getInput()).toHaveDisplayValue(''));
-    expect(await screen.findByText('4 comments')).toBeOnTheScreen();
-    expect(screen.getAllByText('Bravo')).toHaveLength(1);
-    expect(listStoredBodies().filter((body) => body === 'Bravo')).toHaveLength(1);
-  });
+      await waitFor(() => expect(getInput()).toHaveDisplayValue(''));
+      expect(await screen.findByText('4 comments')).toBeOnTheScreen();
+      expect(screen.getAllByText('Bravo')).toHaveLength(1);
+      expect(listStoredBodies().filter((body) => body === 'Bravo')).toHaveLength(1);
+    },
+  );
 
   test('stores a text that was edited after a lost response', async () => {
     await typeComment('Bravo');
@@ -229,7 +228,17 @@ describe('deleting your own comment', () => {
     expect(api.getRequests(DELETE_ROUTE)).toHaveLength(1);
   });
 
-  test.each(FAULTS)('succeeds on retry after the fault %s', async (mode) => {
+  test('reports the deletion although the backdrop was pressed during the request', async () => {
+    await openDeleteConfirmation();
+    const resumeRoute = api.failRoute(DELETE_ROUTE, 'paused');
+    await pressButton('Delete comment');
+    await pressButton('Close');
+    resumeRoute();
+
+    expect(await screen.findByText('Your comment was deleted.')).toBeOnTheScreen();
+  });
+
+  test.each(WRITE_FAULTS)('succeeds on retry after the fault %s', async (mode) => {
     await openDeleteConfirmation();
     if (mode === 'timeout') shortenRequestTimeout();
     api.failRouteOnce(DELETE_ROUTE, mode);

@@ -4,6 +4,7 @@ import { Settings } from 'luxon';
 import { endSession, startSession } from '@/shared/session/session-store';
 import { buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
+import { keepFeedSubmissionsOf, pullToRefresh } from '../support/contest-steps';
 import { api, launchAppAs, pressButton, restartApp, services } from '../support/test-app';
 
 const OFFLINE_BANNER = /^Offline · showing what was saved/;
@@ -41,6 +42,8 @@ function openNextWeek() {
   api.state.nextChallenge = null;
   api.state.submissions.push(buildSubmission({ weekNumber: 33, author: getAuthor('jonas') }));
 }
+
+beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
 
 describe('offline', () => {
   test('acceptance check 11: a cold start offline shows the cached feed, the banner and a disabled Vote', async () => {
@@ -127,7 +130,7 @@ describe('rollover', () => {
     await launchAppAs('ana_bakes');
     await screen.findByText('@dough_ray');
     api.state.clockOffsetMs = Date.parse(api.state.currentChallenge.closesAt) - Date.now() - 1_500;
-    await act(async () => screen.getByTestId('feed').props.refreshControl.props.onRefresh());
+    await pullToRefresh('feed');
     await screen.findByText(/^0m \ds$|^Voting has closed$/);
 
     publishResults();
@@ -169,7 +172,7 @@ describe('rollover', () => {
     openNextWeek();
     api.failRoute('GET /submissions', 'paused');
 
-    await act(async () => screen.getByTestId('feed').props.refreshControl.props.onRefresh());
+    await pullToRefresh('feed');
 
     expect(await screen.findByText('White pies')).toBeOnTheScreen();
     expect(screen.queryByText('@dough_ray')).toBeNull();

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { saveDraft } from '@/entities/draft/api/draft-storage';
 import { EMPTY_DRAFT } from '@/entities/draft/model/draft';
 import { buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
 import { buildPhoto } from '../../dev/fake-api/fixtures/photos';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
+import { keepFeedSubmissionsOf, listPhotoUrls, pullToRefresh } from '../support/contest-steps';
 import { api, launchAppAs, pressButton, user } from '../support/test-app';
 
 const HOUR_MS = 3_600_000;
@@ -18,27 +19,20 @@ const getImagesOf = ({ key }) =>
     ({ type, props }) => typeof type === 'string' && props.source?.[0]?.uri?.includes(`/${key}/`),
   );
 
-async function pullToRefresh() {
-  await act(async () => screen.getByTestId('feed').props.refreshControl.props.onRefresh());
-}
-
 function addOwnSubmission(overrides = {}) {
   api.state.submissions.push(buildSubmission({ author: getAuthor('ana_bakes'), ...overrides }));
 }
 
-beforeEach(() => {
-  // Fewer cards render faster.
-  api.state.pageSize = 2;
-});
+beforeEach(() => keepFeedSubmissionsOf('dough_ray', 'giulia_forno'));
 
 describe('header', () => {
-  test('shows the week, its theme, the entry count and the points', async () => {
+  test('shows the week, its theme, the submission count and the points', async () => {
     await launchAppAs('ana_bakes');
 
     expect(await screen.findByRole('heading', { name: 'Back to basics' })).toBeOnTheScreen();
     expect(screen.getByText('Week 32')).toBeOnTheScreen();
     expect(screen.getByText('A few toppings and your best dough.')).toBeOnTheScreen();
-    expect(screen.getByText('6 pizzas')).toBeOnTheScreen();
+    expect(screen.getByText('2 pizzas')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: '240 points' })).toBeOnTheScreen();
   });
 
@@ -49,7 +43,7 @@ describe('header', () => {
     expect(await screen.findByText('1d 14h')).toBeOnTheScreen();
   });
 
-  test('offers the own entry instead of a second submission', async () => {
+  test('offers the submission of the viewer instead of a second submission', async () => {
     addOwnSubmission();
     await launchAppAs('ana_bakes');
 
@@ -57,7 +51,7 @@ describe('header', () => {
     expect(screen.queryByRole('button', { name: 'Submit your pizza' })).toBeNull();
   });
 
-  test('shows the contact address instead of a hidden entry', async () => {
+  test('shows the contact address instead of a hidden submission', async () => {
     addOwnSubmission({ isHidden: true });
     await launchAppAs('ana_bakes');
 
@@ -70,6 +64,16 @@ describe('header', () => {
     await launchAppAs('ana_bakes');
 
     expect(await screen.findByText('Your draft is saved and waiting for you.')).toBeOnTheScreen();
+  });
+
+  test('loads thumbnails only for the podium of last week', async () => {
+    keepFeedSubmissionsOf();
+    const [challenge] = api.state.finishedChallenges;
+    api.state.lastResults = { challenge, podium: api.state.leaderboards[challenge.id].slice(0, 3) };
+    await launchAppAs('ana_bakes');
+    await screen.findByText('Last week’s top three');
+
+    expect(listPhotoUrls()).toEqual(Array(3).fill(expect.stringMatching(/\/thumbnail$/)));
   });
 
   test('previews the next theme', async () => {
@@ -94,43 +98,43 @@ describe('feed', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  test('invites the first entry when empty', async () => {
+  test('invites the first submission when empty', async () => {
     api.state.submissions = [];
     await launchAppAs('ana_bakes');
 
     expect(await screen.findByText('No entries yet — be the first.')).toBeOnTheScreen();
   });
 
-  test('Newest puts the latest entry first', async () => {
-    api.getSubmission('marta_b').createdAt = new Date().toISOString();
+  test('Newest puts the latest submission first', async () => {
+    api.getSubmission('giulia_forno').createdAt = new Date().toISOString();
     await launchAppAs('ana_bakes');
     await findPhoto('dough_ray');
 
     await user.press(screen.getByRole('tab', { name: 'Newest' }));
 
-    await waitFor(() => expect(getFeedHandles()[0]).toBe('@marta_b'));
+    await waitFor(() => expect(getFeedHandles()[0]).toBe('@giulia_forno'));
   });
 
   test('loads further pages at the end of the list', async () => {
+    api.state.pageSize = 1;
     await launchAppAs('ana_bakes');
 
-    expect(await findPhoto('tomas')).toBeOnTheScreen();
+    expect(await findPhoto('giulia_forno')).toBeOnTheScreen();
   });
 
   test('pull to refresh shows new counts', async () => {
-    api.state.pageSize = 20;
     await launchAppAs('ana_bakes');
     await findPhoto('dough_ray');
     api.getSubmission('dough_ray').voteCount = 40;
 
-    await pullToRefresh();
+    await pullToRefresh('feed');
 
     expect(await screen.findByRole('button', { name: /@dough_ray, 40 votes/ })).toBeOnTheScreen();
   });
 });
 
 describe('card', () => {
-  test('a tap on the photo opens the entry', async () => {
+  test('a tap on the photo opens the submission', async () => {
     await launchAppAs('ana_bakes');
 
     await user.press(await findPhoto('dough_ray'));
@@ -147,7 +151,6 @@ describe('card', () => {
   });
 
   test('a vote changes its card and re-renders no other', async () => {
-    api.state.pageSize = 20;
     await launchAppAs('ana_bakes');
     const otherPhoto = await findPhoto('giulia_forno');
     const propsBefore = otherPhoto.props;
@@ -172,7 +175,7 @@ describe('card', () => {
     expect(photo.props === propsBefore).toBe(true);
   });
 
-  test('the own entry cannot be voted for', async () => {
+  test('the submission of the viewer cannot be voted for', async () => {
     addOwnSubmission({ voteCount: 3 });
     await launchAppAs('ana_bakes');
 
@@ -182,7 +185,7 @@ describe('card', () => {
   test.each([
     ['ana_bakes', 'Delete entry'],
     ['dough_ray', /^Report/],
-  ])('the menu of the entry by %s offers %s', async (handle, action) => {
+  ])('the menu of the submission by %s offers %s', async (handle, action) => {
     addOwnSubmission();
     await launchAppAs('ana_bakes');
 
@@ -200,7 +203,7 @@ describe('card', () => {
     await waitFor(() => expect(photo).toHaveAccessibleName('Pizza by @dough_ray, photo 2 of 2'));
   });
 
-  test('a touch loads only the neighbour, and only after the visible photo', async () => {
+  test('a touch loads only the next photo, and only after the visible photo', async () => {
     const photos = ['first', 'second', 'third'].map((key) => ({ ...buildPhoto(), key }));
     api.getSubmission('dough_ray').photos = photos;
     const getImageCounts = () => photos.map((photo) => getImagesOf(photo).length);

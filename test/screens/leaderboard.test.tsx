@@ -3,13 +3,18 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { openResults } from '@/shared/lib/navigation';
 import { buildLeaderboardRow, buildUserSummary } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
+import {
+  findButton,
+  listPhotoUrls,
+  pullToRefresh,
+  queryButton,
+  scrollList,
+} from '../support/contest-steps';
 import { api, launchAppAs, openTab, pressButton, services, user } from '../support/test-app';
 
 const LEADER_LABEL = '1st place, @dough_ray, 31 votes';
 
 const getLiveRows = () => api.state.leaderboards[api.state.currentChallenge.id];
-const findButton = (name) => screen.findByRole('button', { name });
-const queryButton = (name) => screen.queryByRole('button', { name });
 const getChallengeId = (weekNumber) =>
   api.state.finishedChallenges.find((challenge) => challenge.weekNumber === weekNumber).id;
 
@@ -23,14 +28,20 @@ function loadNextPage() {
 }
 
 describe('this week', () => {
-  test('lists every entry with its rank and votes', async () => {
+  test('lists every submission with its rank and votes', async () => {
     await launchLeaderboard();
 
     expect(queryButton(LEADER_LABEL)).toBeOnTheScreen();
     expect(queryButton('6th place, @marta_b, 14 votes')).toBeOnTheScreen();
   });
 
-  test('a row opens its entry', async () => {
+  test('loads thumbnails only', async () => {
+    await launchLeaderboard();
+
+    expect(listPhotoUrls()).toEqual(Array(6).fill(expect.stringMatching(/\/thumbnail$/)));
+  });
+
+  test('a row opens its submission', async () => {
     await launchLeaderboard();
     await pressButton(/^4th place/);
 
@@ -69,7 +80,7 @@ describe('this week', () => {
     expect(queryButton(/^4th place, @nonna_lu/)).toBeOnTheScreen();
   });
 
-  test('lists an entry once when it falls from one page to the next', async () => {
+  test('lists a submission once when it falls from one page to the next', async () => {
     api.state.pageSize = 5;
     await launchLeaderboard();
     getLiveRows().unshift(buildLeaderboardRow());
@@ -79,7 +90,20 @@ describe('this week', () => {
     expect(screen.getAllByRole('button', { name: /place, @crustpunk/ })).toHaveLength(1);
   });
 
-  test('invites more entries below an incomplete podium', async () => {
+  test('loads the next page when the end is reached during a refresh', async () => {
+    api.state.pageSize = 5;
+    await launchLeaderboard();
+    const resumeRoute = api.failRoute('GET /leaderboard', 'paused');
+    await pullToRefresh('standings');
+    await waitFor(() => expect(api.getRequests('GET /leaderboard')).toHaveLength(2));
+
+    loadNextPage();
+    resumeRoute();
+
+    expect(await findButton(/place, @marta_b/)).toBeOnTheScreen();
+  });
+
+  test('invites more submissions below an incomplete podium', async () => {
     getLiveRows().splice(1);
     await launchLeaderboard();
 
@@ -87,7 +111,7 @@ describe('this week', () => {
     expect(screen.getByText('There’s room for more')).toBeOnTheScreen();
   });
 
-  test('shows the empty state without entries', async () => {
+  test('shows the empty state without submissions', async () => {
     getLiveRows().splice(0);
     await launchLeaderboard();
 
@@ -156,6 +180,33 @@ describe('polling', () => {
     expect(await findButton('1st place, @dough_ray, 40 votes')).toBeOnTheScreen();
   });
 
+  test('requests one page once the list is back at the top', async () => {
+    api.state.pageSize = 5;
+    await launchLeaderboard();
+    loadNextPage();
+    await findButton(/place, @marta_b/);
+    scrollList('standings', 0);
+    getLiveRows()[0].voteCount = 40;
+    const previousRequestCount = countRequests();
+
+    await elapsePollInterval();
+
+    await findButton('1st place, @dough_ray, 40 votes');
+    expect(countRequests() - previousRequestCount).toBe(1);
+  });
+
+  test('pauses while more than four pages are loaded', async () => {
+    api.state.pageSize = 1;
+    await launchLeaderboard();
+
+    for (const { author } of getLiveRows().slice(1, 5)) {
+      loadNextPage();
+      await screen.findByText(`@${author.handle}`);
+    }
+
+    await waitFor(() => expect(pollCallbacks.size).toBe(0));
+  });
+
   test('sends no request while another tab is open, and one on return', async () => {
     await launchLeaderboard();
     await openTab('Profile');
@@ -186,6 +237,13 @@ describe('past weeks', () => {
     expect(queryButton(/Showing week 31, From the garden/)).toBeOnTheScreen();
   });
 
+  test('does not pin a podium finish, which the header shows', async () => {
+    await launchAppAs('ana_bakes', `/leaderboard?challengeId=${getChallengeId(31)}`);
+    await screen.findByText('You made the podium');
+
+    expect(screen.queryByTestId('pinned-row')).toBeNull();
+  });
+
   test('the picker opens a week from its second page', async () => {
     api.state.pageSize = 2;
     await launchLeaderboard();
@@ -214,7 +272,7 @@ describe('past weeks', () => {
     expect(await screen.findByText('You won this one')).toBeOnTheScreen();
   });
 
-  test('the row of a deleted baker opens nothing', async () => {
+  test('the row of a deleted user opens nothing', async () => {
     const author = buildUserSummary({ handle: null });
     api.state.leaderboards[getChallengeId(31)] = [buildLeaderboardRow({ author, photo: null })];
     await launchAppAs('ana_bakes', `/leaderboard?challengeId=${getChallengeId(31)}`);

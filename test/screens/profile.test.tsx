@@ -1,13 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { openProfile } from '@/shared/lib/navigation';
 import { buildHistoryItem } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
+import { findButton, keepFeedSubmissionsOf, queryButton } from '../support/contest-steps';
 import { waitUntilStored } from '../support/stored-cache';
 import { api, launchAppAs, pressButton, restartApp } from '../support/test-app';
 
-const findButton = (name) => screen.findByRole('button', { name });
-const queryButton = (name) => screen.queryByRole('button', { name });
 const getProfilePath = (handle) => `/users/${getAuthor(handle).id}`;
+
+beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
 
 describe('own profile', () => {
   test('shows the points, pizza count and best finish', async () => {
@@ -32,7 +34,7 @@ describe('own profile', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 75 });
   });
 
-  test('a history tile opens its entry', async () => {
+  test('a history tile opens its submission', async () => {
     await launchAppAs('ana_bakes', '/profile');
     await pressButton(/^Week 31, 2nd/);
 
@@ -46,7 +48,7 @@ describe('own profile', () => {
     expect(await findButton(/^Week 21,/)).toBeOnTheScreen();
   });
 
-  test('the tile of a hidden entry opens the notice with the contact address', async () => {
+  test('the tile of a hidden submission opens the notice with the contact address', async () => {
     api.getUser('jonas').history = [buildHistoryItem({ isHidden: true, photo: null })];
     await launchAppAs('jonas', '/profile');
     await pressButton('Week 32, hidden');
@@ -54,7 +56,7 @@ describe('own profile', () => {
     expect(await screen.findByText('hello@example.com')).toBeOnTheScreen();
   });
 
-  test('a new baker has no finish and an empty history', async () => {
+  test('a new user has no finish and an empty history', async () => {
     await launchAppAs('jonas', '/profile');
 
     expect(await screen.findByText('No pizzas yet')).toBeOnTheScreen();
@@ -97,10 +99,21 @@ describe('own profile', () => {
 });
 
 describe('another profile', () => {
-  test('marks the entry of the open week as live', async () => {
+  test('marks the submission of the open week as live', async () => {
     await launchAppAs('ana_bakes', getProfilePath('dough_ray'));
 
     expect(await findButton('Week 32, Live, 31 votes')).toBeOnTheScreen();
+  });
+
+  test('Back returns to the profile that another one was opened over', async () => {
+    await launchAppAs('ana_bakes', getProfilePath('dough_ray'));
+    await screen.findByRole('heading', { name: '@dough_ray' });
+    act(() => openProfile(getAuthor('tomas').id));
+    await screen.findByRole('heading', { name: '@tomas' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: '@dough_ray' })).toBeOnTheScreen();
   });
 
   test('a block leaves the screen', async () => {

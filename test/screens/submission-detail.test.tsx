@@ -1,21 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { openSubmission } from '@/shared/lib/navigation';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
 import {
-  api,
-  launchAppAs,
-  pressButton,
-  services,
-  shortenRequestTimeout,
-  user,
-} from '../support/test-app';
+  findButton,
+  keepFeedSubmissionsOf,
+  pressAfterReconnect,
+  WRITE_FAULTS,
+} from '../support/contest-steps';
+import { api, launchAppAs, pressButton, shortenRequestTimeout, user } from '../support/test-app';
 
 const PATH = `/submissions/${getSubmissionId(32, 1)}`;
 const PHOTO_LABEL = 'Pizza by @dough_ray, photo 1 of 2';
 
-const findButton = (name: string) => screen.findByRole('button', { name });
+beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
 
-describe('the entry', () => {
+describe('a submission', () => {
   test('acceptance check 7: Show details lists ingredients, oven and description', async () => {
     const { ingredients, description } = api.getSubmission('dough_ray');
     await launchAppAs('ana_bakes', PATH);
@@ -104,7 +104,7 @@ describe('the entry', () => {
   });
 });
 
-describe('your own entry', () => {
+describe('the submission of the viewer', () => {
   const DELETE_ROUTE = 'DELETE /submissions/:id';
 
   async function openDeleteConfirmation() {
@@ -141,27 +141,54 @@ describe('your own entry', () => {
     expect(api.getRequests(DELETE_ROUTE)).toHaveLength(1);
   });
 
-  test.each(['offline', 'timeout', 'serverError', 'lostResponse'] as const)(
-    'is deleted by a retry after the fault %s',
-    async (mode) => {
-      await openDeleteConfirmation();
-      if (mode === 'timeout') shortenRequestTimeout();
-      api.failRouteOnce(DELETE_ROUTE, mode);
-      await pressButton('Delete entry');
-      await screen.findByRole('alert');
-      act(() => services.controls.setConnected(true));
-      await waitFor(() =>
-        expect(screen.getByRole('button', { name: 'Delete entry' })).toBeEnabled(),
-      );
-      await pressButton('Delete entry');
+  test('closes after a deletion during which the backdrop was pressed', async () => {
+    await openDeleteConfirmation();
+    const resumeRoute = api.failRoute(DELETE_ROUTE, 'paused');
+    await pressButton('Delete entry');
+    await pressButton('Close');
+    resumeRoute();
 
-      expect(await screen.findByText('Your entry was deleted.')).toBeOnTheScreen();
-    },
-  );
+    expect(await findButton('Submit your pizza')).toBeOnTheScreen();
+  });
+
+  test.each(WRITE_FAULTS)('is deleted by a retry after the fault %s', async (mode) => {
+    await openDeleteConfirmation();
+    if (mode === 'timeout') shortenRequestTimeout();
+    api.failRouteOnce(DELETE_ROUTE, mode);
+    await pressButton('Delete entry');
+    await screen.findByRole('alert');
+    await pressAfterReconnect('Delete entry');
+
+    expect(await screen.findByText('Your entry was deleted.')).toBeOnTheScreen();
+  });
+});
+
+describe('navigation', () => {
+  test('Back returns to the submission that another one was opened over', async () => {
+    await launchAppAs('ana_bakes', PATH);
+    await findButton('Vote');
+    act(() => openSubmission(getSubmissionId(31, 1)));
+    await screen.findByText('Finished 1st in week 31');
+
+    await pressButton('Back');
+
+    expect(await findButton('Vote')).toBeOnTheScreen();
+  });
+
+  test('a double tap opens one screen', async () => {
+    await launchAppAs('ana_bakes');
+    const photo = await findButton(PHOTO_LABEL);
+    fireEvent.press(photo);
+    fireEvent.press(photo);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Back to basics' })).toBeOnTheScreen();
+  });
 });
 
 describe('the photo viewer', () => {
-  test('opens on a tap and closes back to the entry', async () => {
+  test('opens on a tap and closes back to the submission', async () => {
     await launchAppAs('ana_bakes', PATH);
     await pressButton(PHOTO_LABEL);
     await screen.findByRole('img', { name: 'Photo 1 of 2 of the pizza by @dough_ray' });

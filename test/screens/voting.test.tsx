@@ -1,7 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
+import {
+  findButton,
+  keepFeedSubmissionsOf,
+  pressAfterReconnect,
+  WRITE_FAULTS,
+} from '../support/contest-steps';
 import {
   api,
   launchAppAs,
@@ -19,9 +25,14 @@ jest.mock('expo-haptics', () => ({
 
 const PATH = `/submissions/${getSubmissionId(32, 1)}`;
 const VOTE_ROUTE = 'POST /submissions/:id/votes';
+const COUNTED_MESSAGE = 'Your vote is in. This pizza has 32 votes.';
 const CONFIRM_LABEL = 'Vote for @dough_ray';
 
-const findButton = (name: string) => screen.findByRole('button', { name });
+beforeEach(() => {
+  keepFeedSubmissionsOf('dough_ray');
+  jest.mocked(Haptics.notificationAsync).mockClear();
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+});
 
 async function openConfirmation() {
   await launchAppAs('ana_bakes', PATH);
@@ -51,14 +62,11 @@ test('acceptance check 6: the Vote button is disabled on your own entry', async 
 });
 
 test('a vote gives a success haptic and announces the new count', async () => {
-  jest.mocked(Haptics.notificationAsync).mockClear();
   await confirmVote();
   await findButton('Voted');
 
   expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success']]);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Your vote is in. This pizza has 32 votes.',
-  );
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(COUNTED_MESSAGE);
 });
 
 test('"Not yet" casts no vote', async () => {
@@ -105,21 +113,17 @@ test('an unverified account enters its code and the vote continues', async () =>
   expect(api.state.votes).toHaveLength(1);
 });
 
-test.each(['offline', 'timeout', 'serverError', 'lostResponse'] as const)(
-  'a retry after the fault %s counts one vote',
-  async (mode) => {
-    await openConfirmation();
-    if (mode === 'timeout') shortenRequestTimeout();
-    api.failRouteOnce(VOTE_ROUTE, mode);
-    await pressButton(CONFIRM_LABEL);
-    await screen.findByRole('alert');
-    act(() => services.controls.setConnected(true));
-    await pressButton(CONFIRM_LABEL);
+test.each(WRITE_FAULTS)('a retry after the fault %s counts one vote', async (mode) => {
+  await openConfirmation();
+  if (mode === 'timeout') shortenRequestTimeout();
+  api.failRouteOnce(VOTE_ROUTE, mode);
+  await pressButton(CONFIRM_LABEL);
+  await screen.findByRole('alert');
+  await pressAfterReconnect(CONFIRM_LABEL);
 
-    expect(await screen.findByRole('img', { name: '32 votes' })).toBeOnTheScreen();
-    expect(api.state.votes).toHaveLength(1);
-  },
-);
+  expect(await screen.findByRole('img', { name: '32 votes' })).toBeOnTheScreen();
+  expect(api.state.votes).toHaveLength(1);
+});
 
 test('a double tap sends one vote', async () => {
   await openConfirmation();
@@ -131,12 +135,14 @@ test('a double tap sends one vote', async () => {
   expect(api.getRequests(VOTE_ROUTE)).toHaveLength(1);
 });
 
-test('a vote that fails after its sheet was dismissed shows the error', async () => {
+test('the confirmation stays open until a pending vote is answered', async () => {
   await openConfirmation();
-  api.faults.delayMs = 500;
-  api.failRouteOnce(VOTE_ROUTE, 'serverError');
+  const resumeRoute = api.failRoute(VOTE_ROUTE, 'paused');
   await pressButton(CONFIRM_LABEL);
   await pressButton('Close');
+  resumeRoute();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/went wrong on our side/);
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(COUNTED_MESSAGE),
+  );
 });

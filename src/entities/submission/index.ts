@@ -6,3 +6,5 @@ export { useSubmission } from './hooks/use-submission';
 export { useUpdateSubmission } from './hooks/use-update-submission';
 export { OVEN_TYPES } from './model/oven-types';
 export { storeSubmission, updateCachedSubmission } from './model/submission-cache';
+export { SubmissionAuthor } from './ui/submission-author';
+export { AnimatedCount, VoteAnimationScope, VotedHeart } from './ui/vote-animations';

@@ -25,9 +25,12 @@ export function transformPages<P extends Page<unknown>>(
   );
 }
 
-/** For a list's `onEndReached`. A failed page is retried only when the user asks. */
+/**
+ * For a list's `onEndReached`, which does not fire again for unchanged data: a running refetch
+ * therefore delays the page and does not drop it. A failed page is retried only when the user asks.
+ */
 export function loadNextPage(query: UseInfiniteQueryResult) {
-  if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-    void query.fetchNextPage();
-  }
+  if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+  const runningRefetch = query.isRefetching ? query.refetch({ cancelRefetch: false }) : undefined;
+  void Promise.resolve(runningRefetch).then(() => query.fetchNextPage({ cancelRefetch: false }));
 }

@@ -1,14 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/shared/design/theme';
 import { corners, sizes, spacing } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
+import { EdgeFade } from './edge-fade';
 import { Icon, type IconName } from './icon';
 import { SpringPressable } from './spring-pressable';
 
-export type PillTabItem = {
+type PillTabItem = {
   key: string;
   label: string;
   /** Spoken in place of `label`; it should say what the dot means. */
@@ -22,9 +23,11 @@ export type PillTabItem = {
 
 const BAR_HEIGHT = 64;
 const NARROW_WINDOW_WIDTH = 375;
+// The iOS inset has a margin above the home indicator. Android's ends at the navigation bar.
+const SYSTEM_BAR_GAP = Platform.OS === 'android' ? spacing.sm : 0;
 
 function useBottomOffset() {
-  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return Math.max(useSafeAreaInsets().bottom + SYSTEM_BAR_GAP, spacing.md);
 }
 
 /** The bottom padding that keeps a tab screen's content clear of the floating bar. */
@@ -37,11 +40,15 @@ export function PillTabBar({ items }: { items: readonly PillTabItem[] }) {
   const bottom = useBottomOffset();
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {items.map((item) => (
-        <Tab key={item.key} item={item} />
-      ))}
-    </View>
+    <>
+      <EdgeFade edge="bottom" color="background" style={{ bottom, height: BAR_HEIGHT }} />
+      <View style={[styles.bottomFill, { height: bottom }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {items.map((item) => (
+          <Tab key={item.key} item={item} />
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -80,6 +87,13 @@ function Tab({ item }: { item: PillTabItem }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  bottomFill: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     ...corners.full,
     position: 'absolute',

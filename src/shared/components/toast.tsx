@@ -8,7 +8,6 @@ import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
-import { WindowOverlay } from './window-overlay';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -41,15 +40,13 @@ export function ToastHost() {
   if (!toast) return null;
 
   return (
-    <WindowOverlay isModal={false}>
-      <View style={[styles.host, { top: insets.top + spacing.sm }]}>
-        <Animated.View role="status" entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
-          <AppText variant="smallStrong" color="background" align="center">
-            {toast.text}
-          </AppText>
-        </Animated.View>
-      </View>
-    </WindowOverlay>
+    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+      <Animated.View role="status" entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
+        <AppText variant="smallStrong" color="background" align="center">
+          {toast.text}
+        </AppText>
+      </Animated.View>
+    </View>
   );
 }
 

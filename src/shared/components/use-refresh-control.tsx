@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../connectivity/use-is-online';
 import { useTheme } from '../design/theme';
@@ -35,6 +35,10 @@ export function useRefreshControl(...queries: Refetchable[]) {
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.background}
+      style={styles.control}
     />
   );
 }
+
+// iOS draws the spinner behind the content, where a header's overscroll fill would cover it.
+const styles = StyleSheet.create({ control: { zIndex: 1 } });

@@ -3,6 +3,7 @@ import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 const PAN_THRESHOLD = 10;
+const BACK_GESTURE_WIDTH = 20;
 const MIN_FLING_VELOCITY = 50;
 
 /** Returns the `Carousel` props for paging inside a vertical list. */
@@ -14,6 +15,8 @@ export function usePagingGesture(pageWidth: number, pageCount: number) {
       // A drag that starts vertically fails the pan, which leaves it to the list.
       gesture.activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD]);
       gesture.failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD]);
+      // The left edge belongs to the system's back gesture.
+      gesture.hitSlop({ left: -BACK_GESTURE_WIDTH });
       gesture.config.touchAction = 'pan-y';
 
       // Without velocity the library returns to the starting page, however far the drag went.

@@ -1,3 +1,2 @@
-export { useVoteStatus } from './hooks/use-vote-status';
 export { SubmissionSheets, type SubmissionSheet } from './ui/submission-sheets';
 export { VoteButton } from './ui/vote-button';

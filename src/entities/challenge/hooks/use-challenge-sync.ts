@@ -2,12 +2,15 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { invalidateKeys } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
-import { getPollInterval, MAX_POLL_INTERVAL_MS } from '../model/poll-interval';
+import { useViewerId } from '@/shared/session/session-store';
+import { getPollInterval, getPollJitter, MAX_POLL_INTERVAL_MS } from '../model/poll-interval';
 import { currentChallengeQuery } from './use-current-challenge';
 
 /** Polls the current challenge, and refreshes what depends on the week. Mount it once. */
 export function useChallengeSync() {
   const queryClient = useQueryClient();
+  const viewerId = useViewerId();
+  const jitterMs = viewerId ? getPollJitter(viewerId) : 0;
   const { data } = useQuery({
     ...currentChallengeQuery,
     select: ({ challenge, lastResults }) => ({
@@ -16,7 +19,7 @@ export function useChallengeSync() {
     }),
     refetchInterval: ({ state }) =>
       state.data
-        ? getPollInterval(state.data, Date.now() + state.data.clockOffsetMs)
+        ? getPollInterval(state.data, Date.now() + state.data.clockOffsetMs, jitterMs)
         : MAX_POLL_INTERVAL_MS,
   });
   const previousData = useRef(data);

@@ -9,7 +9,7 @@ export const currentChallengeQuery = queryOptions({
   queryFn: fetchCurrentChallenge,
 });
 
-/** The open challenge, its neighbours, and the viewer's entry, points, unread count and badges. */
+/** The open challenge, the adjacent ones, and the viewer's submission, points and notices. */
 export function useCurrentChallenge() {
   return useQuery(currentChallengeQuery);
 }

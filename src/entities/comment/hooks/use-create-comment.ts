@@ -5,7 +5,7 @@ import type { Schemas } from '@/shared/api/schemas';
 import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
 import { normalizeText } from '@/shared/lib/text';
 import { createComment } from '../api/comment-api';
-import { addCachedComment } from './comment-cache';
+import { addCachedComment } from '../model/comment-cache';
 
 /** `mutate(text)`. A retry of the same text reuses its id, so the server stores one comment. */
 export function useCreateComment(submissionId: string) {

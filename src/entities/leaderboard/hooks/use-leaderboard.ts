@@ -7,9 +7,8 @@ import { fetchLeaderboard } from '../api/leaderboard-api';
 import { removeDuplicateRows } from '../model/rows';
 
 const POLL_INTERVAL_MS = 30_000;
-
-// React Query pauses the interval while the app is in the background.
-const liveQuery = { ...persistedQuery, staleTime: 0, refetchInterval: POLL_INTERVAL_MS };
+// A poll requests every loaded page. Beyond this depth it pauses until the list is back at the top.
+const MAX_POLLED_PAGE_COUNT = 4;
 
 /**
  * The ranking of a finished challenge, or without `challengeId` the live ranking of the open one.
@@ -17,12 +16,16 @@ const liveQuery = { ...persistedQuery, staleTime: 0, refetchInterval: POLL_INTER
  */
 export function useLeaderboard(challengeId?: string, { isEnabled = true } = {}) {
   const isFocused = useIsFocused();
+  const isLive = challengeId === undefined;
   return useInfiniteQuery({
     ...cursorPagination,
-    ...(challengeId === undefined && liveQuery),
+    ...(isLive && { ...persistedQuery, staleTime: 0 }),
     queryKey: [...queryKeys.leaderboard, challengeId ?? 'current'],
     queryFn: ({ pageParam }) => fetchLeaderboard(challengeId, pageParam),
     select: removeDuplicateRows,
     enabled: isEnabled && isFocused,
+    // React Query pauses the interval while the app is in the background.
+    refetchInterval: ({ state }) =>
+      isLive && (state.data?.pages.length ?? 0) <= MAX_POLLED_PAGE_COUNT && POLL_INTERVAL_MS,
   });
 }

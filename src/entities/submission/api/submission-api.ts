@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@/shared/api/api-error';
 import { callApi } from '@/shared/api/call-api';
 import type { Schemas } from '@/shared/api/schemas';
 
@@ -15,10 +16,21 @@ export function updateSubmission(id: string, body: Schemas['SubmissionUpdate']) 
   return callApi('patch', '/submissions/{id}', { path: { id }, body });
 }
 
-export function deleteSubmission(id: string) {
-  return callApi('delete', '/submissions/{id}', { path: { id } });
+/** A 404 counts as success: it is the response to a retry after a lost response. */
+export async function deleteSubmission(id: string) {
+  try {
+    await callApi('delete', '/submissions/{id}', { path: { id } });
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
 }
 
-export function castVote(id: string) {
-  return callApi('post', '/submissions/{id}/votes', { path: { id } });
+/** A vote that the server already holds counts as success, and resolves to the current count. */
+export async function castVote(id: string): Promise<Schemas['VoteResult']> {
+  try {
+    return await callApi('post', '/submissions/{id}/votes', { path: { id } });
+  } catch (error) {
+    if (hasErrorCode(error, 'already_voted')) return fetchSubmission(id);
+    throw error;
+  }
 }

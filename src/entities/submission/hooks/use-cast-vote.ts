@@ -1,18 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { hasErrorCode } from '@/shared/api/api-error';
 import { mutationKeys } from '@/shared/api/mutation-keys';
 import { invalidateKeys } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
-import { castVote, fetchSubmission } from '../api/submission-api';
+import { castVote } from '../api/submission-api';
 import { refreshAfterRejection, updateCachedSubmission } from '../model/submission-cache';
 
-/** `mutate(submissionId)`. A vote that the server already holds counts as a success. */
+/** `mutate(submissionId)`. */
 export function useCastVote() {
   const queryClient = useQueryClient();
   return useExclusiveMutation({
     mutationKey: mutationKeys.castVote,
-    mutationFn: castVoteIdempotently,
+    mutationFn: castVote,
     onSuccess: ({ voteCount }, id) => {
       updateCachedSubmission(queryClient, id, (cached) => ({
         ...cached,
@@ -30,13 +29,4 @@ export function useCastVote() {
     },
     onError: (error, id) => refreshAfterRejection(queryClient, id, error),
   });
-}
-
-async function castVoteIdempotently(id: string): Promise<{ voteCount: number }> {
-  try {
-    return await castVote(id);
-  } catch (error) {
-    if (hasErrorCode(error, 'already_voted')) return fetchSubmission(id);
-    throw error;
-  }
 }

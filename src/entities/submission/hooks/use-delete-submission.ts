@@ -1,16 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { hasErrorCode } from '@/shared/api/api-error';
 import { invalidateKeys } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
 import { deleteSubmission } from '../api/submission-api';
 import { refreshAfterRejection, removeFromFeeds } from '../model/submission-cache';
 
-/** `mutate(submissionId)`. A submission that is already gone counts as a success. */
+/** `mutate(submissionId)`. */
 export function useDeleteSubmission() {
   const queryClient = useQueryClient();
   return useExclusiveMutation({
-    mutationFn: deleteSubmissionIdempotently,
+    mutationFn: deleteSubmission,
     onSuccess: (_result, id) => {
       removeFromFeeds(queryClient, id);
       invalidateKeys(
@@ -25,12 +24,4 @@ export function useDeleteSubmission() {
     },
     onError: (error, id) => refreshAfterRejection(queryClient, id, error),
   });
-}
-
-async function deleteSubmissionIdempotently(id: string) {
-  try {
-    await deleteSubmission(id);
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) throw error;
-  }
 }

@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AnimatedCount, VoteAnimationScope, VotedHeart } from '@/entities/submission';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
-import { Icon, type IconName } from '@/shared/components/icon';
-import { SpringPressable, type SpringPressableProps } from '@/shared/components/spring-pressable';
+import { Icon } from '@/shared/components/icon';
+import { SpringPressable } from '@/shared/components/spring-pressable';
 import { TextButton } from '@/shared/components/text-button';
-import { sizes, spacing, type ColorName } from '@/shared/design/tokens';
+import { sizes, spacing } from '@/shared/design/tokens';
 import { openSubmission } from '@/shared/lib/navigation';
 import { useViewerId } from '@/shared/session/session-store';
 import type { FeedActionHandler } from '../model/feed-action';
+
+const ICON_SIZE = 23;
+const PRESSED_SCALE = 0.9;
 
 type CardActionsProps = {
   submission: Schemas['Submission'];
@@ -24,24 +28,43 @@ export function CardActions({ submission, isVotingOpen, onAction }: CardActionsP
   const canVote = isVotingOpen && !isOwn && !hasVoted;
   const handle = formatHandle(t, author);
   const voteLabel = hasVoted ? 'voted' : 'vote';
-  const outlineColor = canVote ? 'textPrimary' : 'outline';
 
   return (
     <View style={styles.row}>
-      <CountButton
+      <SpringPressable
         aria-label={t(`home.card.${isOwn ? 'ownVotes' : voteLabel}`, { handle, count: voteCount })}
-        icon={hasVoted ? 'heart' : 'heart-outline'}
-        iconColor={hasVoted ? 'primary' : outlineColor}
-        count={voteCount}
         disabled={!canVote}
+        pressedScale={PRESSED_SCALE}
         onPress={() => onAction('vote', submission)}
-      />
-      <CountButton
+      >
+        <VoteAnimationScope submissionId={id}>
+          <View style={styles.count}>
+            {hasVoted ? (
+              <VotedHeart size={ICON_SIZE} />
+            ) : (
+              <Icon
+                name="heart-outline"
+                size={ICON_SIZE}
+                color={canVote ? 'textPrimary' : 'outline'}
+              />
+            )}
+            <AnimatedCount hasVoted={hasVoted}>
+              <AppText variant="bodyStrong" color={hasVoted ? 'primary' : 'textPrimary'}>
+                {t('common.number', { value: voteCount })}
+              </AppText>
+            </AnimatedCount>
+          </View>
+        </VoteAnimationScope>
+      </SpringPressable>
+      <SpringPressable
         aria-label={t('home.card.comments', { handle, count: commentCount })}
-        icon="chatbubble-outline"
-        count={commentCount}
+        pressedScale={PRESSED_SCALE}
         onPress={() => openSubmission(id)}
-      />
+        style={styles.count}
+      >
+        <Icon name="chatbubble-outline" size={ICON_SIZE} />
+        <AppText variant="bodyStrong">{t('common.number', { value: commentCount })}</AppText>
+      </SpringPressable>
       <TextButton
         label={t('submission.details.show')}
         aria-label={t('home.card.showDetailsLabel', { handle })}
@@ -49,22 +72,6 @@ export function CardActions({ submission, isVotingOpen, onAction }: CardActionsP
         style={styles.details}
       />
     </View>
-  );
-}
-
-type CountButtonProps = SpringPressableProps & {
-  icon: IconName;
-  iconColor?: ColorName;
-  count: number;
-};
-
-function CountButton({ icon, iconColor, count, ...pressableProps }: CountButtonProps) {
-  const { t } = useTranslation();
-  return (
-    <SpringPressable pressedScale={0.9} style={styles.count} {...pressableProps}>
-      <Icon name={icon} size={23} color={iconColor} />
-      <AppText variant="bodyStrong">{t('common.number', { value: count })}</AppText>
-    </SpringPressable>
   );
 }
 

@@ -4,16 +4,16 @@ import { formatCountdown } from '../model/countdown';
 import { formatWeekdayAndTime } from '../model/local-time';
 import { StatusTile } from './status-tile';
 
-type CountdownProps = { closesAt: string; hasEntered: boolean };
+type CountdownProps = { closesAt: string; hasSubmitted: boolean };
 
-export function Countdown({ closesAt, hasEntered }: CountdownProps) {
+export function Countdown({ closesAt, hasSubmitted }: CountdownProps) {
   const { t } = useTranslation();
   const timeLeft = useServerClock((timeMs) => formatCountdown(t, Date.parse(closesAt) - timeMs));
   return (
     <StatusTile
       icon="time-outline"
       title={timeLeft}
-      caption={hasEntered ? t('home.countdown.leftToVote') : t('home.countdown.leftToEnter')}
+      caption={hasSubmitted ? t('home.countdown.leftToVote') : t('home.countdown.leftToEnter')}
       hint={t('home.countdown.closesAt', formatWeekdayAndTime(closesAt))}
     />
   );

@@ -6,7 +6,7 @@ import { openSubmission } from '@/shared/lib/navigation';
 import { PhotoCarousel } from '@/widgets/photo-carousel';
 import type { FeedActionHandler } from '../model/feed-action';
 import { CardActions } from './card-actions';
-import { CardAuthor } from './card-author';
+import { CardHeader } from './card-header';
 
 type FeedCardProps = {
   submission: Schemas['Submission'];
@@ -19,7 +19,7 @@ export const FeedCard = memo(function FeedCard(props: FeedCardProps) {
   const { submission, isViewable, isVotingOpen, onAction } = props;
   return (
     <View style={styles.card}>
-      <CardAuthor submission={submission} onMenuPress={() => onAction('menu', submission)} />
+      <CardHeader submission={submission} onMenuPress={() => onAction('menu', submission)} />
       <PhotoCarousel
         submission={submission}
         shouldPreload={isViewable}

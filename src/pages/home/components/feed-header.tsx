@@ -6,11 +6,11 @@ import { AppText } from '@/shared/components/app-text';
 import { SegmentedControl } from '@/shared/components/segmented-control';
 import { spacing } from '@/shared/design/tokens';
 import { ClosedNotice } from './closed-notice';
-import { EntryActions } from './entry-actions';
 import { HomeHeader, WeekTitle } from './home-header';
 import { LastWeekCard } from './last-week-card';
 import { NextThemeCard } from './next-theme-card';
 import { HeaderSkeleton } from './skeletons';
+import { SubmissionActions } from './submission-actions';
 
 const FEED_ORDERS: FeedOrder[] = ['shuffle', 'newest'];
 
@@ -51,7 +51,7 @@ export function FeedHeader(props: FeedHeaderProps) {
         {hasClosed ? (
           <ClosedNotice />
         ) : (
-          <EntryActions closesAt={challenge.closesAt} submission={viewer.submission} />
+          <SubmissionActions closesAt={challenge.closesAt} submission={viewer.submission} />
         )}
       </HomeHeader>
       {lastResults && lastResults.podium.length > 0 && <LastWeekCard results={lastResults} />}

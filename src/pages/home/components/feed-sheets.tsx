@@ -1,7 +1,5 @@
 import type { Schemas } from '@/shared/api/schemas';
-import { useViewerId } from '@/shared/session/session-store';
-import { OwnSubmissionMenu } from '@/widgets/own-submission-menu';
-import { SafetyMenu } from '@/widgets/safety-menu';
+import { SubmissionMenu } from '@/widgets/submission-menu';
 import { SubmissionSheets } from '@/widgets/submission-sheets';
 import type { FeedAction } from '../model/feed-action';
 
@@ -19,8 +17,6 @@ export function FeedSheets({ selection, submissions, onChange }: FeedSheetsProps
   // The selected copy stands in when a refresh removes the submission from the feed.
   const submission =
     submissions?.find(({ id }) => id === selection.submission.id) ?? selection.submission;
-  const { id, author } = submission;
-  const isOwn = useViewerId() === author.id;
   const { action } = selection;
   const setAction = (nextAction: FeedAction | null) => onChange({ submission, action: nextAction });
 
@@ -31,12 +27,9 @@ export function FeedSheets({ selection, submissions, onChange }: FeedSheetsProps
         sheet={action === 'menu' ? null : action}
         onSheetChange={setAction}
       />
-      <OwnSubmissionMenu
-        submission={action === 'menu' && isOwn ? submission : null}
-        onClose={() => setAction(null)}
-      />
-      <SafetyMenu
-        target={action === 'menu' && !isOwn ? { type: 'submission', id, author } : null}
+      <SubmissionMenu
+        submission={submission}
+        isOpen={action === 'menu'}
         onClose={() => setAction(null)}
       />
     </>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
-import { MascotCard } from './mascot-card';
+import { MascotCard } from '@/shared/components/mascot-card';
 
 export function NextThemeCard({ challenge }: { challenge: Schemas['Challenge'] }) {
   const { t } = useTranslation();
   return (
-    <MascotCard mood="happy" mascotSize={60}>
+    <MascotCard mood="happy">
       <AppText variant="overline" color="primary">
         {t('home.next.week')}
       </AppText>

@@ -26,17 +26,6 @@ export function FeedSkeleton() {
   );
 }
 
-export function StandingsSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <SkeletonGroup label={t('common.loading')}>
-      <RowSkeleton />
-      <RowSkeleton />
-      <RowSkeleton />
-    </SkeletonGroup>
-  );
-}
-
 function RowSkeleton() {
   return (
     <View style={styles.row}>

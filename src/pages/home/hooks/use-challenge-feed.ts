@@ -5,7 +5,7 @@ import { flattenPages } from '@/shared/api/pagination';
 
 /**
  * Joins the current challenge and its feed. `submissions` is undefined until both have data of the
- * same week, so that last week's entries never show under this week's header.
+ * same week, so that last week's submissions never show under this week's header.
  */
 export function useChallengeFeed(order: FeedOrder) {
   const current = useCurrentChallenge();

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useHasPassed } from '@/entities/challenge';
 import type { FeedOrder } from '@/entities/submission';
 import { loadNextPage } from '@/shared/api/pagination';
+import { queryKeys } from '@/shared/api/query-keys';
 import type { Schemas } from '@/shared/api/schemas';
+import { useTrimPagesAtTop } from '@/shared/api/use-trim-pages-at-top';
 import { MascotMessage } from '@/shared/components/mascot-message';
 import { NextPageFooter } from '@/shared/components/next-page-footer';
 import { useTabBarInset } from '@/shared/components/pill-tab-bar';
@@ -35,9 +37,10 @@ export function ChallengeFeed() {
   const isOnline = useIsOnline();
   const hasClosed = useHasPassed(current.data?.challenge?.closesAt);
   const refreshControl = useRefreshControl(current, feed);
+  const trimPagesAtTop = useTrimPagesAtTop(queryKeys.feed);
   const tabBarInset = useTabBarInset();
-  const list = useRef<FlashListRef<Submission>>(null);
-  useScrollToTop(list);
+  const listRef = useRef<FlashListRef<Submission>>(null);
+  useScrollToTop(listRef);
 
   const handleAction = useCallback<FeedActionHandler>(
     (action, submission) => setSelection({ action, submission }),
@@ -52,7 +55,7 @@ export function ChallengeFeed() {
   return (
     <>
       <FlashList
-        ref={list}
+        ref={listRef}
         testID="feed"
         data={submissions ?? []}
         keyExtractor={({ id }) => id}
@@ -93,6 +96,7 @@ export function ChallengeFeed() {
         maintainVisibleContentPosition={{ disabled: true }}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItems}
+        onScroll={trimPagesAtTop}
         onEndReached={() => loadNextPage(feed)}
         onEndReachedThreshold={2}
       />

@@ -13,10 +13,9 @@ import { useTabBarInset } from '@/shared/components/pill-tab-bar';
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { useRefreshControl } from '@/shared/components/use-refresh-control';
 import { spacing } from '@/shared/design/tokens';
-import { Podium, StandingRow } from '@/widgets/standings';
+import { Podium, StandingRow, StandingRowsSkeleton } from '@/widgets/standings';
 import { HomeHeader, WeekTitle } from '../components/home-header';
 import { NextOpeningCard } from '../components/next-opening-card';
-import { StandingsSkeleton } from '../components/skeletons';
 
 type WeekResultsProps = {
   current: Schemas['CurrentChallenge'];
@@ -29,8 +28,8 @@ export function WeekResults({ current, results: { challenge, podium } }: WeekRes
   const leaderboard = useLeaderboard(challenge.id);
   const refreshControl = useRefreshControl(currentQuery, leaderboard);
   const tabBarInset = useTabBarInset();
-  const list = useRef<FlashListRef<Schemas['LeaderboardRow']>>(null);
-  useScrollToTop(list);
+  const listRef = useRef<FlashListRef<Schemas['LeaderboardRow']>>(null);
+  useScrollToTop(listRef);
 
   const header = (
     <View style={styles.header}>
@@ -55,18 +54,19 @@ export function WeekResults({ current, results: { challenge, podium } }: WeekRes
 
   return (
     <FlashList
-      ref={list}
+      ref={listRef}
       data={flattenPages(leaderboard.data).filter((row) => !isOnPodium(row))}
       keyExtractor={({ submissionId }) => submissionId}
       renderItem={({ item }) => <StandingRow row={item} />}
       ListHeaderComponent={header}
       ListEmptyComponent={
         leaderboard.data ? null : (
-          <QueryFallback query={leaderboard} skeleton={<StandingsSkeleton />} />
+          <QueryFallback query={leaderboard} skeleton={<StandingRowsSkeleton />} />
         )
       }
       ListFooterComponent={<NextPageFooter query={leaderboard} />}
       contentContainerStyle={{ paddingBottom: tabBarInset }}
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       onEndReached={() => loadNextPage(leaderboard)}
     />

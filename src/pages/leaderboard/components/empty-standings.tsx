@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MascotMessage } from '@/shared/components/mascot-message';
 import { QueryFallback } from '@/shared/components/query-fallback';
+import { StandingRowsSkeleton } from '@/widgets/standings';
 import type { Standings } from '../hooks/use-standings';
 import type { WeekSelection } from '../hooks/use-week-selection';
-import { RowsSkeleton } from './standings-skeleton';
 
 type EmptyStandingsProps = {
   standings: Standings;
@@ -20,7 +20,7 @@ export function EmptyStandings({ standings, onSelectWeek }: EmptyStandingsProps)
     state: 'noPastWeeks' | 'emptyPastWeek' | 'betweenWeeks' | 'podiumOnly' | 'empty',
   ) => ({ title: t(`leaderboard.${state}.title`), body: t(`leaderboard.${state}.body`) });
 
-  if (!query.data) return <QueryFallback query={query} skeleton={<RowsSkeleton />} />;
+  if (!query.data) return <QueryFallback query={query} skeleton={<StandingRowsSkeleton />} />;
   if (!hasWeek) return <MascotMessage mood="sleeping" {...getTexts('noPastWeeks')} />;
   if (period === 'past') {
     return rows.length === 0 && <MascotMessage mood="sleeping" {...getTexts('emptyPastWeek')} />;

@@ -11,8 +11,8 @@ import { spacing } from '@/shared/design/tokens';
 import { Podium } from '@/widgets/standings';
 import type { Standings } from '../hooks/use-standings';
 import type { WeekSelection } from '../hooks/use-week-selection';
+import { PodiumSkeleton } from './podium-skeleton';
 import { ResultCard } from './result-card';
-import { PodiumSkeleton } from './standings-skeleton';
 import { WeekPicker } from './week-picker';
 
 const PERIODS = ['current', 'past'] as const;
@@ -25,7 +25,7 @@ type LeaderboardHeaderProps = {
 export function LeaderboardHeader({ standings, onSelectWeek }: LeaderboardHeaderProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { period, query, finishedQuery, challenge, rows, viewerRow } = standings;
+  const { period, query, finishedQuery, challenge, rows, podiumFinishRow } = standings;
   const isLive = challenge?.status === 'open' && isOnline && !query.isRefetchError;
   const isFinal = challenge?.status === 'resulted';
 
@@ -60,13 +60,13 @@ export function LeaderboardHeader({ standings, onSelectWeek }: LeaderboardHeader
           <Podium key={challenge?.id} rows={rows} />
         )}
       </TintedHeader>
-      {isFinal && viewerRow && isOnPodium(viewerRow) && <ResultCard row={viewerRow} />}
+      {podiumFinishRow && <ResultCard row={podiumFinishRow} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, marginBottom: spacing.sm },
+  container: { marginBottom: spacing.sm },
   header: { gap: spacing.md },
   headerWithPodium: { paddingBottom: spacing.md },
   titleRow: {

@@ -16,8 +16,8 @@ import { TextButton } from '@/shared/components/text-button';
 import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 import { toLocalTime } from '@/shared/i18n/dates';
+import { StandingRowsSkeleton } from '@/widgets/standings';
 import type { Standings } from '../hooks/use-standings';
-import { RowsSkeleton } from './standings-skeleton';
 
 type WeekPickerProps = {
   challenge: Schemas['Challenge'];
@@ -53,7 +53,7 @@ export function WeekPicker({ challenge, query, onSelect }: WeekPickerProps) {
         accessibilityLabel={t('leaderboard.picker.title')}
       >
         <SheetHeading title={t('leaderboard.picker.title')} />
-        {!query.data && <QueryFallback query={query} skeleton={<RowsSkeleton />} />}
+        {!query.data && <QueryFallback query={query} skeleton={<StandingRowsSkeleton />} />}
         <View role="radiogroup" aria-label={t('leaderboard.picker.title')}>
           {flattenPages(query.data).map((option) => (
             <SpringPressable

@@ -1,5 +1,5 @@
 import { useFinishedChallenges } from '@/entities/challenge';
-import { useLeaderboard } from '@/entities/leaderboard';
+import { isOnPodium, useLeaderboard } from '@/entities/leaderboard';
 import { flattenPages } from '@/shared/api/pagination';
 import type { WeekSelection } from './use-week-selection';
 
@@ -13,6 +13,9 @@ export function useStandings({ period, challengeId }: WeekSelection) {
   const leaderboardQuery = useLeaderboard(pastId, { isEnabled: hasWeek });
   const data = hasWeek ? leaderboardQuery.data : undefined;
   const firstPage = data?.pages[0];
+  const viewerRow = firstPage?.viewerRow;
+  const hasPodiumFinish =
+    firstPage?.challenge?.status === 'resulted' && !!viewerRow && isOnPodium(viewerRow);
 
   return {
     period,
@@ -22,6 +25,8 @@ export function useStandings({ period, challengeId }: WeekSelection) {
     query: hasWeek ? leaderboardQuery : finishedQuery,
     challenge: firstPage?.challenge ?? finishedChallenges.find(({ id }) => id === pastId),
     rows: flattenPages(data),
-    viewerRow: firstPage?.viewerRow,
+    /** The viewer's row is either congratulated in the header or pinned below the list. */
+    podiumFinishRow: hasPodiumFinish ? viewerRow : null,
+    pinnedRow: hasPodiumFinish ? null : viewerRow,
   };
 }

@@ -4,7 +4,10 @@ import { View, type FlatList, type ListRenderItem } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { isOnPodium } from '@/entities/leaderboard';
 import { loadNextPage } from '@/shared/api/pagination';
+import { queryKeys } from '@/shared/api/query-keys';
 import type { Schemas } from '@/shared/api/schemas';
+import { useTrimPagesAtTop } from '@/shared/api/use-trim-pages-at-top';
+import { EdgeFade } from '@/shared/components/edge-fade';
 import { NextPageFooter } from '@/shared/components/next-page-footer';
 import { useTabBarInset } from '@/shared/components/pill-tab-bar';
 import { StatusBarBackdrop } from '@/shared/components/status-bar-backdrop';
@@ -18,7 +21,7 @@ import { useStandings } from '../hooks/use-standings';
 import { useVisibleKeys } from '../hooks/use-visible-keys';
 import { useWeekSelection, type WeekSelection } from '../hooks/use-week-selection';
 
-const PINNED_ROW_HEIGHT = 72;
+const PINNED_ROW_HEIGHT = 88;
 
 const renderRow: ListRenderItem<Schemas['LeaderboardRow']> = ({ item }) => (
   <StandingRow row={item} />
@@ -29,9 +32,10 @@ export function LeaderboardScreen() {
   const tabBarInset = useTabBarInset();
   const { selection, selectWeek } = useWeekSelection();
   const standings = useStandings(selection);
-  const { query, finishedQuery, rows, viewerRow } = standings;
+  const { query, finishedQuery, rows, pinnedRow } = standings;
   const refreshControl = useRefreshControl(query);
   const { visibleKeys, viewabilityProps } = useVisibleKeys();
+  const trimPagesAtTop = useTrimPagesAtTop(queryKeys.leaderboard);
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
 
@@ -43,7 +47,7 @@ export function LeaderboardScreen() {
 
   return (
     // The list ends where the pinned row does, so the viewer's row scrolls into the same position.
-    <View style={[styles.screen, viewerRow && { paddingBottom: tabBarInset }]}>
+    <View style={[styles.screen, pinnedRow && { paddingBottom: tabBarInset }]}>
       {/* Not a FlashList: a recycled cell would slide in from the position of its previous row. */}
       <Animated.FlatList
         ref={listRef}
@@ -55,17 +59,19 @@ export function LeaderboardScreen() {
         ListHeaderComponent={<LeaderboardHeader standings={standings} onSelectWeek={showWeek} />}
         ListEmptyComponent={<EmptyStandings standings={standings} onSelectWeek={showWeek} />}
         ListFooterComponent={<NextPageFooter query={query} />}
+        onScroll={trimPagesAtTop}
         onEndReached={() => loadNextPage(query)}
         refreshControl={refreshControl}
         {...viewabilityProps}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: viewerRow ? PINNED_ROW_HEIGHT : tabBarInset },
+          { paddingBottom: pinnedRow ? PINNED_ROW_HEIGHT : tabBarInset },
         ]}
       />
-      {viewerRow && !visibleKeys.includes(viewerRow.submissionId) && (
+      {pinnedRow && !visibleKeys.includes(pinnedRow.submissionId) && (
         <View testID="pinned-row" style={[styles.pinnedRow, { bottom: tabBarInset }]}>
-          <StandingRow row={viewerRow} />
+          <EdgeFade edge="bottom" color="background" style={styles.fade} />
+          <StandingRow row={pinnedRow} />
         </View>
       )}
       <StatusBarBackdrop />
@@ -80,7 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    paddingTop: spacing.xs,
     backgroundColor: colors.background,
   },
+  fade: { bottom: '100%', height: spacing.xxl },
 }));

@@ -18,7 +18,7 @@ export function PhotoViewerScreen() {
   const { id, photoIndex } = useLocalSearchParams<{ id: string; photoIndex?: string }>();
   const { data: submission, isFetching } = useSubmission(id);
 
-  // Only a link gets here without cached data. Entry Detail explains why the entry did not load.
+  // Only a link gets here without cached data. The detail screen shows why the request failed.
   if (!submission && !isFetching) return <Redirect href={`/submissions/${id}`} />;
   return (
     <View onAccessibilityEscape={goBack} style={styles.screen}>

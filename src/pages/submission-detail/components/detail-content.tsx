@@ -8,6 +8,7 @@ import { useComments } from '@/entities/comment';
 import type { Schemas } from '@/shared/api/schemas';
 import { useRefreshControl } from '@/shared/components/use-refresh-control';
 import { spacing } from '@/shared/design/tokens';
+import { SubmissionMenu } from '@/widgets/submission-menu';
 import { useCollapsedHeader } from '../hooks/use-collapsed-header';
 import { useScrollToComment } from '../hooks/use-scroll-to-comment';
 import { CommentComposer } from './comment-composer';
@@ -15,7 +16,6 @@ import { CommentMenu } from './comment-menu';
 import { CommentRow } from './comment-row';
 import { CommentsHeader } from './comments-header';
 import { CommentsPlaceholder } from './comments-placeholder';
-import { SubmissionMenu } from './submission-menu';
 import { SubmissionSummary } from './submission-summary';
 import { TopBar } from './top-bar';
 

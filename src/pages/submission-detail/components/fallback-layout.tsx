@@ -6,7 +6,7 @@ import { IconButton } from '@/shared/components/icon-button';
 import { spacing } from '@/shared/design/tokens';
 import { goBack } from '@/shared/lib/navigation';
 
-/** The frame of every state without an entry. The back button is where the loaded screen has it. */
+/** The frame of every state without a submission. The back button is where the loaded screen has it. */
 export function FallbackLayout({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

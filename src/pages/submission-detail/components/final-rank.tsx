@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getMedalColor } from '@/entities/leaderboard';
 import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
 import { createThemedStyles, useTheme } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 
-const MEDAL_COLORS = ['gold', 'silver', 'bronze'] as const;
-
 export function FinalRank({ rank, weekNumber }: { rank: number; weekNumber: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const medalColor = MEDAL_COLORS[rank - 1];
+  const medalColor = getMedalColor(rank);
 
   return (
     <View style={styles.card}>

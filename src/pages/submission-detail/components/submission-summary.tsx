@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SubmissionAuthor } from '@/entities/submission';
 import type { Schemas } from '@/shared/api/schemas';
 import { Button } from '@/shared/components/button';
 import { OfflineBanner } from '@/shared/components/offline-banner';
@@ -10,7 +11,6 @@ import { radius, spacing } from '@/shared/design/tokens';
 import { PhotoCarousel } from '@/widgets/photo-carousel';
 import { SubmissionSheets, VoteButton, type SubmissionSheet } from '@/widgets/submission-sheets';
 import { PANEL_OVERLAP, usePhotoHeight } from '../hooks/use-photo-height';
-import { AuthorLink } from './author-link';
 import { FinalRank } from './final-rank';
 import { VoteCount } from './vote-count';
 
@@ -35,8 +35,8 @@ export function SubmissionSummary({ submission, savedAt }: SubmissionSummaryProp
       <View style={styles.panel}>
         <OfflineBanner savedAt={savedAt} />
         <View style={styles.authorRow}>
-          <AuthorLink submission={submission} />
-          <VoteCount voteCount={submission.voteCount} hasVoted={submission.hasVoted} />
+          <SubmissionAuthor submission={submission} />
+          <VoteCount submission={submission} />
         </View>
         {submission.finalRank !== null && (
           <FinalRank rank={submission.finalRank} weekNumber={submission.weekNumber} />
@@ -71,7 +71,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderCurve: 'continuous',
     backgroundColor: colors.background,
   },
-  authorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  authorRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
   // The buttons stack when their labels do not fit side by side.
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },

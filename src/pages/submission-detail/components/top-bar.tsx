@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
+import { EdgeFade } from '@/shared/components/edge-fade';
 import { IconButton } from '@/shared/components/icon-button';
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
 import { goBack } from '@/shared/lib/navigation';
 import { useTopBarHeight } from '../hooks/use-collapsed-header';
@@ -35,7 +35,7 @@ export function TopBar({ author, isCollapsed, onOpenMenu }: TopBarProps) {
   return (
     <View style={[styles.bar, !isCollapsed && styles.transparentBar, { height }]}>
       {isFocused && !isCollapsed && <StatusBar style="light" />}
-      <StatusBarScrim />
+      <EdgeFade edge="top" color="photoBackground" style={styles.scrim} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <View style={styles.row}>
         <IconButton
@@ -51,30 +51,11 @@ export function TopBar({ author, isCollapsed, onOpenMenu }: TopBarProps) {
         )}
         <IconButton
           icon="ellipsis-horizontal"
-          label={t('submission.options')}
+          label={t('common.moreOptions')}
           variant={buttonVariant}
           onPress={onOpenMenu}
         />
       </View>
-    </View>
-  );
-}
-
-/** Keeps the white status bar legible on a bright photo. */
-function StatusBarScrim() {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.photoBackground} stopOpacity={0.55} />
-            <Stop offset="1" stopColor={colors.photoBackground} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-      </Svg>
     </View>
   );
 }
@@ -89,7 +70,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'flex-end',
   },
   transparentBar: { pointerEvents: 'box-none' },
-  scrim: { pointerEvents: 'none' },
+  // Keeps the white status bar legible on a bright photo.
+  scrim: { top: 0, bottom: 0, opacity: 0.55 },
   background: {
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { getMedalColor } from '@/entities/leaderboard';
-import type { PhotoSize } from '@/shared/api/photo-url';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
 import { createThemedStyles, useTheme } from '@/shared/design/theme';
@@ -10,10 +9,10 @@ import { RowPhoto } from './row-photo';
 const MEDAL_SIZE = 30;
 const MEDAL_OVERHANG = 10;
 
-type MedalFrameProps = { rank: number; row?: Schemas['LeaderboardRow']; photoSize?: PhotoSize };
+type MedalFrameProps = { rank: number; row?: Schemas['LeaderboardRow'] };
 
 /** A round photo in the ring of its medal, or without `row` a dashed ring. Fills its width. */
-export function MedalFrame({ rank, row, photoSize }: MedalFrameProps) {
+export function MedalFrame({ rank, row }: MedalFrameProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const medalColor = colors[getMedalColor(rank) ?? 'border'];
@@ -21,7 +20,7 @@ export function MedalFrame({ rank, row, photoSize }: MedalFrameProps) {
   return (
     <View aria-hidden style={styles.frame}>
       <View style={[styles.ring, row ? { borderColor: medalColor } : styles.emptyRing]}>
-        {row && <RowPhoto photo={row.photo} size={photoSize} style={styles.photo} />}
+        {row && <RowPhoto photo={row.photo} style={styles.photo} />}
       </View>
       <View style={[styles.medal, { backgroundColor: row ? medalColor : colors.border }]}>
         <AppText

@@ -29,7 +29,6 @@ export function Podium({ rows, isCompact = false }: PodiumProps) {
       {RANKS_LEFT_TO_RIGHT.map((rank) => {
         const row = rows.find((candidate) => candidate.rank === rank);
         const frameStyle = isCompact ? styles.compactFrame : styles.frame;
-        const photoSize = rank === 1 && !isCompact ? 'feed' : 'thumbnail';
         return (
           <Animated.View
             key={row?.submissionId ?? rank}
@@ -39,7 +38,7 @@ export function Podium({ rows, isCompact = false }: PodiumProps) {
             {row ? (
               <>
                 <SubmissionLink row={row} style={frameStyle}>
-                  <MedalFrame rank={rank} row={row} photoSize={photoSize} />
+                  <MedalFrame rank={rank} row={row} />
                 </SubmissionLink>
                 <Caption row={row} />
               </>
@@ -66,6 +65,8 @@ function Caption({ row }: { row: Schemas['LeaderboardRow'] }) {
         color={row.author.handle ? handleColor : 'textSecondary'}
         align="center"
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.handle}
       >
@@ -89,7 +90,7 @@ const styles = StyleSheet.create({
   column: { flex: 3 },
   winnerColumn: { flex: 4 },
   frame: { alignSelf: 'center', width: '96%' },
-  compactFrame: { alignSelf: 'center', width: '68%' },
+  compactFrame: { alignSelf: 'center', width: '76%' },
   emptyFrame: { marginBottom: CAPTION_HEIGHT },
   caption: { height: CAPTION_HEIGHT, justifyContent: 'center', gap: 1 },
   handle: { fontSize: 13 },

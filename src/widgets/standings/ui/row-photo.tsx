@@ -1,5 +1,4 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { PhotoSize } from '@/shared/api/photo-url';
 import type { Schemas } from '@/shared/api/schemas';
 import { Icon } from '@/shared/components/icon';
 import { RemotePhoto } from '@/shared/components/remote-photo';
@@ -8,16 +7,15 @@ import { createThemedStyles } from '@/shared/design/theme';
 type RowPhotoProps = {
   /** Null for a deleted user, who gets a placeholder. */
   photo: Schemas['Photo'] | null;
-  size?: PhotoSize;
   style: StyleProp<ViewStyle>;
 };
 
-export function RowPhoto({ photo, size = 'thumbnail', style }: RowPhotoProps) {
+export function RowPhoto({ photo, style }: RowPhotoProps) {
   const styles = useStyles();
   return (
     <View style={[styles.frame, style]}>
       {photo ? (
-        <RemotePhoto photo={photo} size={size} style={StyleSheet.absoluteFill} />
+        <RemotePhoto photo={photo} size="thumbnail" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name="pizza-outline" size={26} color="textSecondary" />
       )}

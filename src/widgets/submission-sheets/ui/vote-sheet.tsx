@@ -24,8 +24,6 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   const status = useVoteStatus(submission);
   const voteMutation = useCastVote();
   const [isVerifying, setIsVerifying] = useState(false);
-  // Dismissal during the request only hides the sheet, so that the outcome is still reported.
-  const [isHidden, setIsHidden] = useState(false);
   const errorMessage = useWriteError(voteMutation.error);
   const [coverPhoto] = submission.photos;
 
@@ -41,7 +39,6 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   }
 
   function handleError(error: Error) {
-    setIsHidden(false);
     if (hasErrorCode(error, 'email_unverified')) {
       setIsVerifying(true);
     } else if (hasErrorCode(error, 'challenge_closed', 'not_found')) {
@@ -53,8 +50,8 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
   if (isVerifying) return <VerificationSheet isOpen onClose={onClose} onVerified={castVote} />;
   return (
     <ConfirmSheet
-      isOpen={!isHidden}
-      onClose={voteMutation.isPending ? () => setIsHidden(true) : onClose}
+      isOpen
+      onClose={onClose}
       illustration={
         coverPhoto && <RemotePhoto photo={coverPhoto} size="feed" style={styles.photo} />
       }
@@ -70,7 +67,7 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
         isDisabled: status !== 'available',
         onPress: castVote,
       }}
-      cancel={{ label: t('submission.vote.cancel'), isDisabled: voteMutation.isPending }}
+      cancel={{ label: t('submission.vote.cancel') }}
     />
   );
 }

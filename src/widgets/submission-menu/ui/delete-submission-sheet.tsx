@@ -41,7 +41,7 @@ export function DeleteSubmissionSheet({
         isDisabled: !isOnline,
         onPress: () => deleteSubmission(submissionId, { onSuccess: handleSuccess }),
       }}
-      cancel={{ label: t('submission.own.keep'), isDisabled: isPending }}
+      cancel={{ label: t('submission.own.keep') }}
     />
   );
 }

@@ -4,7 +4,7 @@ import { flattenPages, transformPages } from '@/shared/api/pagination';
 import { invalidateKeys } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import type { Schemas } from '@/shared/api/schemas';
-import { createCommentsQuery } from './use-comments';
+import { createCommentsQuery } from '../hooks/use-comments';
 
 type Comment = Schemas['Comment'];
 

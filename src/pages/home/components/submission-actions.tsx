@@ -12,13 +12,13 @@ import { openSubmission } from '@/shared/lib/navigation';
 import { HiddenNotice } from '@/widgets/hidden-notice';
 import { Countdown } from './countdown';
 
-type EntryActionsProps = {
+type SubmissionActionsProps = {
   closesAt: string;
   submission: Schemas['CurrentChallenge']['viewer']['submission'];
 };
 
-/** The countdown, and what the viewer can do about their own entry. */
-export function EntryActions({ closesAt, submission }: EntryActionsProps) {
+/** The countdown, and what the viewer can do about their own submission. */
+export function SubmissionActions({ closesAt, submission }: SubmissionActionsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const hasDraft = useHasDraft();
@@ -26,7 +26,7 @@ export function EntryActions({ closesAt, submission }: EntryActionsProps) {
   return (
     <View style={styles.actions}>
       <View style={styles.row}>
-        <Countdown closesAt={closesAt} hasEntered={submission !== null} />
+        <Countdown closesAt={closesAt} hasSubmitted={submission !== null} />
         {!submission && (
           <Button
             label={t('home.submit')}

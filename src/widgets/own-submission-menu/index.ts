@@ -1,1 +1,0 @@
-export { OwnSubmissionMenu } from './ui/own-submission-menu';

@@ -1,0 +1,1 @@
+export { SubmissionMenu } from './ui/submission-menu';
