@@ -2,6 +2,7 @@ import { Kysely, MysqlDialect, CompiledQuery, type Transaction as KyselyTransact
 import { createPool, type Pool } from 'mysql2';
 import type { Logger } from '../logger.js';
 import { isDeadlockError } from './errors.js';
+import { enablePreparedStatements } from './prepared-statements.js';
 import type { AccountTables } from './tables/accounts.js';
 import type { CommentAndNotificationTables } from './tables/comments-and-notifications.js';
 import type { ContestTables } from './tables/contest.js';
@@ -57,7 +58,7 @@ export function createConnectionPool(databaseUrl: string, logger: Logger) {
 
 export function createDatabase(pool: Pool): Database {
   const dialect = new MysqlDialect({
-    pool,
+    pool: enablePreparedStatements(pool),
     async onCreateConnection(connection) {
       for (const statement of SESSION_STATEMENTS) {
         await connection.executeQuery(CompiledQuery.raw(statement));
