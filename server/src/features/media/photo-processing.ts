@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { createFieldError } from '../../infrastructure/http/api-error.js';
 import { MAX_PHOTO_DIMENSION, type Photo, type PhotoSize } from './schemas.js';
@@ -8,21 +8,24 @@ export type ProcessedPhoto = Omit<Photo, 'key'> & { files: Record<PhotoSize, Buf
 const THUMBHASH_INPUT_DIMENSION = 100;
 const THUMBNAIL_DIMENSION = 320;
 const FEED_DIMENSION = 1080;
-const WEBP_OPTIONS = { quality: 75, effort: 2 };
+// At a phone's pixel density, quality 75 looks the same and is over a quarter larger.
+const WEBP_OPTIONS = { quality: 60, effort: 4 };
 
 // Uploads are untrusted, so no decoder but JPEG's may see them. The setting is process-wide.
 sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadJpegFile'] });
 sharp.cache(false);
 
 function throwUnsupportedImage(): never {
   throw createFieldError('unsupported_image', 'photo', 'Must be a complete JPEG image');
 }
 
-/** Returns upright sRGB pixels. Encoding from pixels is what drops all metadata. */
-async function decodeJpeg(jpeg: Buffer) {
-  if (jpeg.length === 0) throwUnsupportedImage();
+function resizeTo(image: Sharp, dimension: number) {
+  return image.resize(dimension, dimension, { fit: 'inside', withoutEnlargement: true });
+}
 
+/** Returns a pipeline of upright sRGB pixels. sharp writes no metadata unless asked to. */
+async function openJpeg(jpeg: Buffer | string) {
   const { width, height } = await sharp(jpeg, { limitInputPixels: false })
     .metadata()
     .catch(throwUnsupportedImage);
@@ -30,35 +33,37 @@ async function decodeJpeg(jpeg: Buffer) {
     const message = `${width} x ${height} px exceeds ${MAX_PHOTO_DIMENSION} px on the long side`;
     throw createFieldError('payload_too_large', 'photo', message);
   }
-
   return sharp(jpeg, { limitInputPixels: MAX_PHOTO_DIMENSION ** 2 })
     .autoOrient()
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(throwUnsupportedImage);
+    .toColourspace('srgb');
 }
 
-export async function processPhoto(jpeg: Buffer): Promise<ProcessedPhoto> {
-  const { data: pixels, info } = await decodeJpeg(jpeg);
-  const { width, height, channels } = info;
-  const resizeTo = (dimension: number) =>
-    sharp(pixels, { raw: { width, height, channels } }).resize(dimension, dimension, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    });
+/** `jpeg` is the content or a path. The steps run in turn, so a photo takes one thread. */
+export async function processPhoto(jpeg: Buffer | string): Promise<ProcessedPhoto> {
+  const image = await openJpeg(jpeg);
+  const full = await image
+    .clone()
+    .jpeg({ quality: 85 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwUnsupportedImage);
 
-  const [thumbnail, feed, full, preview] = await Promise.all([
-    resizeTo(THUMBNAIL_DIMENSION).webp(WEBP_OPTIONS).toBuffer(),
-    resizeTo(FEED_DIMENSION).webp(WEBP_OPTIONS).toBuffer(),
-    resizeTo(MAX_PHOTO_DIMENSION).jpeg({ quality: 85 }).toBuffer(),
-    resizeTo(THUMBHASH_INPUT_DIMENSION).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
-  ]);
+  const { data: pixels, info } = await resizeTo(image, FEED_DIMENSION)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const openPixels = () =>
+    sharp(pixels, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const feed = await openPixels().webp(WEBP_OPTIONS).toBuffer();
+  const thumbnail = await resizeTo(openPixels(), THUMBNAIL_DIMENSION).webp(WEBP_OPTIONS).toBuffer();
+  const preview = await resizeTo(openPixels(), THUMBHASH_INPUT_DIMENSION)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+
   const thumbhash = rgbaToThumbHash(preview.info.width, preview.info.height, preview.data);
   return {
-    width,
-    height,
+    width: full.info.width,
+    height: full.info.height,
     thumbhash: Buffer.from(thumbhash).toString('base64'),
-    files: { thumbnail, feed, full },
+    files: { thumbnail, feed, full: full.data },
   };
 }

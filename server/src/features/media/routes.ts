@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../../api/define-route.js';
 import { createNotFoundError } from '../../infrastructure/http/api-error.js';
-import { createUploadReader } from '../../infrastructure/http/upload.js';
+import { createUploadProcessor } from '../../infrastructure/http/upload.js';
 import { getContentType, readPhotoFile } from './photo-files.js';
 import { processPhoto } from './photo-processing.js';
 import { isPhotoPublic, storePhoto } from './photos.js';
@@ -13,7 +13,7 @@ import {
   photoUploadSchema,
 } from './schemas.js';
 
-const readUpload = createUploadReader('photo', MAX_PHOTO_BYTES);
+const processUpload = createUploadProcessor('photo', MAX_PHOTO_BYTES, processPhoto);
 
 export const mediaRoutes = [
   defineRoute({
@@ -31,8 +31,7 @@ export const mediaRoutes = [
       },
     },
     async handle({ viewer, request, response }, services) {
-      const jpeg = await readUpload(request, response);
-      return storePhoto(services, viewer.id, await processPhoto(jpeg));
+      return storePhoto(services, viewer.id, await processUpload(request, response));
     },
   }),
   defineRoute({
