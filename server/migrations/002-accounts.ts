@@ -20,7 +20,8 @@ export async function up(database: Kysely<unknown>) {
      suspendedAt DATETIME(3),
      deletedAt DATETIME(3),
      UNIQUE KEY by_identity (authProvider, authSubject),
-     UNIQUE KEY by_handle (handle)`,
+     UNIQUE KEY by_handle (handle),
+     KEY by_creation (createdAt DESC, id)`,
   );
 
   await createTable(

@@ -19,10 +19,11 @@ export async function up(database: Kysely<unknown>) {
      KEY by_status (status, weekNumber)`,
   );
 
+  // The primary key stores the rows in feed order, so a feed page is one sequential read.
   await createTable(
     database,
     'submissions',
-    `id ${UUID} NOT NULL PRIMARY KEY,
+    `id ${UUID} NOT NULL,
      challengeId ${UUID} NOT NULL,
      userId ${UUID} NOT NULL,
      sequenceNumber INT NOT NULL,
@@ -36,10 +37,12 @@ export async function up(database: Kysely<unknown>) {
      finalRank INT,
      hidden BOOLEAN NOT NULL DEFAULT FALSE,
      createdAt DATETIME(3) NOT NULL,
+     PRIMARY KEY (challengeId, shuffleKey),
+     UNIQUE KEY by_id (id),
      UNIQUE KEY by_user (userId, challengeId),
      KEY by_sequence (challengeId, sequenceNumber),
-     KEY by_shuffle (challengeId, shuffleKey),
      KEY by_ranking (challengeId, hidden, voteCount DESC, createdAt, id),
+     KEY by_hidden (hidden),
      FOREIGN KEY (challengeId) REFERENCES challenges (id),
      FOREIGN KEY (userId) REFERENCES users (id)`,
   );
@@ -59,13 +62,15 @@ export async function up(database: Kysely<unknown>) {
      FOREIGN KEY (submissionId) REFERENCES submissions (id)`,
   );
 
+  // Stored by voter, so the hasVoted lookups of a feed page all read the same index page.
   await createTable(
     database,
     'votes',
     `submissionId ${UUID} NOT NULL,
      voterId ${UUID} NOT NULL,
      createdAt DATETIME(3) NOT NULL,
-     PRIMARY KEY (submissionId, voterId),
+     PRIMARY KEY (voterId, submissionId),
+     KEY by_submission (submissionId, createdAt),
      FOREIGN KEY (submissionId) REFERENCES submissions (id) ON DELETE CASCADE,
      FOREIGN KEY (voterId) REFERENCES users (id)`,
   );

@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>) {
      createdAt DATETIME(3) NOT NULL,
      KEY by_submission (submissionId, sequenceNumber),
      KEY by_author (authorId, hidden),
+     KEY by_hidden (hidden, sequenceNumber),
      FOREIGN KEY (submissionId) REFERENCES submissions (id) ON DELETE CASCADE,
      FOREIGN KEY (authorId) REFERENCES users (id)`,
   );

@@ -1,4 +1,4 @@
-import express from 'express';
+import express, { type Request, type Response } from 'express';
 import helmet from 'helmet';
 import { routes } from './api/routes.js';
 import { createConsoleRouter } from './console/router.js';
@@ -12,14 +12,20 @@ export function createApp(services: Services) {
   const app = express();
   app.disable('etag');
   app.set('trust proxy', services.config.TRUSTED_PROXIES);
-  app.use(helmet());
-  app.use('/console', createConsoleRouter(services));
-  app.use(express.json({ limit: MAX_JSON_BYTES }));
+  // The rest of helmet's headers concern documents, so API responses go without them.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
 
+  const parseJson = express.json({ limit: MAX_JSON_BYTES });
   for (const route of routes) {
-    app[route.method](route.path, (request, response) => route.serve(request, response, services));
+    app[route.method](
+      route.path,
+      route.body ? parseJson : [],
+      (request: Request, response: Response) => route.serve(request, response, services),
+    );
   }
 
+  app.use(helmet());
+  app.use('/console', createConsoleRouter(services));
   app.use(createStaticRouter());
   app.use(createLegalRouter(services.config));
 

@@ -58,6 +58,11 @@ function parsePart<Output>(schema: z.ZodType<Output> | undefined, input: unknown
   return (schema && parseInput(schema, input, name)) as Output;
 }
 
+/** response.json() would also parse the content type and check freshness, on every request. */
+function sendJson(response: Response, value: unknown) {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(value));
+}
+
 /**
  * A request passes the access check, the rate limit and validation, in that order, before `handle`.
  * The result is checked against `response` at compile time and sent as it is, so a handler must
@@ -84,7 +89,7 @@ export function defineRoute<Level extends Access, Params, Query, Body, Result = 
     if (response.headersSent) return;
 
     response.status(status).setHeader('Cache-Control', 'no-store');
-    if (definition.response) response.json(result);
+    if (definition.response) sendJson(response, result);
     else response.end();
   }
 

@@ -5,6 +5,7 @@ import {
   type Database,
   type Transaction,
 } from '../../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { hashSha256 } from '../../infrastructure/hash.js';
 import { ApiError } from '../../infrastructure/http/api-error.js';
 import type { Locale } from '../../locales/locale.js';
@@ -44,6 +45,15 @@ export async function startSession({ database, clock }: Services, userId: string
   return { token, user: await getAccount(database, userId) };
 }
 
+const selectSession = prepareQuery((database, bind: Bind<{ tokenHash: string }>) =>
+  database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['id', 'handle', 'locale', 'totalPoints', 'emailVerifiedAt'])
+    .select(['expiresAt', 'suspendedAt', 'deletedAt'])
+    .where('tokenHash', '=', bind('tokenHash')),
+);
+
 /** Extends the session at most once a day, so that a read request rarely writes. */
 export async function findViewer(
   { database, clock }: Services,
@@ -51,13 +61,7 @@ export async function findViewer(
 ): Promise<Viewer | undefined> {
   const now = clock.now();
   const tokenHash = hashSha256(token);
-  const session = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'handle', 'locale', 'totalPoints', 'emailVerifiedAt'])
-    .select(['expiresAt', 'suspendedAt', 'deletedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [session] = (await selectSession(database, { tokenHash })).rows;
   if (!session || session.expiresAt <= now || session.suspendedAt || session.deletedAt) return;
 
   const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);

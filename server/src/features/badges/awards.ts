@@ -15,7 +15,7 @@ type Award = { userId: string; challengeId: string; awardedAt: Date };
 const SUBMISSION_BADGES = ['firstSlice', 'pizzaEnthusiast', 'streak4', 'ovenExplorer'] as const;
 
 /** Does nothing if the user already holds the badge, or holds a weekly badge for this challenge. */
-async function awardBadge(database: Database, badgeCode: BadgeCode, award: Award) {
+export async function awardBadge(database: Database, badgeCode: BadgeCode, award: Award) {
   const scope = isMilestoneBadge(badgeCode) ? '' : award.challengeId;
   await database
     .insertInto('user_badges')

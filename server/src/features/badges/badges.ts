@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.js';
 import { BADGE_CODES, type BadgeCode } from '../../infrastructure/database/tables/contest.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import type { Services } from '../../services.js';
 import { getPointsForRank, POINTS } from '../points/points.js';
 import {
@@ -47,9 +49,8 @@ function getBadgePoints(code: BadgeCode, finalRank: number | null) {
   return isMilestoneBadge(code) ? 0 : getPointsForRank(finalRank);
 }
 
-/** The badges that the app has yet to show, oldest first. */
-export async function listNewBadges(database: Database, userId: string): Promise<NewBadge[]> {
-  const rows = await database
+const selectNewBadges = prepareQuery((database, bind: Bind<{ userId: string }>) =>
+  database
     .selectFrom('user_badges')
     .leftJoin('submissions', (join) =>
       join
@@ -58,14 +59,17 @@ export async function listNewBadges(database: Database, userId: string): Promise
         .on('submissions.hidden', '=', false),
     )
     .select(['user_badges.id', 'badgeCode', 'submissions.id as submissionId', 'finalRank'])
-    .where('user_badges.userId', '=', userId)
+    .where('user_badges.userId', '=', bind('userId'))
     .where('acknowledgedAt', 'is', null)
     .orderBy('awardedAt')
     // Of two badges from one close, weeklyWinner precedes podium.
     .orderBy('badgeCode', 'desc')
-    .limit(MAX_NEW_BADGE_COUNT)
-    .execute();
+    .limit(sql.lit(MAX_NEW_BADGE_COUNT)),
+);
 
+/** The badges that the app has yet to show, oldest first. */
+export async function listNewBadges(database: Database, userId: string): Promise<NewBadge[]> {
+  const { rows } = await selectNewBadges(database, { userId });
   return rows.map(({ id, badgeCode, submissionId, finalRank }) => ({
     id,
     code: badgeCode,

@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import type { Clock } from '../../infrastructure/clock.js';
 import type { Database, Tables, Transaction } from '../../infrastructure/database/database.js';
 import { LOCK_CLAUSES, type LockMode } from '../../infrastructure/database/locks.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error.js';
 import { toPage } from '../../infrastructure/http/pagination.js';
 import { getCatalogue } from '../../locales/catalogue.js';
@@ -48,15 +49,25 @@ export function findLatestStartedChallenge(database: Database) {
     .executeTakeFirst();
 }
 
+function prepareLockQuery(mode: LockMode) {
+  return prepareQuery((database, bind: Bind<{ id: string }>) =>
+    selectChallenges(database).where('id', '=', bind('id')).modifyEnd(LOCK_CLAUSES[mode]),
+  );
+}
+
+const LOCK_QUERIES = {
+  shared: prepareLockQuery('shared'),
+  exclusive: prepareLockQuery('exclusive'),
+};
+
 /**
  * The first lock of every transaction that changes a challenge's submissions, votes or awards.
  * Votes share it; whatever adds, removes, hides or ranks submissions takes it exclusively.
  */
-export function lockChallenge(transaction: Transaction, challengeId: string, mode: LockMode) {
-  return selectChallenges(transaction)
-    .where('id', '=', challengeId)
-    .modifyEnd(LOCK_CLAUSES[mode])
-    .executeTakeFirstOrThrow(() => createNotFoundError('Challenge', challengeId));
+export async function lockChallenge(transaction: Transaction, id: string, mode: LockMode) {
+  const [challenge] = (await LOCK_QUERIES[mode](transaction, { id })).rows;
+  if (!challenge) throw createNotFoundError('Challenge', id);
+  return challenge;
 }
 
 /** Reads the clock once the lock is held, and returns that time as the time of the write. */

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { HOUR_MS } from '../../infrastructure/clock.js';
 import type { Database } from '../../infrastructure/database/database.js';
+import { prepareQuery } from '../../infrastructure/database/prepared-query.js';
 import { allowNull, idSchema, timeSchema } from '../../infrastructure/http/validation.js';
 import type { Services } from '../../services.js';
 import type { Viewer } from '../auth/sessions.js';
@@ -35,10 +37,14 @@ export const currentChallengeSchema = z
   })
   .meta({ id: 'CurrentChallenge' });
 
+/** Newest first: four scheduled challenges, the latest started one and its predecessor. */
+const selectLatestChallenges = prepareQuery((database) =>
+  selectChallenges(database).orderBy('weekNumber', 'desc').limit(sql.lit(6)),
+);
+
 /** Returns the open challenge, and its neighbours during the hours in which they are shown. */
 async function findChallengesAround(database: Database, now: Date) {
-  // Newest first: four scheduled challenges, the latest started one and its predecessor.
-  const rows = await selectChallenges(database).orderBy('weekNumber', 'desc').limit(6).execute();
+  const { rows } = await selectLatestChallenges(database, {});
   const open = rows.find((row) => isOpenAt(row, now));
   const next = rows.findLast((row) => row.status === 'scheduled');
   const previous = rows.find((row) => row.status !== 'scheduled' && row.closesAt < now);

@@ -1,55 +1,69 @@
 import { SECOND_MS, type Clock } from '../../infrastructure/clock.js';
 import type { Database } from '../../infrastructure/database/database.js';
-import { findOpenChallenge, selectChallenges } from '../challenges/challenges.js';
-import { loadRankingSnapshot, type RankingSnapshot } from './ranking-snapshot.js';
+import { findOpenChallenge, isOpenAt, type ChallengeRow } from '../challenges/challenges.js';
+import { loadRankingHead, loadRankingOrder } from './ranking-snapshot.js';
 
 const MAX_AGE_MS = SECOND_MS;
 
 type CacheEntry = {
-  loadedAt: number;
-  snapshot: Promise<RankingSnapshot | undefined>;
-  /** Users who changed a ranking after loadedAt. */
+  createdAt: number;
+  head?: ReturnType<typeof loadRankingHead>;
+  order?: ReturnType<typeof loadRankingOrder>;
+  /** Users who changed a ranking after `head` was loaded. */
   staleForUserIds: Set<string>;
 };
 
 export type RankingCache = ReturnType<typeof createRankingCache>;
 
-/** Shares one snapshot per challenge between the viewers of this process, for at most a second. */
+/** Shares each challenge's ranking between the viewers of this process, for at most a second. */
 export function createRankingCache(database: Database, clock: Clock) {
-  const entries = new Map<string | undefined, CacheEntry>();
+  const entries = new Map<string, CacheEntry>();
+  let openChallenge: ChallengeRow | undefined;
 
-  async function loadSnapshot(challengeId: string | undefined) {
-    const challenge = await (challengeId === undefined
-      ? findOpenChallenge(database, clock.now())
-      : selectChallenges(database)
-          .where('id', '=', challengeId)
-          .where('status', '!=', 'scheduled')
-          .executeTakeFirst());
-    return challenge && loadRankingSnapshot(database, challenge);
+  function getEntry(challengeId: string) {
+    const now = clock.now().getTime();
+    for (const [key, { createdAt }] of entries) {
+      if (Math.abs(now - createdAt) >= MAX_AGE_MS) entries.delete(key);
+    }
+    const entry = entries.get(challengeId) ?? { createdAt: now, staleForUserIds: new Set() };
+    entries.set(challengeId, entry);
+    return entry;
   }
 
   return {
-    /** Without `challengeId`, resolves to the snapshot of the open challenge. */
-    getSnapshot(viewerId: string, challengeId: string | undefined) {
-      const now = clock.now().getTime();
-      for (const [key, { loadedAt }] of entries) {
-        if (Math.abs(now - loadedAt) >= MAX_AGE_MS) entries.delete(key);
+    /** Never stale: an open challenge stays the open one until its closesAt. */
+    async findOpenChallengeId() {
+      const now = clock.now();
+      if (!openChallenge || !isOpenAt(openChallenge, now)) {
+        openChallenge = await findOpenChallenge(database, now);
       }
-      const entry = entries.get(challengeId);
-      if (entry && !entry.staleForUserIds.has(viewerId)) return entry.snapshot;
-
-      const snapshot = loadSnapshot(challengeId);
-      entries.set(challengeId, { loadedAt: now, snapshot, staleForUserIds: new Set() });
-      return snapshot;
+      return openChallenge?.id;
     },
 
-    /** Call after the commit of a user's write, so that their next read includes it. */
+    getHead(viewerId: string, challengeId: string) {
+      const entry = getEntry(challengeId);
+      if (!entry.head || entry.staleForUserIds.has(viewerId)) {
+        entry.head = loadRankingHead(database, challengeId);
+        entry.staleForUserIds.clear();
+      }
+      return entry.head;
+    },
+
+    /** Not reloaded after a viewer's write: in a rush, every vote would reread all entries. */
+    getOrder(challengeId: string) {
+      const entry = getEntry(challengeId);
+      entry.order ??= loadRankingOrder(database, challengeId);
+      return entry.order;
+    },
+
+    /** Call after the commit of a user's write, so that their next first page includes it. */
     invalidateForUser(userId: string) {
       for (const entry of entries.values()) entry.staleForUserIds.add(userId);
     },
 
     clear() {
       entries.clear();
+      openChallenge = undefined;
     },
   };
 }

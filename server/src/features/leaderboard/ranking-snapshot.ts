@@ -1,59 +1,63 @@
 import type { Database } from '../../infrastructure/database/database.js';
-import type { ChallengeRow } from '../challenges/challenges.js';
-import {
-  ranksBefore,
-  selectLeaderboardRows,
-  selectRankedSubmissions,
-  toLeaderboardRow,
-  type RankingKey,
-} from './ranking.js';
+import { selectChallenges } from '../challenges/challenges.js';
+import { selectLeaderboardRows, selectRankedSubmissions, toLeaderboardRow } from './ranking.js';
 import type { LeaderboardRow } from './schemas.js';
 
 export const PAGE_SIZE = 50;
 
-export type RankingSnapshot = Awaited<ReturnType<typeof loadRankingSnapshot>>;
+export type RankingPage = { items: LeaderboardRow[]; hasNextPage: boolean };
+
+/** The challenge and its first page, at a cost that does not depend on the number of entries. */
+export async function loadRankingHead(database: Database, challengeId: string) {
+  const [challenge, rows] = await Promise.all([
+    selectChallenges(database)
+      .where('id', '=', challengeId)
+      .where('status', '!=', 'scheduled')
+      .executeTakeFirst(),
+    selectLeaderboardRows(database, challengeId)
+      .limit(PAGE_SIZE + 1)
+      .execute(),
+  ]);
+  if (!challenge) return;
+
+  const keys = rows.slice(0, PAGE_SIZE);
+  const items = keys.map((row, index) => toLeaderboardRow(row, index + 1));
+  return { challenge, keys, page: { items, hasNextPage: rows.length > PAGE_SIZE } };
+}
 
 /**
  * Holds the order of all submissions, read from the index alone, so that a deep page or a low rank
  * costs no more than the first. Authors and photos are loaded per page, on first use.
  */
-export async function loadRankingSnapshot(database: Database, challenge: ChallengeRow) {
-  const keys = await selectRankedSubmissions(database, challenge.id)
+export async function loadRankingOrder(database: Database, challengeId: string) {
+  const keys = await selectRankedSubmissions(database, challengeId)
     .select(['id', 'voteCount', 'createdAt'])
     .execute();
-  const pages = new Map<number, Promise<LeaderboardRow[]>>();
+  const pages = new Map<number, Promise<RankingPage>>();
 
-  async function loadPage(offset: number) {
+  async function loadPage(offset: number): Promise<RankingPage> {
     const pageKeys = keys.slice(offset, offset + PAGE_SIZE);
-    if (pageKeys.length === 0) return [];
+    if (pageKeys.length === 0) return { items: [], hasNextPage: false };
 
     const ids = pageKeys.map((key) => key.id);
-    const rows = await selectLeaderboardRows(database, challenge.id)
+    const rows = await selectLeaderboardRows(database, challengeId)
       .clearOrderBy()
       .where('submissions.id', 'in', ids)
       .execute();
-    return pageKeys.flatMap(({ id, voteCount }, index) => {
+    const items = pageKeys.flatMap(({ id, voteCount }, index) => {
       const row = rows.find((candidate) => candidate.id === id);
       return row ? [toLeaderboardRow({ ...row, voteCount }, offset + index + 1)] : [];
     });
+    return { items, hasNextPage: offset + PAGE_SIZE < keys.length };
   }
 
   return {
-    challenge,
-    rowCount: keys.length,
+    keys,
 
     getPage(offset: number) {
       const page = pages.get(offset) ?? loadPage(offset);
       pages.set(offset, page);
       return page;
-    },
-
-    /** `submission` may be newer than the snapshot. */
-    getRank(submission: RankingKey) {
-      const index = keys.findIndex(
-        (key) => key.id === submission.id || !ranksBefore(key, submission),
-      );
-      return (index === -1 ? keys.length : index) + 1;
     },
   };
 }

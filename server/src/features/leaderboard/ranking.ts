@@ -1,20 +1,35 @@
-import { sql, type InferResult } from 'kysely';
+import { sql, type Expression, type InferResult } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.js';
 import { parseCoverPhoto } from '../media/schemas.js';
 import type { LeaderboardRow } from './schemas.js';
+
+type ChallengeId = string | Expression<string>;
 
 export type RankingKey = { id: string; voteCount: number; createdAt: Date };
 
 /** The order of the index by_ranking. ranksBefore is the same order in memory. */
 export const RANKING_ORDER = sql`submissions.voteCount DESC, submissions.createdAt, submissions.id`;
 
-export function ranksBefore(left: RankingKey, right: RankingKey) {
+function ranksBefore(left: RankingKey, right: RankingKey) {
   const difference =
     right.voteCount - left.voteCount || left.createdAt.getTime() - right.createdAt.getTime();
   return difference === 0 ? left.id < right.id : difference < 0;
 }
 
-export function selectRankedSubmissions(database: Database, challengeId: string) {
+/** Binary search in `keys`, which are in ranking order. `key` need not be one of them. */
+export function countKeysBefore(keys: RankingKey[], key: RankingKey) {
+  let low = 0;
+  let high = keys.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const middleKey = keys[middle];
+    if (middleKey && ranksBefore(middleKey, key)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function selectRankedSubmissions(database: Database, challengeId: ChallengeId) {
   return database
     .selectFrom('submissions')
     .where('submissions.challengeId', '=', challengeId)
@@ -22,7 +37,7 @@ export function selectRankedSubmissions(database: Database, challengeId: string)
     .orderBy(RANKING_ORDER);
 }
 
-export function selectLeaderboardRows(database: Database, challengeId: string) {
+export function selectLeaderboardRows(database: Database, challengeId: ChallengeId) {
   return selectRankedSubmissions(database, challengeId)
     .innerJoin('users', 'users.id', 'submissions.userId')
     .select(['submissions.id', 'submissions.createdAt', 'voteCount', 'photosJson'])

@@ -5,6 +5,7 @@ import {
   type Database,
   type Transaction,
 } from '../../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { createFieldError } from '../../infrastructure/http/api-error.js';
 import { enqueueJob } from '../../jobs/outbox.js';
 import type { Services } from '../../services.js';
@@ -97,13 +98,16 @@ export async function expireUpload({ database, clock }: Services, key: string) {
   });
 }
 
-/** False for an unknown key and for a photo of a hidden submission. */
-export async function isPhotoPublic(database: Database, key: string) {
-  const photo = await database
+const selectPhotoState = prepareQuery((database, bind: Bind<{ key: string }>) =>
+  database
     .selectFrom('photos')
     .leftJoin('submissions', 'submissions.id', 'photos.submissionId')
     .select('submissions.hidden')
-    .where('key', '=', key)
-    .executeTakeFirst();
+    .where('key', '=', bind('key')),
+);
+
+/** False for an unknown key and for a photo of a hidden submission. */
+export async function isPhotoPublic(database: Database, key: string) {
+  const [photo] = (await selectPhotoState(database, { key })).rows;
   return photo !== undefined && !photo.hidden;
 }

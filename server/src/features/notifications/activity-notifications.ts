@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { enqueueJob } from '../../jobs/outbox.js';
 
 export async function notifyOfComment(
@@ -16,24 +17,39 @@ export async function notifyOfComment(
   await enqueueJob(transaction, 'pushComment', { notificationId: id }, createdAt);
 }
 
-type VoteGroup = { userId: string; type: 'vote'; targetId: string };
+type VoteGroup = { userId: string; targetId: string };
 
 async function insertVoteGroup(transaction: Transaction, group: VoteGroup, createdAt: Date) {
   const id = randomUUID();
   await transaction
     .insertInto('notifications')
-    .values({ ...group, id, voteCount: 1, unpushedVoteCount: 1, createdAt })
+    .values({ ...group, id, type: 'vote', voteCount: 1, unpushedVoteCount: 1, createdAt })
     .execute();
   return id;
 }
 
+function isUnreadGroup(bind: Bind<VoteGroup>) {
+  return sql<SqlBool>`userId = ${bind('userId')} AND type = 'vote'
+    AND targetId = ${bind('targetId')} AND groupMarker = TRUE`;
+}
+
+const selectUnreadGroup = prepareQuery((database, bind: Bind<VoteGroup>) =>
+  database.selectFrom('notifications').select('id').where(isUnreadGroup(bind)),
+);
+
+const addVoteToGroup = prepareQuery(
+  (_database, bind: Bind<VoteGroup & { now: Date }>) => sql`
+    UPDATE notifications
+    SET voteCount = voteCount + 1,
+        unpushedVoteCount = LAST_INSERT_ID(unpushedVoteCount + 1),
+        createdAt = ${bind('now')}
+    WHERE ${isUnreadGroup(bind)}`,
+);
+
 async function getUnreadGroupId(transaction: Transaction, group: VoteGroup) {
-  const { id } = await transaction
-    .selectFrom('notifications')
-    .select('id')
-    .where((eb) => eb.and({ ...group, isRead: false }))
-    .executeTakeFirstOrThrow();
-  return id;
+  const [row] = (await selectUnreadGroup(transaction, group)).rows;
+  if (!row) throw new Error(`Submission ${group.targetId} has no unread vote notification`);
+  return row.id;
 }
 
 /**
@@ -47,16 +63,10 @@ export async function notifyOfVote(
   submissionId: string,
   now: Date,
 ) {
-  const { insertId: unpushedVoteCount } = await sql`
-    UPDATE notifications
-    SET voteCount = voteCount + 1,
-        unpushedVoteCount = LAST_INSERT_ID(unpushedVoteCount + 1),
-        createdAt = ${now}
-    WHERE userId = ${userId} AND type = 'vote' AND targetId = ${submissionId} AND groupMarker = TRUE
-  `.execute(transaction);
+  const group = { userId, targetId: submissionId };
+  const { insertId: unpushedVoteCount } = await addVoteToGroup(transaction, { ...group, now });
   if (unpushedVoteCount !== undefined && unpushedVoteCount > 1) return;
 
-  const group = { userId, type: 'vote', targetId: submissionId } as const;
   const notificationId =
     unpushedVoteCount === undefined
       ? await insertVoteGroup(transaction, group, now)

@@ -1,4 +1,5 @@
 import { runTransaction, type Database } from '../../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { toPage } from '../../infrastructure/http/pagination.js';
 import type { Viewer } from '../auth/sessions.js';
 import {
@@ -10,13 +11,16 @@ import type { NotificationCursor } from './schemas.js';
 
 const PAGE_SIZE = 30;
 
-export async function countUnreadNotifications(database: Database, userId: string) {
-  const { count } = await selectVisibleNotifications(database)
+const selectUnreadCount = prepareQuery((database, bind: Bind<{ userId: string }>) =>
+  selectVisibleNotifications(database)
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('notifications.userId', '=', userId)
-    .where('notifications.isRead', '=', false)
-    .executeTakeFirstOrThrow();
-  return count;
+    .where('notifications.userId', '=', bind('userId'))
+    .where('notifications.isRead', '=', false),
+);
+
+export async function countUnreadNotifications(database: Database, userId: string) {
+  const { rows } = await selectUnreadCount(database, { userId });
+  return rows[0]?.count ?? 0;
 }
 
 export async function listNotifications(

@@ -1,5 +1,6 @@
 import { addMilliseconds, SECOND_MS } from '../../infrastructure/clock.js';
 import { runTransaction, type Database } from '../../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { enqueueJob } from '../../jobs/outbox.js';
 import type { Services } from '../../services.js';
 import { sendPushes } from './pushes.js';
@@ -7,8 +8,8 @@ import { sendPushes } from './pushes.js';
 const PUSH_INTERVAL_MS = 30 * SECOND_MS;
 
 /** `lastPushedAt` covers the submission's read groups too, so reading does not reset the interval. */
-function findUnpushedGroup(database: Database, id: string) {
-  return database
+const selectUnpushedGroup = prepareQuery((database, bind: Bind<{ id: string }>) =>
+  database
     .selectFrom('notifications')
     .select((eb) => [
       'voteCount',
@@ -20,10 +21,13 @@ function findUnpushedGroup(database: Database, id: string) {
         .whereRef('sibling.targetId', '=', 'notifications.targetId')
         .as('lastPushedAt'),
     ])
-    .where('id', '=', id)
+    .where('id', '=', bind('id'))
     .where('isRead', '=', false)
-    .where('unpushedVoteCount', '>', 0)
-    .executeTakeFirst();
+    .where('unpushedVoteCount', '>', 0),
+);
+
+async function findUnpushedGroup(database: Database, id: string) {
+  return (await selectUnpushedGroup(database, { id })).rows[0];
 }
 
 /** Votes that arrived during the send enqueued no job of their own, so this enqueues theirs. */

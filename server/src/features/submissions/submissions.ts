@@ -1,11 +1,12 @@
 import { sql, type InferResult } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { createNotFoundError } from '../../infrastructure/http/api-error.js';
 import { parsePhotos } from '../media/schemas.js';
-import { isContentVisible } from '../safety/visibility.js';
+import { isContentVisible, type UserId } from '../safety/visibility.js';
 import type { Submission } from './schemas.js';
 
-export type SubmissionIndex = 'PRIMARY' | 'by_user' | 'by_sequence' | 'by_shuffle';
+export type SubmissionIndex = 'PRIMARY' | 'by_id' | 'by_user' | 'by_sequence';
 
 /** Without the hint, the optimizer may scan a challenge from its first row to reach a cursor. */
 function forceIndex(index: SubmissionIndex) {
@@ -15,7 +16,7 @@ function forceIndex(index: SubmissionIndex) {
 }
 
 /** A deleted user's submission remains only as a leaderboard row. */
-function selectVisibleSubmissions(database: Database, viewerId: string, index: SubmissionIndex) {
+function selectVisibleSubmissions(database: Database, viewerId: UserId, index: SubmissionIndex) {
   return database
     .selectFrom(forceIndex(index))
     .innerJoin('users', 'users.id', 'submissions.userId')
@@ -23,7 +24,7 @@ function selectVisibleSubmissions(database: Database, viewerId: string, index: S
     .where(isContentVisible(viewerId, 'submissions'));
 }
 
-export function selectSubmissionRows(database: Database, viewerId: string, index: SubmissionIndex) {
+export function selectSubmissionRows(database: Database, viewerId: UserId, index: SubmissionIndex) {
   return selectVisibleSubmissions(database, viewerId, index)
     .innerJoin('challenges', 'challenges.id', 'submissions.challengeId')
     .selectAll('submissions')
@@ -60,19 +61,33 @@ export function toSubmission(row: SubmissionRow): Submission {
   };
 }
 
+type Lookup = { viewerId: string; id: string };
+
+const selectSubmission = prepareQuery((database, bind: Bind<Lookup>) =>
+  selectSubmissionRows(database, bind('viewerId'), 'by_id').where(
+    'submissions.id',
+    '=',
+    bind('id'),
+  ),
+);
+
 export async function getSubmission(database: Database, viewerId: string, id: string) {
-  const row = await selectSubmissionRows(database, viewerId, 'PRIMARY')
-    .where('submissions.id', '=', id)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Submission', id));
+  const [row] = (await selectSubmission(database, { viewerId, id })).rows;
+  if (!row) throw createNotFoundError('Submission', id);
   return toSubmission(row);
 }
 
-/** Returns the columns that never change, which a write needs before it can take its locks. */
-export function getSubmissionReference(database: Database, viewerId: string, id: string) {
-  return selectVisibleSubmissions(database, viewerId, 'PRIMARY')
+const selectReference = prepareQuery((database, bind: Bind<Lookup>) =>
+  selectVisibleSubmissions(database, bind('viewerId'), 'by_id')
     .select(['submissions.id', 'challengeId', 'userId'])
-    .where('submissions.id', '=', id)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Submission', id));
+    .where('submissions.id', '=', bind('id')),
+);
+
+/** Returns the columns that never change, which a write needs before it can take its locks. */
+export async function getSubmissionReference(database: Database, viewerId: string, id: string) {
+  const [reference] = (await selectReference(database, { viewerId, id })).rows;
+  if (!reference) throw createNotFoundError('Submission', id);
+  return reference;
 }
 
 /** Includes a hidden submission, which still counts as the user's one for the challenge. */

@@ -1,26 +1,45 @@
 import { sql } from 'kysely';
 import { runTransaction, type Transaction } from '../../infrastructure/database/database.js';
 import { mapDuplicateKeyError } from '../../infrastructure/database/errors.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error.js';
 import type { Services } from '../../services.js';
 import { countCastVotes } from '../badges/activity.js';
-import { awardBadgeAtThreshold } from '../badges/awards.js';
+import { awardBadge, awardBadgeAtThreshold } from '../badges/awards.js';
+import { BADGE_THRESHOLDS } from '../badges/criteria.js';
 import { lockOpenChallenge } from '../challenges/challenges.js';
 import { notifyOfVote } from '../notifications/activity-notifications.js';
 import { lockActiveUser } from '../safety/user-locks.js';
 import { isContentVisible } from '../safety/visibility.js';
 import { getSubmissionReference } from '../submissions/submissions.js';
 
+type Vote = { submissionId: string; voterId: string };
+
+const updateVoteCount = prepareQuery(
+  (_database, bind: Bind<Vote>) => sql`
+    UPDATE submissions SET voteCount = LAST_INSERT_ID(voteCount + 1)
+    WHERE id = ${bind('submissionId')} AND ${isContentVisible(bind('voterId'), 'submissions')}
+      AND EXISTS (
+        SELECT 1 FROM users WHERE id = ${bind('voterId')} AND deletedAt IS NULL AND suspendedAt IS NULL
+      )`,
+);
+
+const insertVote = prepareQuery((database, bind: Bind<Vote & { now: Date }>) =>
+  database
+    .insertInto('votes')
+    .values({
+      submissionId: bind('submissionId'),
+      voterId: bind('voterId'),
+      createdAt: bind('now'),
+    }),
+);
+
 /**
  * Returns the new count, which LAST_INSERT_ID(value) passes back without a second query. The voter
  * needs no lock, because deletion and suspension lock the open challenge exclusively.
  */
 async function incrementVoteCount(transaction: Transaction, voterId: string, submissionId: string) {
-  const { insertId } = await sql`
-    UPDATE submissions SET voteCount = LAST_INSERT_ID(voteCount + 1)
-    WHERE id = ${submissionId} AND ${isContentVisible(voterId, 'submissions')}
-      AND EXISTS (SELECT 1 FROM users WHERE id = ${voterId} AND deletedAt IS NULL AND suspendedAt IS NULL)
-  `.execute(transaction);
+  const { insertId } = await updateVoteCount(transaction, { voterId, submissionId });
   if (insertId !== undefined) return Number(insertId);
 
   await lockActiveUser(transaction, voterId);
@@ -44,13 +63,13 @@ export async function castVote(services: Services, voterId: string, submissionId
   const voteCount = await runTransaction(database, async (transaction) => {
     const { now } = await lockOpenChallenge(transaction, challengeId, 'shared', clock);
     const count = await incrementVoteCount(transaction, voterId, submissionId);
-    await transaction
-      .insertInto('votes')
-      .values({ submissionId, voterId, createdAt: now })
-      .execute()
-      .catch(mapDuplicateKeyError(createDuplicateError));
-    const award = { userId, challengeId, awardedAt: now };
-    await awardBadgeAtThreshold(transaction, 'crowdFavorite', count, award);
+    await insertVote(transaction, { submissionId, voterId, now }).catch(
+      mapDuplicateKeyError(createDuplicateError),
+    );
+    // The count rises by one under the row's lock, so it cannot skip the threshold.
+    if (count === BADGE_THRESHOLDS.crowdFavorite) {
+      await awardBadge(transaction, 'crowdFavorite', { userId, challengeId, awardedAt: now });
+    }
     await notifyOfVote(transaction, userId, submissionId, now);
     return count;
   });
