@@ -37,6 +37,7 @@ export async function up(database: Kysely<unknown>) {
      UNIQUE KEY by_group (userId, type, targetId, groupMarker),
      KEY by_time (userId, createdAt, id),
      KEY by_unread (userId, isRead),
+     KEY by_age (createdAt),
      FOREIGN KEY (userId) REFERENCES users (id),
      FOREIGN KEY (commentId) REFERENCES comments (id) ON DELETE CASCADE`,
   );

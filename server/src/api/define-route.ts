@@ -1,6 +1,7 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
+import { getClientNetwork } from '../infrastructure/client-network.js';
 import type { RateLimitName } from '../infrastructure/http/rate-limiter.js';
 import { parseInput } from '../infrastructure/http/validation.js';
 import type { Services } from '../services.js';
@@ -50,7 +51,7 @@ export type Route = RouteDescription & {
 };
 
 export function getClientAddress(request: Request) {
-  return request.ip ?? 'unknown';
+  return getClientNetwork(request.ip ?? 'unknown');
 }
 
 function parsePart<Output>(schema: z.ZodType<Output> | undefined, input: unknown, name: string) {

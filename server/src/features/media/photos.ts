@@ -80,10 +80,9 @@ export async function attachAvatar(transaction: Transaction, ownerId: string, ke
 
 /** The URLs answer 404 from the commit on; the files follow through the outbox. */
 export async function deletePhotos(transaction: Transaction, keys: string[], now: Date) {
-  for (const key of keys) {
-    await transaction.deleteFrom('photos').where('key', '=', key).execute();
-    await enqueueJob(transaction, 'deletePhotoFiles', { key }, now);
-  }
+  if (keys.length === 0) return;
+  await transaction.deleteFrom('photos').where('key', 'in', keys).execute();
+  for (const key of keys) await enqueueJob(transaction, 'deletePhotoFiles', { key }, now);
 }
 
 export async function expireUpload({ database, clock }: Services, key: string) {
@@ -94,7 +93,8 @@ export async function expireUpload({ database, clock }: Services, key: string) {
       .where('key', '=', key)
       .forUpdate()
       .executeTakeFirst();
-    if (photo && !photo.isAttached) await deletePhotos(transaction, [key], clock.now());
+    // Without a row the files may still exist: an account deletion can precede their writing.
+    if (!photo?.isAttached) await deletePhotos(transaction, [key], clock.now());
   });
 }
 

@@ -1,5 +1,6 @@
 import type { MysqlPool, MysqlPoolConnection } from 'kysely';
-import type { Pool, PoolConnection } from 'mysql2';
+import type { PoolConnection } from 'mysql2';
+import type { ConnectionSource } from './connection-timeouts.js';
 
 /** The statements of prepareQuery. Their number is fixed by the source code. */
 export const preparedSqlTexts = new Set<string>();
@@ -15,7 +16,7 @@ function adaptConnection(connection: PoolConnection) {
 }
 
 /** Kysely only ever calls mysql2's query(). This sends preparedSqlTexts to execute(). */
-export function enablePreparedStatements(pool: Pool): MysqlPool {
+export function enablePreparedStatements(pool: ConnectionSource): MysqlPool {
   // Kysely recognises a connection that it has already initialised by the object's identity.
   const adapters = new WeakMap<PoolConnection, MysqlPoolConnection>();
 

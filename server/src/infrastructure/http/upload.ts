@@ -6,8 +6,8 @@ import pLimit from 'p-limit';
 import { ApiError, createFieldError } from './api-error.js';
 
 // Half of Node's thread pool, whose other threads stay free for file reads and password hashes.
-const MAX_PROCESSING_COUNT = 2;
-const MAX_WAITING_COUNT = 64;
+export const MAX_PROCESSING_COUNT = 2;
+export const MAX_WAITING_COUNT = 64;
 
 /**
  * Returns a function that saves the only file of a multipart/form-data request and passes its path
