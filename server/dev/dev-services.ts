@@ -4,7 +4,7 @@ import { findLatestStartedChallenge } from '../src/features/challenges/challenge
 import { PHOTO_PATH_PREFIX } from '../src/features/media/photo-files.js';
 import { migrateDatabase } from '../src/infrastructure/database/migrator.js';
 import { createLogger } from '../src/infrastructure/logger.js';
-import { createDirectoryStorage } from '../src/infrastructure/media-storage.js';
+import { createMediaStorage } from '../src/infrastructure/media-storage.js';
 import type { Providers } from '../src/providers.js';
 import { createServices, type Services } from '../src/services.js';
 import { createDatabaseIfMissing, dropDatabase } from './database-admin.js';
@@ -19,7 +19,7 @@ const SEED_MARKER_TABLE = 'dev_seed_in_progress';
 
 export async function deleteDevData(config: Config) {
   await dropDatabase(config.DATABASE_URL);
-  await createDirectoryStorage(config.MEDIA_DIRECTORY).deleteAll(PHOTO_PATH_PREFIX);
+  await createMediaStorage(config.mediaLocation).deleteAll(PHOTO_PATH_PREFIX);
 }
 
 async function seedIfEmpty(services: DevServices) {

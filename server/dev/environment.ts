@@ -29,7 +29,12 @@ export function loadDevConfig() {
   }
   return parseConfig(configSchema, {
     ...EXAMPLE_OPERATOR,
+    // Safari refuses a Secure cookie on http://localhost.
+    CONSOLE_COOKIE_SECURE: 'false',
+    DATABASE_TIMEOUT_MS: '60000',
     ...process.env,
+    // dev:reset deletes every photo, so development never uses a bucket.
+    S3_BUCKET: undefined,
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY || join(SERVER_DIRECTORY, '.media', databaseName),
   });

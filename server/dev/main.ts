@@ -1,5 +1,3 @@
-import { ConfigError } from '../src/config.js';
-import { getErrorCode } from '../src/infrastructure/database/errors.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
 import { createDevApp } from './dev-app.js';
 import { exitWithError, prepareDevServices } from './dev-services.js';
@@ -26,12 +24,7 @@ try {
     console.log(`Mail to ${to}: ${subject}`),
   );
   const services = await prepareDevServices(config, local.providers);
-  const server = await startServer(services, createDevApp(services, local)).catch(
-    (error: unknown) => {
-      if (getErrorCode(error) !== 'EADDRINUSE') throw error;
-      throw new ConfigError(`Port ${config.PORT} is in use. Stop the process on it, or set PORT.`);
-    },
-  );
+  const server = await startServer(services, createDevApp(services, local));
   printAddresses(server.port);
 
   await waitForShutdownSignal();

@@ -1,5 +1,5 @@
 import { createApp } from './app.js';
-import { configSchema, parseConfig } from './config.js';
+import { ConfigError, configSchema, parseConfig } from './config.js';
 import { systemClock } from './infrastructure/clock.js';
 import { createLogger } from './infrastructure/logger.js';
 import { parseProviderConfig } from './provider-config.js';
@@ -22,6 +22,7 @@ try {
   providers.pushSender.close?.();
   logger.info({ signal }, 'Server stopped');
 } catch (error) {
-  logger.fatal({ error }, 'Server failed');
+  if (error instanceof ConfigError) logger.fatal(error.message);
+  else logger.fatal({ error }, 'Server failed');
   process.exit(1);
 }

@@ -1,35 +1,63 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import { promisify } from 'node:util';
-import { SECOND_MS } from './infrastructure/clock.js';
+import { ConfigError, type Config } from './config.js';
+import { HOUR_MS, SECOND_MS } from './infrastructure/clock.js';
+import { getErrorCode } from './infrastructure/database/errors.js';
+import { listPendingMigrations } from './infrastructure/database/pending-migrations.js';
 import { startPolling } from './infrastructure/polling.js';
 import { drainQueue } from './jobs/outbox-worker.js';
+import { pruneRows } from './jobs/pruning.js';
 import { runScheduler } from './jobs/scheduler.js';
 import type { Services } from './services.js';
 
-const POLL_INTERVAL_MS = SECOND_MS;
+const JOB_QUEUES = ['urgent', 'mail', 'bulk'] as const;
+const SCHEDULER_INTERVAL_MS = 250;
+const QUEUE_INTERVAL_MS = SECOND_MS;
+const PRUNE_INTERVAL_MS = HOUR_MS;
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 // Longer than a load balancer's usual 60 seconds, so that it never reuses a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
 function startJobs(services: Services) {
-  const tasks = {
-    scheduler: () => runScheduler(services),
-    urgentQueue: (signal: AbortSignal) => drainQueue(services, 'urgent', signal),
-    mailQueue: (signal: AbortSignal) => drainQueue(services, 'mail', signal),
-    bulkQueue: (signal: AbortSignal) => drainQueue(services, 'bulk', signal),
-  };
-  return Object.entries(tasks).map(([name, task]) =>
-    startPolling(task, POLL_INTERVAL_MS, services.logger.child({ task: name })),
+  const startTask = (name: string, intervalMs: number, task: Parameters<typeof startPolling>[0]) =>
+    startPolling(task, intervalMs, services.logger.child({ task: name }));
+
+  return [
+    startTask('scheduler', SCHEDULER_INTERVAL_MS, () => runScheduler(services)),
+    startTask('pruning', PRUNE_INTERVAL_MS, (signal) => pruneRows(services, signal)),
+    ...JOB_QUEUES.map((queue) =>
+      startTask(`${queue}Queue`, QUEUE_INTERVAL_MS, (signal) =>
+        drainQueue(services, queue, signal),
+      ),
+    ),
+  ];
+}
+
+async function requireCurrentSchema({ database }: Services) {
+  const names = await listPendingMigrations(database);
+  if (names.length === 0) return;
+  throw new ConfigError(
+    `The database has pending migrations (${names.join(', ')}). Run "npm run migrate".`,
   );
+}
+
+async function listen(server: Server, { HOST, PORT }: Config) {
+  try {
+    await once(server.listen(PORT, HOST), 'listening');
+  } catch (error) {
+    if (getErrorCode(error) !== 'EADDRINUSE') throw error;
+    throw new ConfigError(`Port ${PORT} is in use. Stop the process on it, or set PORT.`);
+  }
 }
 
 /** Opens the current challenge, then starts HTTP and the background jobs. */
 export async function startServer(services: Services, app: RequestListener) {
+  await requireCurrentSchema(services);
   await runScheduler(services);
 
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
-  await once(server.listen(services.config.PORT), 'listening');
+  await listen(server, services.config);
   const jobStoppers = startJobs(services);
 
   async function closeHttpServer() {

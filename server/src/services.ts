@@ -1,6 +1,7 @@
 import type { Config } from './config.js';
 import { createRankingCache, type RankingCache } from './features/leaderboard/ranking-cache.js';
 import type { Clock } from './infrastructure/clock.js';
+import { shareConnectTimeout } from './infrastructure/database/connection-timeouts.js';
 import {
   createConnectionPool,
   createDatabase,
@@ -9,7 +10,7 @@ import {
 } from './infrastructure/database/database.js';
 import { createRateLimiter, type RateLimiter } from './infrastructure/http/rate-limiter.js';
 import type { Logger } from './infrastructure/logger.js';
-import { createDirectoryStorage, type MediaStorage } from './infrastructure/media-storage.js';
+import { createMediaStorage, type MediaStorage } from './infrastructure/media-storage.js';
 import type { Providers } from './providers.js';
 
 /** Everything that routes and jobs reach outside themselves. The entry point builds it once. */
@@ -30,12 +31,14 @@ type ServiceOptions = Pick<Services, 'config' | 'clock' | 'logger' | keyof Provi
 
 export function createServices({ rateLimitMultiplier, ...provided }: ServiceOptions): Services {
   const { config, clock, logger } = provided;
-  const pool = createConnectionPool(config.DATABASE_URL, logger);
+  const pool = shareConnectTimeout(
+    createConnectionPool(config.DATABASE_URL, logger, config.DATABASE_TIMEOUT_MS),
+  );
   const database = createDatabase(pool);
   return {
     ...provided,
     database,
-    mediaStorage: createDirectoryStorage(config.MEDIA_DIRECTORY),
+    mediaStorage: createMediaStorage(config.mediaLocation),
     rateLimiter: createRateLimiter(pool, getDatabaseName(config.DATABASE_URL), rateLimitMultiplier),
     rankingCache: createRankingCache(database, clock),
   };

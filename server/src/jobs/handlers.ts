@@ -1,6 +1,5 @@
 import { mailCode } from '../features/auth/email-codes.js';
 import { revokeAppleToken } from '../features/auth/provider-accounts.js';
-import { deleteExpiredSessions } from '../features/auth/sessions.js';
 import { deletePhotoFiles } from '../features/media/photo-files.js';
 import { expireUpload } from '../features/media/photos.js';
 import { announceToBatch } from '../features/notifications/announcements.js';
@@ -10,15 +9,14 @@ import type { Services } from '../services.js';
 import type { JobKind, JobPayload } from './outbox.js';
 
 /**
- * A job runs at least once, so a handler must be idempotent. It is retried until the handler
- * returns: on a permanent failure, log and return.
+ * A job runs at least once, so a handler must be idempotent. It is retried for about two
+ * weeks: on a permanent failure, log and return.
  */
 export const jobHandlers: {
   [Kind in JobKind]: (services: Services, payload: JobPayload<Kind>) => Promise<void>;
 } = {
   deletePhotoFiles: ({ mediaStorage }, { key }) => deletePhotoFiles(mediaStorage, key),
   expireUpload: (services, { key }) => expireUpload(services, key),
-  deleteExpiredSessions,
   revokeAppleToken: (services, payload) =>
     revokeAppleToken(services, payload.encryptedRefreshToken),
   mailCode: (services, { codeId }) => mailCode(services, codeId),

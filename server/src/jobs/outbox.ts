@@ -6,7 +6,6 @@ import type { JobQueue } from '../infrastructure/database/tables/infrastructure.
 export const JOB_KINDS = {
   deletePhotoFiles: { queue: 'bulk', payloadSchema: z.object({ key: z.string() }) },
   expireUpload: { queue: 'bulk', payloadSchema: z.object({ key: z.string() }) },
-  deleteExpiredSessions: { queue: 'bulk', payloadSchema: z.object({}) },
   revokeAppleToken: {
     queue: 'bulk',
     payloadSchema: z.object({ encryptedRefreshToken: z.string() }),

@@ -4,7 +4,6 @@ import { advanceSchedule } from '../features/challenges/schedule.js';
 import { startAnnouncement } from '../features/notifications/announcements.js';
 import { runTransaction } from '../infrastructure/database/database.js';
 import type { Services } from '../services.js';
-import { enqueueJob } from './outbox.js';
 
 async function finishChallenge(services: Services, challengeId: string, now: Date) {
   const { database, rankingCache, logger } = services;
@@ -43,19 +42,20 @@ export async function runScheduler(services: Services) {
   const { database, clock } = services;
   const now = clock.now();
 
-  const expiredChallenges = await database
+  const unfinishedChallenges = await database
     .selectFrom('challenges')
-    .select('id')
+    .select(['id', 'closesAt'])
     .where('status', 'in', ['open', 'closed'])
-    .where('closesAt', '<', now)
     .orderBy('weekNumber')
     .execute();
-  for (const { id } of expiredChallenges) await finishChallenge(services, id, now);
+  for (const { id, closesAt } of unfinishedChallenges) {
+    if (closesAt >= now) return;
+    await finishChallenge(services, id, now);
+  }
 
   await runTransaction(database, async (transaction) => {
     const openedChallengeId = await advanceSchedule(transaction, now);
-    if (!openedChallengeId) return;
-    await startAnnouncement(transaction, 'challenge', openedChallengeId, now);
-    await enqueueJob(transaction, 'deleteExpiredSessions', {}, now);
+    if (openedChallengeId)
+      await startAnnouncement(transaction, 'challenge', openedChallengeId, now);
   });
 }

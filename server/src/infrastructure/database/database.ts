@@ -1,6 +1,11 @@
 import { Kysely, MysqlDialect, CompiledQuery, type Transaction as KyselyTransaction } from 'kysely';
-import { createPool, type Pool } from 'mysql2';
+import { createPool } from 'mysql2';
 import type { Logger } from '../logger.js';
+import {
+  createSocketFactory,
+  SocketTimeoutError,
+  type ConnectionSource,
+} from './connection-timeouts.js';
 import { isDeadlockError } from './errors.js';
 import { enablePreparedStatements } from './prepared-statements.js';
 import type { AccountTables } from './tables/accounts.js';
@@ -40,9 +45,11 @@ export function getConnectionOptions(databaseUrl: string) {
   return { uri: databaseUrl, allowPublicKeyRetrieval: isLoopback, connectTimeout: 2000 };
 }
 
-export function createConnectionPool(databaseUrl: string, logger: Logger) {
+/** Without `timeoutMs` a statement may take any time, as a migration does. */
+export function createConnectionPool(databaseUrl: string, logger: Logger, timeoutMs?: number) {
   const pool = createPool({
     ...getConnectionOptions(databaseUrl),
+    stream: timeoutMs === undefined ? undefined : createSocketFactory(timeoutMs),
     charset: 'utf8mb4_bin',
     timezone: 'Z',
     connectionLimit: 16,
@@ -51,12 +58,15 @@ export function createConnectionPool(databaseUrl: string, logger: Logger) {
   });
   pool.on('connection', (connection) => {
     // The pool handles only a connection's first error; a second one would end the process.
-    connection.on('error', (error: unknown) => logger.warn({ error }, 'Database connection lost'));
+    connection.on('error', (error: unknown) => {
+      if (!(error instanceof SocketTimeoutError))
+        logger.warn({ error }, 'Database connection lost');
+    });
   });
   return pool;
 }
 
-export function createDatabase(pool: Pool): Database {
+export function createDatabase(pool: ConnectionSource): Database {
   const dialect = new MysqlDialect({
     pool: enablePreparedStatements(pool),
     async onCreateConnection(connection) {
