@@ -113,7 +113,7 @@ for (const locale of ['pt-PT', 'pt-BR', 'it', 'es', 'fr'] as const) {
 
     for (const [name, url, readyText] of [
       ['home', '/', texts.home.submit],
-      ['entry', ENTRY_URL, texts.submission.details.show],
+      ['entry', ENTRY_URL, texts.submission.vote.status.available],
       ['submit', '/submit', texts.submit.photos.library],
       ['leaderboard', '/leaderboard', texts.leaderboard.live],
       ['profile', '/profile', texts.badges.title],
@@ -126,3 +126,15 @@ for (const locale of ['pt-PT', 'pt-BR', 'it', 'es', 'fr'] as const) {
     }
   });
 }
+
+test.describe('the longest tab labels on a small phone', () => {
+  test.use({ locale: 'pt-PT', viewport: { width: 320, height: 568 } });
+
+  for (const name of ['leaderboard', 'notifications', 'profile']) {
+    test(name, async ({ page, openAppAs, capture }) => {
+      await openAppAs('ana_bakes', `/${name}`);
+      await page.getByRole('tab', { name: 'Perfil' }).waitFor();
+      await capture(`pt-PT-${name}-small`);
+    });
+  }
+});

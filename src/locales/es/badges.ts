@@ -61,7 +61,7 @@ export const badges = {
   },
   tasteTester: {
     name: 'Buen paladar',
-    goal: 'Da 50 votos',
+    goal: 'Votar',
     criterion: 'Vota por 50 pizzas.',
     praise: '50 votos. Reconoces una buena pizza a simple vista.',
   },

@@ -21,7 +21,7 @@ export const submit = {
     removeConfirm: 'Quitar foto',
   },
   fields: {
-    ingredientsPlaceholder: 'Harina, salsa, queso, lo de encima…',
+    ingredientsPlaceholder: 'Harina, salsa, queso, toppings…',
     ingredientsRequired: 'Cuéntanos qué lleva tu pizza.',
     ovenRequired: 'Elige el horno que has usado.',
     descriptionPlaceholder: 'La masa, el horneado, su historia…',

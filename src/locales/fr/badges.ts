@@ -61,7 +61,7 @@ export const badges = {
   },
   tasteTester: {
     name: 'Fin palais',
-    goal: 'Vote 50 fois',
+    goal: 'Voter',
     criterion: 'Vote pour 50 pizzas.',
     praise: '50 votes. Tu repères une bonne pizza au premier coup d’œil.',
   },

@@ -1,5 +1,5 @@
 export const home = {
-  submit: 'Présenter ma pizza',
+  submit: 'Participer',
   viewEntry: 'Voir ma pizza',
   draftWaiting: 'Ton brouillon est enregistré et t’attend.',
   countdown: {

@@ -3,7 +3,7 @@ export const submit = {
   photos: {
     label: 'Photos',
     count: '{{photoCount, number}} sur {{maxCount, number}}',
-    camera: 'Photo',
+    camera: 'Caméra',
     library: 'Galerie',
     cover: 'À la une',
     coverLabel: 'Photo {{position, number}}, à la une',

@@ -1,6 +1,6 @@
 export const components = {
   back: 'Indietro',
   close: 'Chiudi',
-  optional: 'facoltativo',
+  optional: 'opzionale',
   characterCount: '{{length}} caratteri su {{maxLength}}',
 };

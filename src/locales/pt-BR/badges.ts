@@ -61,7 +61,7 @@ export const badges = {
   },
   tasteTester: {
     name: 'Paladar Fino',
-    goal: 'Dê 50 votos',
+    goal: 'Votar',
     criterion: 'Vote em 50 pizzas.',
     praise: '50 votos dados. Você reconhece uma boa pizza de longe.',
   },

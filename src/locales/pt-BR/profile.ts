@@ -1,5 +1,5 @@
 export const profile = {
-  bakingSince: 'Com a mão na massa desde {{month}}',
+  bakingSince: 'Assando desde {{month}}',
   stats: {
     points_one: 'ponto',
     points_other: 'pontos',

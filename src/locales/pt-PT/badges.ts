@@ -61,7 +61,7 @@ export const badges = {
   },
   tasteTester: {
     name: 'Bom Garfo',
-    goal: 'Dá 50 votos',
+    goal: 'Votar',
     criterion: 'Vota em 50 pizzas.',
     praise: '50 votos dados. Conheces uma boa pizza à légua.',
   },

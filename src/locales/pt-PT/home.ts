@@ -1,5 +1,5 @@
 export const home = {
-  submit: 'Enviar a minha pizza',
+  submit: 'Enviar a pizza',
   viewEntry: 'Ver a minha pizza',
   draftWaiting: 'O teu rascunho está guardado à tua espera.',
   countdown: {
