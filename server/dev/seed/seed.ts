@@ -25,9 +25,10 @@ import { seedSafety } from './safety.js';
 import { AVATARS, getSeedEmail, HANDLES, SEED_PASSWORD, type Handle } from './users.js';
 import { WEEKS, type SeedSubmission } from './weeks.js';
 
+const processedPhotos = new Map<string, Promise<ProcessedPhoto>>();
+
 /** Returns a function that stores a copy of a seed photo, and processes each file only once. */
 function createPhotoUploader(services: Services) {
-  const processedPhotos = new Map<string, Promise<ProcessedPhoto>>();
   return async function uploadPhoto(userId: string, pizza: PizzaName, photoNumber: number) {
     const url = new URL(`photos/${pizza}-${photoNumber}.jpg`, import.meta.url);
     const photo = processedPhotos.get(url.href) ?? readFile(url).then(processPhoto);
