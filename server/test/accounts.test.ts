@@ -46,17 +46,39 @@ describe('email sign-up', () => {
     expect(await countRows(server, 'users')).toBe(0);
   });
 
-  test.each(['', 'ana', 'ana@example', 'a\ud800@example.com', 'a\0@example.com', 42])(
-    'refuses the email %j',
-    async (email) => {
-      expectProblem(await signUp(server, email), 400, 'validation_failed', 'email');
-    },
-  );
+  test.each([
+    '',
+    'ana',
+    'ana@example',
+    'a\ud800@example.com',
+    'a\0@example.com',
+    '"ana"@gmail.com',
+    '"a\r\nb"@example.com',
+    'ana@example.com/x',
+    42,
+  ])('refuses the email %j', async (email) => {
+    expectProblem(await signUp(server, email), 400, 'validation_failed', 'email');
+  });
 
   test('treats aliases of one mailbox as one account', async () => {
     await signUp(server, 'ana.bakes@gmail.com').expect(200);
 
     expectProblem(await signUp(server, 'anabakes+2@gmail.com'), 409, 'email_taken');
+  });
+
+  test.each(['ana@gmaⓘl.com', 'ana@gm\u00adail.com', 'ana@googlemail.com'])(
+    'treats %s as ana@gmail.com, where its mail arrives',
+    async (email) => {
+      await signUp(server, 'ana@gmail.com').expect(200);
+
+      expectProblem(await signUp(server, email), 409, 'email_taken');
+    },
+  );
+
+  test('keeps an internationalized domain readable', async () => {
+    const { body } = await signUp(server, 'ana@müller.example').expect(200);
+
+    expect(body.user.email).toBe('ana@müller.example');
   });
 
   test('creates one account from concurrent requests', async () => {

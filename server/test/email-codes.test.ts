@@ -1,10 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { signInWithEmail } from '../src/features/auth/email-accounts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/infrastructure/clock.js';
 import { receiveCode, registerPushToken } from './support/activity.js';
-import { countStatuses, expectProblem } from './support/assertions.js';
+import { countStatuses, expectProblem, repeatRequest } from './support/assertions.js';
 import { createSubmissionsWithVotes, postVote } from './support/contest.js';
 import { useTestServer } from './support/test-server.js';
-import { signIn, signUp, toSignedInUser } from './support/users.js';
+import { PASSWORD, signIn, signUp, toSignedInUser } from './support/users.js';
 
 const EMAIL = 'ana@gmail.com';
 const NEW_PASSWORD = 'Margherita2';
@@ -12,7 +13,6 @@ const NEW_PASSWORD = 'Margherita2';
 const server = useTestServer();
 
 const getMessages = () => server.local.smtpSink.messages;
-const signUpUser = async () => toSignedInUser(server, await signUp(server, EMAIL).expect(200));
 const postCode = (user, code) => user.api.post('/auth/verification').send({ code });
 const postResend = (user) => user.api.post('/auth/verification-codes');
 const postResetRequest = (email = EMAIL) =>
@@ -21,9 +21,16 @@ const postReset = (code, fields = {}) =>
   server.guest
     .post('/auth/password-reset')
     .send({ email: EMAIL, code, password: NEW_PASSWORD, ...fields });
-const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
-const repeatRequest = (count, sendRequest) =>
-  Promise.all(Array.from({ length: count }, sendRequest));
+const getIncorrectCode = (code) => (code === '000000' ? '000001' : '000000');
+
+async function signUpUser(email = EMAIL) {
+  const user = toSignedInUser(server, await signUp(server, email).expect(200));
+  await user.api
+    .patch('/me')
+    .send({ handle: email.split('@')[0] })
+    .expect(200);
+  return user;
+}
 
 async function signUpWithCode() {
   const user = await signUpUser();
@@ -44,7 +51,7 @@ async function requestResetCode() {
 async function exhaustDailyAttempts(requestCode, postGuess) {
   for (const guessCount of [3, 3, 3, 1]) {
     const code = await requestCode();
-    await repeatRequest(guessCount, () => postGuess(getWrongCode(code)).expect(400));
+    await repeatRequest(guessCount, () => postGuess(getIncorrectCode(code)).expect(400));
     server.clock.advance(HOUR_MS);
   }
 }
@@ -53,7 +60,6 @@ describe('verification', () => {
   test('an email account can vote only after it enters the mailed code', async () => {
     const [submission] = await createSubmissionsWithVotes(server, [0]);
     const { user, code } = await signUpWithCode();
-    await user.api.patch('/me').send({ handle: 'ana' });
     expectProblem(await postVote(user, submission), 403, 'email_unverified');
 
     await postCode(user, code).expect(204);
@@ -99,7 +105,7 @@ describe('verification', () => {
     [5, 400],
   ])('after %i wrong attempts the right code answers %i', async (count, status) => {
     const { user, code } = await signUpWithCode();
-    await repeatRequest(count, () => postCode(user, getWrongCode(code)));
+    await repeatRequest(count, () => postCode(user, getIncorrectCode(code)));
 
     await postCode(user, code).expect(status);
   });
@@ -107,7 +113,7 @@ describe('verification', () => {
   test('only five of thirty concurrent guesses are compared', async () => {
     const { user, code } = await signUpWithCode();
 
-    await repeatRequest(30, () => postCode(user, getWrongCode(code)).expect(400));
+    await repeatRequest(30, () => postCode(user, getIncorrectCode(code)).expect(400));
 
     const row = await server.database.selectFrom('email_codes').selectAll().executeTakeFirst();
     expect(row.failedAttemptCount).toBe(5);
@@ -148,7 +154,7 @@ describe('verification', () => {
 
   test("one user's code does not verify another", async () => {
     const { code } = await signUpWithCode();
-    const other = toSignedInUser(server, await signUp(server, 'ray@example.com'));
+    const other = await signUpUser('ray@example.com');
 
     expectProblem(await postCode(other, code), 400, 'code_invalid');
   });
@@ -221,6 +227,26 @@ describe('password reset', () => {
     await user.api.get('/me').expect(401);
     const prefs = await server.database.selectFrom('notification_prefs').selectAll().execute();
     expect(prefs).toMatchObject([{ pushToken: null }]);
+  });
+
+  test('refuses a sign-in that read the previous password just before it', async () => {
+    await signUpWithCode();
+    const code = await requestResetCode();
+    const resetOnce = vi.fn().mockImplementationOnce(() => postReset(code).expect(200));
+    const database = server.database.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        await resetOnce();
+        return result;
+      },
+    });
+
+    const session = signInWithEmail(
+      { ...server.services, database },
+      { email: EMAIL, password: PASSWORD },
+    );
+
+    await expect(session).rejects.toMatchObject({ code: 'invalid_credentials' });
   });
 
   test('a weak password is refused and keeps the code valid', async () => {

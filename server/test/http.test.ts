@@ -4,7 +4,7 @@ import { createApp } from '../src/app.js';
 import { RATE_LIMITS } from '../src/infrastructure/http/rate-limiter.js';
 import { startServer } from '../src/server.js';
 import { createServices } from '../src/services.js';
-import { countStatuses, expectProblem } from './support/assertions.js';
+import { countStatuses, expectProblem, repeatRequest } from './support/assertions.js';
 import { createClient, listenOnLoopback, useTestServer } from './support/test-server.js';
 import { createUser, createUsers, PASSWORD, signIn, signUp } from './support/users.js';
 
@@ -30,9 +30,6 @@ async function startSecondApp(variables = {}) {
   });
   return { guest: createClient(url) };
 }
-
-const repeatRequest = (count, sendRequest) =>
-  Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
 
 describe('errors', () => {
   const postJson = (text) => server.guest.post('/auth/email').type('json').send(text);
@@ -96,7 +93,7 @@ describe('rate limits', () => {
     );
 
   test('sign-in attempts on one account are counted across processes', async () => {
-    await repeatRequest(RATE_LIMITS.signInPerAccount.maxRequests, () =>
+    await repeatRequest(RATE_LIMITS.signInPerAccountAndAddress.maxRequests, () =>
       signIn(server, 'ana@example.com'),
     );
 

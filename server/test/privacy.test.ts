@@ -6,7 +6,14 @@ import { createComment, receiveCode, registerPushToken } from './support/activit
 import { expectProblem } from './support/assertions.js';
 import { closeWeek, createSubmission, postVote } from './support/contest.js';
 import { useTestServer } from './support/test-server.js';
-import { createUsers, PASSWORD, signIn, signUp, toSignedInUser } from './support/users.js';
+import {
+  createUser,
+  createUsers,
+  PASSWORD,
+  signIn,
+  signUp,
+  toSignedInUser,
+} from './support/users.js';
 
 const server = useTestServer();
 
@@ -44,6 +51,37 @@ test.each(privateOperations)(
     expectProblem(response, 401, 'session_invalid');
   },
 );
+
+test('a session without a handle reaches only profile setup, sign-out and deletion', async () => {
+  const reachable = [];
+
+  for (const { method, path } of privateOperations) {
+    const user = await createUser(server, { handle: null });
+    const { body } = await user.api[method](path.replace('{id}', randomUUID()));
+    if (body.code !== 'profile_incomplete') reachable.push(`${method} ${path}`);
+  }
+
+  expect(reachable.sort()).toEqual([
+    'delete /auth/session',
+    'delete /me',
+    'get /handles/check',
+    'get /me',
+    'patch /me',
+    'post /media',
+    // Takes the device from the phone's previous user.
+    'put /me/push-token',
+  ]);
+});
+
+test("a vote does not change the voter's profile as others see it", async () => {
+  const [baker, voter] = await createUsers(server, 2);
+  const submission = await createSubmission(baker);
+  const { body: expectedProfile } = await baker.api.get(`/users/${voter.id}`).expect(200);
+
+  await postVote(voter, submission).expect(201);
+
+  await baker.api.get(`/users/${voter.id}`).expect(200, expectedProfile);
+});
 
 test("no response carries another user's email", async () => {
   const [viewer, other, blocked] = await createUsers(server, 3);

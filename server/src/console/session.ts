@@ -2,16 +2,13 @@ import { timingSafeEqual } from 'node:crypto';
 import { parseCookie } from 'cookie';
 import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
+import type { Config } from '../config.js';
 import {
   findSessionModerator,
   MODERATOR_SESSION_LIFETIME_MS,
 } from '../features/moderation/moderators.js';
 import { hashSha256 } from '../infrastructure/hash.js';
 import type { Services } from '../services.js';
-
-// Browsers accept a __Host- cookie only from this exact host, over HTTPS or on localhost.
-const COOKIE_NAME = '__Host-fornada_console';
-const COOKIE_OPTIONS = { httpOnly: true, secure: true, sameSite: 'lax', path: '/' } as const;
 
 const csrfFieldSchema = z.object({ csrfToken: z.hash('sha256') });
 
@@ -24,12 +21,20 @@ export type ConsoleSession = {
 export class SessionMissingError extends Error {}
 export class CsrfError extends Error {}
 
-export function setSessionCookie(response: Response, token: string) {
-  response.cookie(COOKIE_NAME, token, { ...COOKIE_OPTIONS, maxAge: MODERATOR_SESSION_LIFETIME_MS });
+/** Browsers accept a __Host- cookie only if it is Secure, and only from this exact host. */
+function getCookieSettings({ CONSOLE_COOKIE_SECURE: secure }: Config) {
+  const options = { httpOnly: true, secure, sameSite: 'lax', path: '/' } as const;
+  return { name: secure ? '__Host-fornada_console' : 'fornada_console', options };
 }
 
-export function clearSessionCookie(response: Response) {
-  response.clearCookie(COOKIE_NAME, COOKIE_OPTIONS);
+export function setSessionCookie(response: Response, config: Config, token: string) {
+  const { name, options } = getCookieSettings(config);
+  response.cookie(name, token, { ...options, maxAge: MODERATOR_SESSION_LIFETIME_MS });
+}
+
+export function clearSessionCookie(response: Response, config: Config) {
+  const { name, options } = getCookieSettings(config);
+  response.clearCookie(name, options);
 }
 
 function hasCsrfToken(request: Request, expectedToken: string) {
@@ -44,7 +49,8 @@ export async function requireSession(
   request: Request,
   services: Services,
 ): Promise<ConsoleSession> {
-  const token = parseCookie(request.headers.cookie ?? '')[COOKIE_NAME];
+  const cookies = parseCookie(request.headers.cookie ?? '');
+  const token = cookies[getCookieSettings(services.config).name];
   const moderator = token && (await findSessionModerator(services, token));
   if (!moderator) throw new SessionMissingError('The session cookie is missing or expired');
 

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { getClientAddress } from '../api/define-route.js';
+import { consumeSignInAttempt } from '../features/auth/sign-in-limits.js';
 import { signInModerator, signOutModerator } from '../features/moderation/moderators.js';
 import { sendPage } from '../infrastructure/html/document.js';
 import { createTextSchema, parseInput } from '../infrastructure/http/validation.js';
@@ -55,22 +56,24 @@ export function createSignInRouter(services: Services) {
   return Router()
     .get('/sign-in', (_request, response) => sendPage(response, <SignInPage />))
     .post('/sign-in', async (request, response) => {
-      await services.rateLimiter.consume('consoleSignIn', `address:${getClientAddress(request)}`);
+      const { rateLimiter, config } = services;
+      const clientAddress = getClientAddress(request);
+      await rateLimiter.consume('authenticationPerAddress', clientAddress);
       const credentials = parseInput(credentialsSchema, request.body, 'body');
-      await services.rateLimiter.consume('consoleSignIn', `email:${credentials.email}`);
+      await consumeSignInAttempt(rateLimiter, `moderator:${credentials.email}`, clientAddress);
 
       const token = await signInModerator(services, credentials);
       if (token === undefined) {
         sendPage(response.status(401), <SignInPage refusedEmail={credentials.email} />);
         return;
       }
-      setSessionCookie(response, token);
+      setSessionCookie(response, config, token);
       response.redirect(303, CONSOLE_PATH);
     })
     .post('/sign-out', async (request, response) => {
       const { token } = await requireSession(request, services);
       await signOutModerator(services.database, token);
-      clearSessionCookie(response);
+      clearSessionCookie(response, services.config);
       response.redirect(303, SIGN_IN_PATH);
     });
 }

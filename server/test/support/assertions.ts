@@ -16,3 +16,8 @@ export function countStatuses(responses) {
   for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
   return counts;
 }
+
+/** Sends `count` requests at once. `sendRequest` receives the index. */
+export function repeatRequest(count, sendRequest) {
+  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
+}

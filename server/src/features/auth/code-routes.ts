@@ -16,7 +16,7 @@ export const codeRoutes = [
     path: '/auth/verification-codes',
     operationId: 'sendVerificationCode',
     summary: 'Mail a new verification code, unless the address is already verified',
-    access: 'session',
+    access: 'profile',
     async handle({ viewer }, { database, clock }) {
       if (viewer.isEmailVerified) return;
       await runTransaction(database, (transaction) =>
@@ -29,7 +29,7 @@ export const codeRoutes = [
     path: '/auth/verification',
     operationId: 'verifyEmail',
     summary: "Verify the viewer's address with the mailed code",
-    access: 'session',
+    access: 'profile',
     body: verificationRequestSchema,
     handle: ({ viewer, body }, services) =>
       redeemCode(services, { userId: viewer.id, purpose: 'verification' }, body.code),

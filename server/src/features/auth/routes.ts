@@ -1,6 +1,6 @@
 import { defineRoute, getClientAddress } from '../../api/define-route.js';
 import { DEFAULT_LOCALE } from '../../locales/locale.js';
-import { signUpWithEmail, verifyCredentials } from './email-accounts.js';
+import { getCanonicalEmail, signInWithEmail, signUpWithEmail } from './email-accounts.js';
 import { authenticateWithApple, authenticateWithGoogle } from './provider-accounts.js';
 import {
   appleAuthRequestSchema,
@@ -9,6 +9,7 @@ import {
   sessionSchema,
 } from './schemas.js';
 import { revokeSession, startSession } from './sessions.js';
+import { consumeSignInAttempt } from './sign-in-limits.js';
 
 export const authRoutes = [
   defineRoute({
@@ -21,10 +22,13 @@ export const authRoutes = [
     body: emailAuthRequestSchema,
     response: sessionSchema,
     async handle({ body, request }, services) {
+      const { rateLimiter } = services;
+      const clientAddress = getClientAddress(request);
       if (body.authMode === 'signIn') {
-        return startSession(services, await verifyCredentials(services, body));
+        await consumeSignInAttempt(rateLimiter, getCanonicalEmail(body.email), clientAddress);
+        return signInWithEmail(services, body);
       }
-      await services.rateLimiter.consume('signUpPerAddress', getClientAddress(request));
+      await rateLimiter.consume('signUpPerAddress', clientAddress);
       const userId = await signUpWithEmail(services, body, body.locale ?? DEFAULT_LOCALE);
       return startSession(services, userId);
     },

@@ -1,3 +1,4 @@
+import { domainToUnicode } from 'node:url';
 import validator from 'validator';
 import { z } from 'zod';
 import { countCodePoints, createTextSchema } from '../../infrastructure/http/validation.js';
@@ -16,10 +17,20 @@ function isStrongPassword(password: string) {
   );
 }
 
+/** Applies the IDNA mapping that mail delivery applies, under which `gmaⓘl.com` is `gmail.com`. */
+function normalizeDomain(email: string) {
+  return email.replace(/(?<=@)[^@/?#\\]+$/, (domain) => domainToUnicode(domain));
+}
+
+/** Refuses a quoted local part, which can spell one mailbox in many ways and hold line breaks. */
+function isUnquotedEmail(email: string) {
+  return validator.isEmail(email, { blacklisted_chars: '"' });
+}
+
 export const emailSchema = createTextSchema(
   { maxLength: 254 },
-  z.string().trim().toLowerCase(),
-).refine((email) => validator.isEmail(email), 'Must be an email address');
+  z.string().trim().toLowerCase().overwrite(normalizeDomain),
+).refine(isUnquotedEmail, 'Must be an email address');
 
 const passwordSchema = createTextSchema({ maxLength: 128 }, z.string());
 

@@ -89,12 +89,3 @@ export async function revokeUserSessions(transaction: Transaction, userId: strin
   await clearPushToken(transaction, 'userId', userId);
   await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
-
-export async function deleteExpiredSessions({ database, clock }: Services) {
-  const sessions = await database
-    .selectFrom('sessions')
-    .select('tokenHash')
-    .where('expiresAt', '<=', clock.now())
-    .execute();
-  for (const { tokenHash } of sessions) await revokeSession(database, tokenHash);
-}

@@ -11,6 +11,7 @@ import {
 import { createSubmission, deleteSubmission, updateSubmission } from './submission-writes.js';
 import { getSubmission } from './submissions.js';
 
+// Each write locks the challenge exclusively, so an unlimited one could stall every vote.
 export const submissionRoutes = [
   defineRoute({
     method: 'get',
@@ -28,6 +29,7 @@ export const submissionRoutes = [
     operationId: 'createSubmission',
     summary: 'Enter the open challenge',
     access: 'profile',
+    rateLimit: 'submissionWritePerUser',
     body: submissionCreateSchema,
     response: submissionSchema,
     status: 201,
@@ -49,6 +51,7 @@ export const submissionRoutes = [
     operationId: 'updateSubmission',
     summary: "Edit the details of the viewer's submission while its challenge is open",
     access: 'profile',
+    rateLimit: 'submissionWritePerUser',
     params: idParamsSchema,
     body: submissionUpdateSchema,
     response: submissionSchema,
@@ -61,6 +64,7 @@ export const submissionRoutes = [
     operationId: 'deleteSubmission',
     summary: "Delete the viewer's submission while its challenge is open",
     access: 'profile',
+    rateLimit: 'submissionWritePerUser',
     params: idParamsSchema,
     handle: ({ viewer, params }, services) => deleteSubmission(services, viewer.id, params.id),
   }),

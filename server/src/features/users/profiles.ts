@@ -28,12 +28,14 @@ export async function getProfile(
 ): Promise<Profile> {
   const user = await getVisibleUser(database, viewerId, userId);
   const activity = await getUserActivity(database, userId);
+  // A live count of another user's votes would identify them as the voter behind a notification.
+  const castVoteCount = viewerId === userId ? activity.castVoteCount : 0;
   const ranks = activity.submissions.flatMap(({ finalRank }) => finalRank ?? []);
   return {
     ...user,
     submissionCount: activity.submissions.length,
     bestRank: ranks.length > 0 ? Math.min(...ranks) : null,
-    badges: await listBadgeProgress(database, userId, activity),
+    badges: await listBadgeProgress(database, userId, { ...activity, castVoteCount }),
   };
 }
 

@@ -1,17 +1,18 @@
-import type { Pool } from 'mysql2';
 import { RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
+import type { ConnectionSource } from '../database/connection-timeouts.js';
 import { hashSha256 } from '../hash.js';
 import { ApiError } from './api-error.js';
 
 export const RATE_LIMITS = {
   authenticationPerAddress: { maxRequests: 60, windowSeconds: 15 * 60 },
-  signInPerAccount: { maxRequests: 10, windowSeconds: 15 * 60 },
+  signInPerAccountAndAddress: { maxRequests: 10, windowSeconds: 15 * 60 },
+  signInPerAccount: { maxRequests: 100, windowSeconds: 60 * 60 },
   signUpPerAddress: { maxRequests: 10, windowSeconds: 60 * 60 },
   uploadPerUser: { maxRequests: 40, windowSeconds: 60 * 60 },
+  submissionWritePerUser: { maxRequests: 60, windowSeconds: 60 * 60 },
   commentPerUser: { maxRequests: 30, windowSeconds: 10 * 60 },
-  report: { maxRequests: 30, windowSeconds: 60 * 60 },
-  block: { maxRequests: 60, windowSeconds: 60 * 60 },
-  consoleSignIn: { maxRequests: 10, windowSeconds: 15 * 60 },
+  reportPerUser: { maxRequests: 30, windowSeconds: 60 * 60 },
+  blockPerUser: { maxRequests: 60, windowSeconds: 60 * 60 },
 };
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
@@ -33,7 +34,11 @@ export function isRateLimitError(error: unknown) {
 }
 
 /** The counters live in MySQL, so all processes share them. `multiplier` scales every limit. */
-export function createRateLimiter(pool: Pool, databaseName: string, multiplier = 1): RateLimiter {
+export function createRateLimiter(
+  pool: ConnectionSource,
+  databaseName: string,
+  multiplier = 1,
+): RateLimiter {
   const limiters = new Map<RateLimitName, RateLimiterMySQL>();
 
   function getLimiter(name: RateLimitName) {
@@ -45,6 +50,8 @@ export function createRateLimiter(pool: Pool, databaseName: string, multiplier =
         dbName: databaseName,
         tableName: 'rate_limits',
         tableCreated: true,
+        // jobs/pruning.ts deletes the expired rows, in batches.
+        clearExpiredByTimeout: false,
         keyPrefix: name,
         points: RATE_LIMITS[name].maxRequests * multiplier,
         duration: RATE_LIMITS[name].windowSeconds,

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import type { JWTPayload, JWTVerifyGetKey, JWTVerifyOptions } from 'jose';
+import { hashSha256 } from '../hash.js';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
 export const GOOGLE_ISSUER = 'https://accounts.google.com';
@@ -54,7 +54,7 @@ export function createIdentityVerifier(options: IdentityVerifierOptions): Identi
 }
 
 export function hashNonce(rawNonce: string): string {
-  return createHash('sha256').update(rawNonce).digest('hex');
+  return hashSha256(rawNonce);
 }
 
 type ExpectedClaims = Required<Pick<JWTVerifyOptions, 'issuer' | 'audience'>> & { nonce?: string };
