@@ -41,7 +41,7 @@ export async function up(database: Kysely<unknown>) {
     'moderators',
     `id ${UUID} NOT NULL PRIMARY KEY,
      email VARCHAR(254) NOT NULL UNIQUE,
-     passwordHash VARCHAR(255) NOT NULL,
+     passwordHash VARCHAR(255),
      createdAt DATETIME(3) NOT NULL`,
   );
 

@@ -19,10 +19,12 @@ function describeError(error: unknown): ErrorDescription {
   }
   const { status, fields, message } = toApiError(error);
   if (status === 404) return { status, title: 'Not found', text: 'It may have been deleted.' };
-  if (status === 429)
-    return { status, title: 'Too many attempts', text: 'Wait 15 minutes, then try again.' };
-  if (status >= 500)
+  if (status === 429) {
+    return { status, title: 'Too many attempts', text: 'Wait a while, then try again.' };
+  }
+  if (status >= 500) {
     return { status, title: 'Something went wrong', text: 'Try again in a moment.' };
+  }
 
   const reason = fields?.map((field) => field.message).join('. ') ?? message;
   return {

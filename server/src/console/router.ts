@@ -55,10 +55,12 @@ export function createConsoleRouter(services: Services) {
     .use(rejectCrossOriginPost, express.urlencoded({ limit: '16kb' }))
     .use(createSignInRouter(services));
 
-  for (const { path, serve } of pages)
+  for (const { path, serve } of pages) {
     router.get(path, (request, response) => serve(request, response, services));
-  for (const { path, serve } of actions)
+  }
+  for (const { path, serve } of actions) {
     router.post(path, (request, response) => serve(request, response, services));
+  }
 
   return router
     .use((request) => {

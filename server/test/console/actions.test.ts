@@ -16,7 +16,14 @@ import {
 import { uploadPhoto } from '../support/photos.js';
 import { createReport, getSubmission, listReportRows, setAvatar } from '../support/safety.js';
 import { useTestServer } from '../support/test-server.js';
-import { createUsers, getProfile, signIn, signUp, toSignedInUser } from '../support/users.js';
+import {
+  createUsers,
+  getBadge,
+  getProfile,
+  signIn,
+  signUp,
+  toSignedInUser,
+} from '../support/users.js';
 
 const server = useTestServer();
 let moderator, baker, other;
@@ -98,6 +105,19 @@ describe('the winner of a finished week', () => {
       [4, 10],
     ]);
   });
+});
+
+test('restoring an entry awards the badge that it completes', async () => {
+  const { id } = await createSubmission(baker, { ovenType: 'grill' });
+  await moderator.runAction(`/entries/${id}/hide`);
+  for (const ovenType of ['homeOven', 'woodFired']) {
+    await finishWeek();
+    await createSubmission(baker, { ovenType });
+  }
+
+  await moderator.runAction(`/entries/${id}/restore`);
+
+  expect((await getBadge(baker, 'ovenExplorer')).awardCount).toBe(1);
 });
 
 describe('suspension', () => {

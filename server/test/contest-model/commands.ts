@@ -22,10 +22,11 @@ const pickSubmission = (model, index) => model.submissions.at(-1 - index);
 
 const isReachable = (submission) => !submission.isHidden && submission.userIndex !== null;
 
-async function setHidden(moderator, submission, isHidden) {
+async function setHidden({ model, moderator }, submission, isHidden) {
   if (!submission) return;
   await moderator.runAction(`/entries/${submission.id}/${isHidden ? 'hide' : 'restore'}`);
   submission.isHidden = isHidden;
+  if (isReachable(submission)) awardSubmissionBadges(model, submission.userIndex);
 }
 
 /**
@@ -92,15 +93,18 @@ export const commands = {
   hide: {
     weight: 3,
     input: { index: fc.nat(9) },
-    run: ({ model, moderator }, { index }) =>
-      setHidden(moderator, pickSubmission(model, index), true),
+    run: (context, { index }) => setHidden(context, pickSubmission(context.model, index), true),
   },
 
   restore: {
     weight: 2,
     input: { index: fc.nat(1) },
-    run: ({ model, moderator }, { index }) =>
-      setHidden(moderator, model.submissions.filter(({ isHidden }) => isHidden)[index], false),
+    run: (context, { index }) =>
+      setHidden(
+        context,
+        context.model.submissions.filter(({ isHidden }) => isHidden)[index],
+        false,
+      ),
   },
 
   suspendAndReinstate: {

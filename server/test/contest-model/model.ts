@@ -60,9 +60,10 @@ export function awardSubmissionBadges(model, userIndex) {
   badges.add('firstSlice');
   if (submissions.length >= 5) badges.add('pizzaEnthusiast');
   if (new Set(submissions.map(({ ovenType }) => ovenType)).size >= 3) badges.add('ovenExplorer');
-  if ([0, 1, 2, 3].every((offset) => weekNumbers.includes(model.weekNumber - offset))) {
-    badges.add('streak4');
-  }
+  const hasStreakUpTo = (week) =>
+    [0, 1, 2, 3].every((offset) => weekNumbers.includes(week - offset));
+  const lastWeek = weekNumbers.includes(model.weekNumber) ? model.weekNumber : model.weekNumber - 1;
+  if (hasStreakUpTo(lastWeek)) badges.add('streak4');
 }
 
 /** What the user's profile and history should show. */

@@ -10,9 +10,9 @@ export function postSignIn(server, credentials = MODERATOR) {
 }
 
 /** A signed-in moderator. Paths are relative to /console. */
-export async function createModerator(server) {
-  await saveModerator(server.database, MODERATOR, server.clock.now());
-  const { headers } = await postSignIn(server).expect(303);
+export async function createModerator(server, credentials = MODERATOR) {
+  await saveModerator(server.database, credentials, server.clock.now());
+  const { headers } = await postSignIn(server, credentials).expect(303);
   const [cookie] = headers['set-cookie'][0].split(';');
   const client = createClient(server.url).set('Cookie', cookie);
 

@@ -8,8 +8,9 @@ export function getPhotoUrl(key: string, size: PhotoSize) {
 }
 
 export function Avatar({ user }: { user: UserRow }) {
-  if (user.avatarKey)
+  if (user.avatarKey) {
     return <img class="avatar" src={getPhotoUrl(user.avatarKey, 'thumbnail')} alt="" />;
+  }
   return (
     <span class="avatar" aria-hidden="true">
       {user.handle?.charAt(0).toUpperCase()}

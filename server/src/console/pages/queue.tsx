@@ -10,7 +10,7 @@ import { formatCount, formatUserName } from '../format.js';
 import { pageNumberSchema } from '../queries/paging.js';
 import { readQueuePage, type QueueItem } from '../queries/queue.js';
 
-const UNFOLDED_REPORT_COUNT = 3;
+const EXPANDED_REPORT_COUNT = 3;
 
 const REASON_LABELS: Record<ReportReason, string> = {
   notHomemade: 'Not homemade',
@@ -56,7 +56,7 @@ function listEarlierTexts(item: QueueItem) {
 }
 
 function Reports({ item }: { item: QueueItem }) {
-  const foldedReports = item.reports.slice(UNFOLDED_REPORT_COUNT);
+  const collapsedReports = item.reports.slice(EXPANDED_REPORT_COUNT);
   return (
     <>
       {listEarlierTexts(item).map((text) => (
@@ -67,11 +67,11 @@ function Reports({ item }: { item: QueueItem }) {
       ))}
       <div class="reports">
         <strong>{formatCount(item.reports.length, 'report')}</strong>
-        <ReportList reports={item.reports.slice(0, UNFOLDED_REPORT_COUNT)} />
-        {foldedReports.length > 0 && (
+        <ReportList reports={item.reports.slice(0, EXPANDED_REPORT_COUNT)} />
+        {collapsedReports.length > 0 && (
           <details>
-            <summary>{foldedReports.length} more</summary>
-            <ReportList reports={foldedReports} />
+            <summary>{collapsedReports.length} more</summary>
+            <ReportList reports={collapsedReports} />
           </details>
         )}
       </div>
@@ -85,18 +85,9 @@ function QueueCard({ item }: { item: QueueItem }) {
   const dismissButton = (
     <ActionButton action={`/console/reports/${targetType}/${targetId}/dismiss`} label="Dismiss" />
   );
-  if (submission)
-    return (
-      <SubmissionCard submission={submission} actions={dismissButton}>
-        {reports}
-      </SubmissionCard>
-    );
-  if (comment)
-    return (
-      <CommentCard comment={comment} actions={dismissButton}>
-        {reports}
-      </CommentCard>
-    );
+  const slots = { actions: dismissButton, children: reports };
+  if (submission) return <SubmissionCard submission={submission} {...slots} />;
+  if (comment) return <CommentCard comment={comment} {...slots} />;
   return (
     <Card
       user={item}

@@ -29,7 +29,7 @@ async function removeSafetyRecords(transaction: Transaction, userId: string) {
     .execute();
 }
 
-async function anonymiseUser(transaction: Transaction, userId: string, deletedAt: Date) {
+async function anonymizeUser(transaction: Transaction, userId: string, deletedAt: Date) {
   await transaction
     .updateTable('users')
     .set({
@@ -58,7 +58,7 @@ export async function removeAccount(transaction: Transaction, userId: string, cl
   for (const table of PERSONAL_TABLES) {
     await transaction.deleteFrom(table).where('userId', '=', userId).execute();
   }
-  await anonymiseUser(transaction, userId, now);
+  await anonymizeUser(transaction, userId, now);
   if (encryptedAppleRefreshToken) {
     await enqueueJob(
       transaction,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database.js';
 import { findOpenChallenge } from '../challenges/challenges.js';
 import { deletePhotos } from '../media/photos.js';
@@ -14,8 +15,8 @@ async function removeFromOpenChallenge(transaction: Transaction, userId: string,
   if (submission) await removeSubmission(transaction, submission.id, now);
 }
 
-/** The rows stay for their ranks. Their comments go, because no route can reach them any more. */
-async function anonymiseSubmissions(transaction: Transaction, userId: string) {
+/** The rows stay for their ranks. Their comments are deleted, because no route can reach them any more. */
+async function anonymizeSubmissions(transaction: Transaction, userId: string) {
   await transaction
     .updateTable('submissions')
     .set({ photosJson: '[]', ingredients: '', description: null, commentCount: 0 })
@@ -30,28 +31,31 @@ async function anonymiseSubmissions(transaction: Transaction, userId: string) {
 }
 
 async function removeComments(transaction: Transaction, authorId: string) {
-  const commentQuery = transaction
+  const comments = await transaction
     .selectFrom('comments')
-    .select(['submissionId', 'hidden'])
-    .where('authorId', '=', authorId);
-  const submissionIds = (await commentQuery.execute()).map((comment) => comment.submissionId);
+    .select('submissionId')
+    .distinct()
+    .where('authorId', '=', authorId)
+    .execute();
+  const submissionIds = comments.map((comment) => comment.submissionId);
   if (submissionIds.length === 0) return;
 
-  // Read again under these locks, so that a concurrent hide cannot lower a counter a second time.
+  // Locked before the count, so that a concurrent hide cannot lower a counter a second time.
   await transaction
     .selectFrom('submissions')
     .select('id')
     .where('id', 'in', submissionIds)
     .forUpdate()
     .execute();
-  const comments = await commentQuery.execute();
-  for (const { submissionId } of comments.filter((comment) => !comment.hidden)) {
-    await transaction
-      .updateTable('submissions')
-      .set((eb) => ({ commentCount: eb('commentCount', '-', 1) }))
-      .where('id', '=', submissionId)
-      .execute();
-  }
+  await sql`
+    UPDATE submissions
+    JOIN (
+      SELECT submissionId, COUNT(*) AS removedCount FROM comments
+      WHERE authorId = ${authorId} AND hidden = FALSE
+      GROUP BY submissionId
+    ) AS removed ON removed.submissionId = submissions.id
+    SET commentCount = commentCount - removedCount
+  `.execute(transaction);
   await transaction.deleteFrom('comments').where('authorId', '=', authorId).execute();
 }
 
@@ -68,7 +72,7 @@ async function removePhotos(transaction: Transaction, ownerId: string, now: Date
 /** The caller holds the locks of lockChallengesOfUser and the user's exclusive lock. */
 export async function removeUserContent(transaction: Transaction, userId: string, now: Date) {
   await removeFromOpenChallenge(transaction, userId, now);
-  await anonymiseSubmissions(transaction, userId);
+  await anonymizeSubmissions(transaction, userId);
   await removeComments(transaction, userId);
   await removePhotos(transaction, userId, now);
 }

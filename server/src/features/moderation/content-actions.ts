@@ -1,4 +1,5 @@
 import { createNotFoundError } from '../../infrastructure/http/api-error.js';
+import { awardSubmissionBadges } from '../badges/awards.js';
 import { lockChallenge } from '../challenges/challenges.js';
 import { awardResults } from '../challenges/results.js';
 import { setCommentHidden } from '../comments/comment-writes.js';
@@ -44,6 +45,10 @@ export async function moderateSubmission(context: ModerationContext, id: string,
     .set({ submissionCount: challenge.submissionCount + (hidden ? -1 : 1) })
     .where('id', '=', challengeId)
     .execute();
+  // The restored submission can complete a badge that later ones missed while it was hidden.
+  if (!hidden && !submission.deletedAt) {
+    await awardSubmissionBadges(transaction, { userId, challengeId, awardedAt: clock.now() });
+  }
   if (challenge.status === 'resulted') await awardResults(transaction, challengeId, clock.now());
   await recordVisibilityChange(context, { targetType: 'submission', targetId: id }, userId, hidden);
 }

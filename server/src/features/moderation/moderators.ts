@@ -17,6 +17,10 @@ function findModerator(database: Database, email: string) {
     .executeTakeFirst();
 }
 
+async function deleteSessions(database: Database, moderatorId: string) {
+  await database.deleteFrom('moderator_sessions').where('moderatorId', '=', moderatorId).execute();
+}
+
 /** Creates the moderator, or replaces the password of an existing one and ends their sessions. */
 export async function saveModerator(
   database: Database,
@@ -32,8 +36,23 @@ export async function saveModerator(
       .values({ id, email, passwordHash, createdAt: now })
       .onDuplicateKeyUpdate({ passwordHash })
       .execute();
-    await transaction.deleteFrom('moderator_sessions').where('moderatorId', '=', id).execute();
-    return { id, isNew: !existing };
+    await deleteSessions(transaction, id);
+    return { isNew: !existing?.passwordHash };
+  });
+}
+
+/** Ends the moderator's sessions and sign-in. The row stays, because audit events refer to it. */
+export async function removeModerator(database: Database, email: string) {
+  await runTransaction(database, async (transaction) => {
+    const moderator = await findModerator(transaction, email);
+    if (!moderator?.passwordHash) throw new Error(`No moderator has the email ${email}`);
+
+    await transaction
+      .updateTable('moderators')
+      .set({ passwordHash: null })
+      .where('id', '=', moderator.id)
+      .execute();
+    await deleteSessions(transaction, moderator.id);
   });
 }
 
@@ -43,17 +62,15 @@ export async function signInModerator(
   { email, password }: Credentials,
 ) {
   const moderator = await findModerator(database, email);
-  if (!moderator) {
+  if (!moderator?.passwordHash) {
     // Costs as much as a verification, so the response time does not reveal who is a moderator.
     await hash(password);
     return;
   }
   if (!(await verify(moderator.passwordHash, password))) return;
 
-  const now = clock.now();
   const token = randomBytes(32).toString('base64url');
-  const expiresAt = addMilliseconds(now, MODERATOR_SESSION_LIFETIME_MS);
-  await database.deleteFrom('moderator_sessions').where('expiresAt', '<=', now).execute();
+  const expiresAt = addMilliseconds(clock.now(), MODERATOR_SESSION_LIFETIME_MS);
   await database
     .insertInto('moderator_sessions')
     .values({ tokenHash: hashSha256(token), moderatorId: moderator.id, expiresAt })
@@ -68,6 +85,7 @@ export function findSessionModerator({ database, clock }: Services, token: strin
     .select(['id', 'email'])
     .where('tokenHash', '=', hashSha256(token))
     .where('expiresAt', '>', clock.now())
+    .where('passwordHash', 'is not', null)
     .executeTakeFirst();
 }
 

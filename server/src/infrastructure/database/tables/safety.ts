@@ -34,7 +34,13 @@ export type SafetyTables = {
     status: Generated<'open' | 'actioned' | 'dismissed'>;
     createdAt: Date;
   };
-  moderators: { id: string; email: string; passwordHash: string; createdAt: Date };
+  moderators: {
+    id: string;
+    email: string;
+    /** Null once the moderator is removed. */
+    passwordHash: string | null;
+    createdAt: Date;
+  };
   moderator_sessions: { tokenHash: string; moderatorId: string; expiresAt: Date };
   audit_events: {
     id: Generated<number>;
