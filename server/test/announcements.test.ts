@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startAnnouncement, USER_BATCH_SIZE } from '../src/features/notifications/announcements.js';
 import { MINUTE_MS } from '../src/infrastructure/clock.js';
 import { drainQueue } from '../src/jobs/outbox-worker.js';
@@ -17,8 +17,6 @@ import { useTestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
 
 const server = useTestServer();
-
-afterEach(() => vi.restoreAllMocks());
 
 async function createUserWithDevice(columns = {}) {
   const user = await createUser(server, columns);

@@ -1,7 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createComment } from '../src/features/comments/comment-writes.js';
-import { processPhoto } from '../src/features/media/photo-processing.js';
-import { storePhoto } from '../src/features/media/photos.js';
 import { blockUser } from '../src/features/safety/blocks.js';
 import { createReport } from '../src/features/safety/reports.js';
 import { createSubmission as storeSubmission } from '../src/features/submissions/submission-writes.js';
@@ -16,7 +14,7 @@ import {
   expectCountersToMatchRows,
   postVote,
 } from './support/contest.js';
-import { createImage, uploadPhoto } from './support/photos.js';
+import { insertPhoto } from './support/photos.js';
 import { useTestServer } from './support/test-server.js';
 import { createUsers } from './support/users.js';
 
@@ -26,7 +24,7 @@ let user, other, submission, photo;
 beforeEach(async () => {
   [user, other] = await createUsers(server, 2);
   submission = await createSubmission(other);
-  photo = await uploadPhoto(user);
+  photo = await insertPhoto(server, user);
 });
 
 // Called directly, as by a request that passed the session check just before the account ended.
@@ -40,8 +38,7 @@ const WRITES = {
       ingredients: 'Tomato',
       ovenType: 'grill',
     }),
-  upload: async () =>
-    storePhoto(server.services, user.id, await processPhoto(await createImage().jpeg().toBuffer())),
+  upload: () => insertPhoto(server, user),
   'handle change': () => updateAccount(server.services, user.id, { handle: 'still_here' }),
   block: () => blockUser(server.services, user.id, other.id),
   report: () =>

@@ -1,4 +1,4 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { runTransaction } from '../src/infrastructure/database/database.js';
 import { jobHandlers } from '../src/jobs/handlers.js';
 import { drainQueue, LEASE_MS } from '../src/jobs/outbox-worker.js';
@@ -7,8 +7,6 @@ import { countRows } from './support/assertions.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
-
-afterEach(() => vi.restoreAllMocks());
 
 const mockHandler = () => vi.spyOn(jobHandlers, 'deletePhotoFiles').mockResolvedValue();
 const enqueue = (key = 'key', database = server.database) =>

@@ -95,8 +95,7 @@ describe.each(['apple', 'google'])('%s', (provider) => {
       appleBundleId: undefined,
       googleClientIds: [],
     });
-    const spy = vi.spyOn(server.services, 'identityVerifier', 'get').mockReturnValue(verifier);
-    onTestFinished(() => spy.mockRestore());
+    vi.spyOn(server.services, 'identityVerifier', 'get').mockReturnValue(verifier);
 
     expectRefusal(await signInWithProvider(server, identity));
   });

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { uploadPhoto } from './photos.js';
+import { listCounterMismatches } from '../../dev/counter-mismatches.js';
+import { insertPhoto, uploadPhoto } from './photos.js';
 import { createUser, createUsers } from './users.js';
 
 export async function getCurrent(user) {
@@ -35,10 +35,12 @@ export async function addVotes(server, submission, count) {
 
 /** One submission per element, a second apart, each by a new user who is its `user` property. */
 export async function createSubmissionsWithVotes(server, voteCounts) {
+  const { id: challengeId } = await getOpenChallengeRow(server);
   const submissions = [];
   for (const voteCount of voteCounts) {
     const user = await createUser(server);
-    const submission = await createSubmission(user);
+    const { key } = await insertPhoto(server, user);
+    const submission = await createSubmission(user, { challengeId, photoKeys: [key] });
     await addVotes(server, submission, voteCount);
     submissions.push({ ...submission, user });
     server.clock.advance(1000);
@@ -50,9 +52,13 @@ export function listChallengeRows(server) {
   return server.database.selectFrom('challenges').selectAll().orderBy('weekNumber').execute();
 }
 
+async function getOpenChallengeRow(server) {
+  return (await listChallengeRows(server)).find(({ status }) => status === 'open');
+}
+
 /** Moves the clock to `offsetMs` after the open challenge's last millisecond. */
 export async function moveClockToClose(server, offsetMs = 1) {
-  const open = (await listChallengeRows(server)).find(({ status }) => status === 'open');
+  const open = await getOpenChallengeRow(server);
   server.clock.setTime(open.closesAt.getTime() + offsetMs);
 }
 
@@ -89,15 +95,5 @@ export async function setHiddenColumn(server, submission, hidden) {
 }
 
 export async function expectCountersToMatchRows(server) {
-  const { rows } = await sql`
-    SELECT 'voteCount' AS counter, id FROM submissions
-    WHERE voteCount != (SELECT COUNT(*) FROM votes WHERE submissionId = submissions.id)
-    UNION ALL SELECT 'commentCount', id FROM submissions
-    WHERE commentCount != (SELECT COUNT(*) FROM comments WHERE submissionId = submissions.id AND NOT comments.hidden)
-    UNION ALL SELECT 'submissionCount', id FROM challenges
-    WHERE submissionCount != (SELECT COUNT(*) FROM submissions WHERE challengeId = challenges.id AND NOT hidden)
-    UNION ALL SELECT 'totalPoints', id FROM users
-    WHERE totalPoints != (SELECT COALESCE(SUM(points), 0) FROM point_events WHERE userId = users.id)
-  `.execute(server.database);
-  expect(rows).toEqual([]);
+  expect(await listCounterMismatches(server.database)).toEqual([]);
 }

@@ -1,5 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import sharp from 'sharp';
+import { processPhoto } from '../../src/features/media/photo-processing.js';
+import { storePhoto } from '../../src/features/media/photos.js';
 
 export function createImage(width = 16, height = 16, background = '#d4502a') {
   return sharp({ create: { width, height, channels: 3, background } });
@@ -11,6 +13,14 @@ export function postPhoto(user, bytes) {
 
 export async function uploadPhoto(user, image = createImage()) {
   return (await postPhoto(user, await image.jpeg().toBuffer()).expect(201)).body;
+}
+
+let processedPhoto;
+
+/** Has the effect of uploadPhoto without the request, and encodes the image only once. */
+export async function insertPhoto(server, user) {
+  processedPhoto ??= createImage().jpeg().toBuffer().then(processPhoto);
+  return storePhoto(server.services, user.id, await processedPhoto);
 }
 
 /** The server blocks the WebP decoder for the whole process, so it is enabled for this call only. */

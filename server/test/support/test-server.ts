@@ -1,13 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { sql } from 'kysely';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { createDatabaseIfMissing, dropDatabase } from '../../dev/database-admin.js';
-import { EXAMPLE_OPERATOR, loadDatabaseUrl } from '../../dev/environment.js';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { EXAMPLE_OPERATOR } from '../../dev/environment.js';
 import { startLocalProviders } from '../../dev/providers/local-providers.js';
 import { createApp } from '../../src/app.js';
 import { configSchema, parseConfig } from '../../src/config.js';
@@ -16,15 +12,10 @@ import { createLogger } from '../../src/infrastructure/logger.js';
 import { drainQueue } from '../../src/jobs/outbox-worker.js';
 import { runScheduler } from '../../src/jobs/scheduler.js';
 import { createServices } from '../../src/services.js';
+import { prepareWorkerDatabase } from './worker-databases.js';
 
 /** Wednesday of week 1, which opens on 3 March and closes on 9 March. */
 export const START_TIME = '2026-03-04T09:00:00.000Z';
-
-function createTestDatabaseUrl() {
-  const url = new URL(loadDatabaseUrl());
-  url.pathname = `/fornada_test_${randomBytes(6).toString('hex')}`;
-  return url.href;
-}
 
 /** Stands still until a test moves it. */
 function createFakeClock() {
@@ -61,11 +52,10 @@ async function deleteAllRows(database) {
 }
 
 /**
- * Gives a test file the real app on a database of its own. Each test starts at START_TIME with
+ * Gives a test file the real app on its worker's database. Each test starts at START_TIME with
  * week 1 open and no users. No background job runs: call runScheduler or runJobs.
  */
 export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } = {}) {
-  const databaseUrl = createTestDatabaseUrl();
   let listener;
 
   const server = {
@@ -106,10 +96,10 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
   };
 
   beforeAll(async () => {
-    await createDatabaseIfMissing(databaseUrl);
     const config = parseConfig(configSchema, {
-      DATABASE_URL: databaseUrl,
-      MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'fornada-test-')),
+      ...(await prepareWorkerDatabase(inject('runDirectory'))),
+      DATABASE_TIMEOUT_MS: '60000',
+      HOST: '127.0.0.1',
       ...EXAMPLE_OPERATOR,
       ...environment,
     });
@@ -136,8 +126,6 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
     listener?.close();
     await server.local.stop();
     await server.database.destroy();
-    await rm(server.services.config.MEDIA_DIRECTORY, { recursive: true, force: true });
-    await dropDatabase(databaseUrl);
   });
 
   return server;
