@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** A redirect names its notice in the query, so a link can show no text but these. */
-export const NOTICES = {
+const NOTICES = {
   hidden: 'Hidden for everyone. You can restore it from the Hidden page.',
   restored: 'Restored. Everyone can see it again.',
   dismissed: 'Reports dismissed.',

@@ -99,10 +99,15 @@ test.each([
   await moderator.postForm(`/bakers/${id}/reinstate`, { returnTo }).expect('Location', location);
 });
 
-test('pages allow no script and no inline style, and are not cached', async () => {
+test('pages allow no script and no inline style', async () => {
   const { headers } = await (await createModerator(server)).client.get('/console');
 
   expect(headers['content-security-policy']).toMatch(/^default-src 'none'; style-src 'self';/);
   expect(headers['content-security-policy']).not.toMatch(/script|unsafe/);
-  expect(headers['cache-control']).toBe('no-store');
+});
+
+test('pages are not cached', async () => {
+  const { client } = await createModerator(server);
+
+  await client.get('/console').expect(200).expect('Cache-Control', 'no-store');
 });

@@ -7,14 +7,15 @@ import {
   createSubmission,
   createSubmissionsWithVotes,
   expectCountersToMatchRows,
-  getCurrent,
+  getCurrentChallenge,
   getLeaderboard,
+  getSubmission,
   listAllPages,
   listChallengeRows,
   postVote,
 } from '../support/contest.js';
-import { uploadPhoto } from '../support/photos.js';
-import { createReport, getSubmission, listReportRows, setAvatar } from '../support/safety.js';
+import { setAvatar, uploadPhoto } from '../support/photos.js';
+import { createReport, listReportRows } from '../support/safety.js';
 import { useTestServer } from '../support/test-server.js';
 import {
   createUsers,
@@ -121,12 +122,12 @@ test('restoring an entry awards the badge that it completes', async () => {
 });
 
 describe('suspension', () => {
-  const suspend = (user, fields?) => moderator.runAction(`/bakers/${user.id}/suspend`, fields);
+  const suspendUser = (user, fields?) => moderator.runAction(`/bakers/${user.id}/suspend`, fields);
 
   test('revokes sessions and refuses sign-in', async () => {
     const account = toSignedInUser(server, await signUp(server, 'ana@example.com'));
 
-    await suspend(account);
+    await suspendUser(account);
 
     expectProblem(await account.api.get('/me'), 401, 'session_invalid');
     expectProblem(await signIn(server, 'ana@example.com'), 403, 'account_suspended');
@@ -135,7 +136,7 @@ describe('suspension', () => {
   test('clears the push token', async () => {
     await registerPushToken(baker);
 
-    await suspend(baker);
+    await suspendUser(baker);
 
     const prefs = await server.database
       .selectFrom('notification_prefs')
@@ -146,7 +147,7 @@ describe('suspension', () => {
 
   test('ends with reinstatement, which revives no old session', async () => {
     const account = toSignedInUser(server, await signUp(server, 'ana@example.com'));
-    await suspend(account);
+    await suspendUser(account);
 
     await moderator.runAction(`/bakers/${account.id}/reinstate`);
 
@@ -159,7 +160,7 @@ describe('suspension', () => {
     await finishWeek();
     await createSubmission(baker);
 
-    await suspend(baker);
+    await suspendUser(baker);
 
     expect(await listAllPages(other, `/users/${baker.id}/submissions`)).toMatchObject([
       { submissionId: pastSubmission.id },
@@ -175,7 +176,7 @@ describe('suspension', () => {
     await finishWeek();
     await postVote(baker, await createSubmission(other)).expect(201);
 
-    await suspend(baker, fields);
+    await suspendUser(baker, fields);
 
     expect((await getLeaderboard(other)).items).toMatchObject([{ voteCount }]);
     expect((await getSubmission(other, pastSubmission)).voteCount).toBe(1);
@@ -225,7 +226,7 @@ describe('editing a week', () => {
     await moderator.runAction(`/weeks/${next.id}`, texts);
     await closeWeek(server);
 
-    expect((await getCurrent(baker)).challenge).toMatchObject(texts);
+    expect((await getCurrentChallenge(baker)).challenge).toMatchObject(texts);
   });
 
   test("stores neither an empty text nor the catalogue's own", async () => {

@@ -18,7 +18,7 @@ const userIndex = fc.nat(USER_COUNT - 1);
 
 /** Picks among the latest submissions, so most belong to the open week and some to the last. */
 const recency = fc.nat(4);
-const pickSubmission = (model, index) => model.submissions.at(-1 - index);
+const selectSubmission = (model, index) => model.submissions.at(-1 - index);
 
 const isReachable = (submission) => !submission.isHidden && submission.userIndex !== null;
 
@@ -59,7 +59,7 @@ export const commands = {
     weight: 16,
     input: { userIndex, recency },
     async run({ model, users }, { userIndex, recency }) {
-      const submission = pickSubmission(model, recency);
+      const submission = selectSubmission(model, recency);
       if (!submission) return;
 
       if (!isReachable(submission)) {
@@ -79,7 +79,7 @@ export const commands = {
     weight: 2,
     input: { recency },
     async run({ model, users }, { recency }) {
-      const submission = pickSubmission(model, recency);
+      const submission = selectSubmission(model, recency);
       if (!submission || !isReachable(submission)) return;
 
       const isOpen = submission.weekNumber === model.weekNumber;
@@ -93,7 +93,7 @@ export const commands = {
   hide: {
     weight: 3,
     input: { index: fc.nat(9) },
-    run: (context, { index }) => setHidden(context, pickSubmission(context.model, index), true),
+    run: (context, { index }) => setHidden(context, selectSubmission(context.model, index), true),
   },
 
   restore: {

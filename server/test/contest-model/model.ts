@@ -2,7 +2,7 @@
 
 const PODIUM_POINTS = [100, 60, 30];
 
-export function createModelUser() {
+function createModelUser() {
   return { badges: new Set() };
 }
 

@@ -3,14 +3,14 @@ import { listCounterMismatches } from '../../dev/counter-mismatches.js';
 import { insertPhoto, uploadPhoto } from './photos.js';
 import { createUser, createUsers } from './users.js';
 
-export async function getCurrent(user) {
+export async function getCurrentChallenge(user) {
   return (await user.api.get('/challenges/current').expect(200)).body;
 }
 
 /** Uploads a photo and posts a valid submission, with `fields` replacing its defaults. */
 export async function postSubmission(user, fields = {}) {
   return user.api.post('/submissions').send({
-    challengeId: fields.challengeId ?? (await getCurrent(user)).challenge.id,
+    challengeId: fields.challengeId ?? (await getCurrentChallenge(user)).challenge.id,
     photoKeys: fields.photoKeys ?? [(await uploadPhoto(user)).key],
     ingredients: 'Tomato, mozzarella, basil',
     ovenType: 'homeOven',
@@ -96,4 +96,8 @@ export async function setHiddenColumn(server, submission, hidden) {
 
 export async function expectCountersToMatchRows(server) {
   expect(await listCounterMismatches(server.database)).toEqual([]);
+}
+
+export async function getSubmission(user, submission) {
+  return (await user.api.get(`/submissions/${submission.id}`).expect(200)).body;
 }

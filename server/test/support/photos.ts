@@ -27,7 +27,7 @@ export async function insertPhoto(server, user) {
 export async function downloadPhoto(server, key, size) {
   const { body } = await server.guest.get(`/media/${key}/${size}`).expect(200);
   const operation = ['VipsForeignLoadWebpBuffer'];
-  sharp.unblock({ operation });
+  sharp.deleteBlock({ operation });
   try {
     return { metadata: await sharp(body).metadata(), pixels: await sharp(body).raw().toBuffer() };
   } finally {
@@ -40,4 +40,9 @@ export function listStoredFiles(server) {
   if (!existsSync(directory)) return [];
   const entries = readdirSync(directory, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+export async function setAvatar(user, photo) {
+  await user.api.patch('/me').send({ avatarKey: photo.key }).expect(200);
+  return photo;
 }

@@ -19,12 +19,3 @@ export function createBlock(blocker, blocked) {
 export function listReportRows(server) {
   return server.database.selectFrom('reports').selectAll().orderBy('createdAt').execute();
 }
-
-export async function getSubmission(user, submission) {
-  return (await user.api.get(`/submissions/${submission.id}`).expect(200)).body;
-}
-
-export async function setAvatar(user, photo) {
-  await user.api.patch('/me').send({ avatarKey: photo.key }).expect(200);
-  return photo;
-}

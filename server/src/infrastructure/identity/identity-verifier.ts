@@ -7,7 +7,7 @@ export const GOOGLE_ISSUER = 'https://accounts.google.com';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
 
-export type IdentityKeySets = { apple: JWTVerifyGetKey; google: JWTVerifyGetKey };
+type IdentityKeySets = { apple: JWTVerifyGetKey; google: JWTVerifyGetKey };
 
 export type IdentityVerifierOptions = {
   keySets: IdentityKeySets;

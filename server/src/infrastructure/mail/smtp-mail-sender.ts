@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { MailSender } from './mail-sender.js';
 
-export type SmtpOptions = {
+type SmtpOptions = {
   /** An `smtp://` or `smtps://` URL, with credentials if the server requires them. */
   url: string;
   from: string;

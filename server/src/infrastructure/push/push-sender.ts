@@ -1,7 +1,7 @@
 export type PushPlatform = 'ios' | 'android';
 
 /** What the app receives when the user taps the push. `userId` is the recipient. */
-export type PushData = {
+type PushData = {
   notificationId: string;
   userId: string;
   type: 'vote' | 'comment' | 'challenge' | 'result';
