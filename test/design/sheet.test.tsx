@@ -1,18 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createInstance } from 'i18next';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { components } from '@/locales/en/components';
 import { Button } from '@/shared/components/button';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { MenuSheet } from '@/shared/components/menu-sheet';
 import { SheetProvider } from '@/shared/components/sheet-provider';
-
-const i18n = createInstance();
-void i18n.init({ lng: 'en', resources: { en: { translation: { components } } } });
+import { i18n } from '@/shared/i18n/i18n';
 
 function Providers({ children }) {
   return (

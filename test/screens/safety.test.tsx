@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { pressWhenEnabled, REQUEST_FAULTS } from '../support/account-steps';
 import {
   api,
   launchAppAs,
@@ -10,7 +11,6 @@ import {
   user,
 } from '../support/test-app';
 
-const FAILURE_MODES = ['offline', 'timeout', 'serverError'] as const;
 const FAILURE_MESSAGE = /Check your connection|on our side/;
 const NOTE_LABEL = 'What’s wrong?';
 
@@ -34,14 +34,6 @@ async function confirmBlock(handle) {
   await pressButton(`Block @${handle}`);
   await pressButton('Block');
   await screen.findByText(`@${handle} is blocked.`);
-}
-
-async function pressTwice(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }
 
 /** Fails every request after the block, so that only the cache update can remove content. */
@@ -113,7 +105,7 @@ describe('report', () => {
     expect(await screen.findByDisplayValue('A stock photo')).toBeOnTheScreen();
   });
 
-  test.each(FAILURE_MODES)('keeps the note on %s', async (mode) => {
+  test.each(REQUEST_FAULTS)('keeps the note on %s', async (mode) => {
     api.failRoute('POST /reports', mode);
     await typeReportNote('A stock photo');
     shortenRequestTimeout();
@@ -125,7 +117,7 @@ describe('report', () => {
 
   test('sends one request for a double tap', async () => {
     await typeReportNote('A stock photo');
-    await pressTwice('Send report');
+    await pressWhenEnabled('Send report', 2);
 
     await screen.findByText('Thank you');
     expect(api.getRequests('POST /reports')).toHaveLength(1);
@@ -187,7 +179,7 @@ describe('block', () => {
     await waitForRemoval('@dough_ray');
   });
 
-  test.each(FAILURE_MODES)('keeps the content on %s', async (mode) => {
+  test.each(REQUEST_FAULTS)('keeps the content on %s', async (mode) => {
     api.failRoute('POST /blocks', mode);
     await launchAppAs('ana_bakes');
     await openFeedMenu('dough_ray');
@@ -200,11 +192,24 @@ describe('block', () => {
     expect(await screen.findByText('@dough_ray')).toBeOnTheScreen();
   });
 
+  test('the sheet stays open until the server responds', async () => {
+    const resumeRequest = api.failRoute('POST /blocks', 'paused');
+    await launchAppAs('ana_bakes');
+    await openFeedMenu('dough_ray');
+    await pressButton('Block @dough_ray');
+    await pressButton('Block');
+    await screen.findByRole('button', { name: 'Block', busy: true });
+    await pressButton('Close');
+    resumeRequest();
+
+    expect(await screen.findByText('@dough_ray is blocked.')).toBeOnTheScreen();
+  });
+
   test('sends one request for a double tap', async () => {
     await launchAppAs('ana_bakes');
     await openFeedMenu('dough_ray');
     await pressButton('Block @dough_ray');
-    await pressTwice('Block');
+    await pressWhenEnabled('Block', 2);
 
     await screen.findByText('@dough_ray is blocked.');
     expect(api.getRequests('POST /blocks')).toHaveLength(1);
@@ -227,13 +232,13 @@ describe('blocked bakers', () => {
   });
 
   test('a double tap sends one request', async () => {
-    await pressTwice('Unblock @tomas');
+    await pressWhenEnabled('Unblock @tomas', 2);
 
     await screen.findByText('@tomas is unblocked.');
     expect(api.getRequests('DELETE /blocks')).toHaveLength(1);
   });
 
-  test.each(FAILURE_MODES)('the row stays on %s', async (mode) => {
+  test.each(REQUEST_FAULTS)('the row stays on %s', async (mode) => {
     api.failRoute('DELETE /blocks', mode);
     shortenRequestTimeout();
     await pressButton('Unblock @tomas');

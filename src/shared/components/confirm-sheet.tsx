@@ -20,6 +20,7 @@ type ConfirmSheetProps = Pick<SheetProps, 'isOpen' | 'onClose'> & {
   children?: ReactNode;
 };
 
+/** Stays open while `confirm.isLoading`, so that the user sees the request's outcome. */
 export function ConfirmSheet({
   isOpen,
   onClose,
@@ -34,14 +35,25 @@ export function ConfirmSheet({
   const { t } = useTranslation();
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} accessibilityLabel={title}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      isDismissible={!confirm.isLoading}
+      accessibilityLabel={title}
+    >
       {!!illustration && <View style={styles.illustration}>{illustration}</View>}
       <SheetHeading title={title} body={body} align="center" />
       {children}
       {!!error && <InlineAlert message={error} />}
       <View style={styles.actions}>
         <Button {...confirm} />
-        <Button variant="plain" label={t('components.cancel')} onPress={onClose} {...cancel} />
+        <Button
+          variant="plain"
+          label={t('common.cancel')}
+          isDisabled={confirm.isLoading}
+          onPress={onClose}
+          {...cancel}
+        />
       </View>
     </Sheet>
   );

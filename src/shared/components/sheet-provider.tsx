@@ -5,18 +5,26 @@ import { create } from 'zustand';
 
 export const IsInsideSheetContext = createContext(false);
 
-const useOpenSheetCount = create(() => 0);
+const useOpenSheets = create<{ closeHandlers: (() => void)[] }>(() => ({ closeHandlers: [] }));
 
 export function useHasOpenSheet(): boolean {
-  return useOpenSheetCount((count) => count > 0);
+  return useOpenSheets(({ closeHandlers }) => closeHandlers.length > 0);
 }
 
-/** Hides the screens from screen readers for as long as the caller is mounted. */
-export function useHiddenScreens() {
+/** Dismisses every open sheet, for a navigation that starts outside the app, such as a push tap. */
+export function closeOpenSheets() {
+  for (const closeSheet of useOpenSheets.getState().closeHandlers) closeSheet();
+}
+
+/** Lists a sheet as open for as long as the caller is mounted. */
+export function useSheetRegistration(onClose: () => void) {
   useEffect(() => {
-    useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
-  }, []);
+    useOpenSheets.setState(({ closeHandlers }) => ({ closeHandlers: [...closeHandlers, onClose] }));
+    return () =>
+      useOpenSheets.setState(({ closeHandlers }) => ({
+        closeHandlers: closeHandlers.filter((handler) => handler !== onClose),
+      }));
+  }, [onClose]);
 }
 
 /** Sheets render here, so their content sees only the contexts above this provider. */

@@ -3,23 +3,25 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 
-import { IsInsideSheetContext, useHiddenScreens } from './sheet-provider';
+import { useHardwareBack, useKeyboardOverlap, usePresentedModal } from './sheet-hooks';
+import { IsInsideSheetContext, useSheetRegistration } from './sheet-provider';
 import { useAnnouncement } from './use-announcement';
-import { WindowOverlay } from './window-overlay';
 
 export type SheetProps = {
   isOpen: boolean;
   /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
   onClose: () => void;
+  /** False ignores the backdrop, the swipe and the back button, as during a request. */
+  isDismissible?: boolean;
   accessibilityLabel: string;
   children: ReactNode;
 };
@@ -32,21 +34,32 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   return isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ onClose, accessibilityLabel, children }: Omit<SheetProps, 'isOpen'>) {
+function OpenSheet({
+  onClose,
+  isDismissible = true,
+  accessibilityLabel,
+  children,
+}: Omit<SheetProps, 'isOpen'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const { modalRef, requestClose } = usePresentedModal(onClose);
+  const dismissSheet = useCallback(() => {
+    if (isDismissible) requestClose();
+  }, [isDismissible, requestClose]);
   const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={requestClose} />,
-    [requestClose],
+    (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={dismissSheet} />,
+    [dismissSheet],
   );
-  useHiddenScreens();
+  useSheetRegistration(requestClose);
+  useHardwareBack(dismissSheet);
   useAnnouncement(accessibilityLabel);
 
   return (
     <BottomSheetModal
       ref={modalRef}
       detached
+      enablePanDownToClose={isDismissible}
       stackBehavior="push"
       topInset={insets.top + spacing.md}
       bottomInset={Math.max(insets.bottom, spacing.md)}
@@ -56,19 +69,21 @@ function OpenSheet({ onClose, accessibilityLabel, children }: Omit<SheetProps, '
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      containerComponent={WindowOverlay}
       backdropComponent={renderBackdrop}
       backgroundComponent={null}
       handleComponent={Handle}
       onDismiss={requestClose}
       style={styles.sheet}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: keyboardOverlap }}
+      >
         <View
           role="dialog"
           aria-modal
           aria-label={accessibilityLabel}
-          onAccessibilityEscape={requestClose}
+          onAccessibilityEscape={dismissSheet}
           style={styles.content}
         >
           <IsInsideSheetContext value>{children}</IsInsideSheetContext>
@@ -76,44 +91,6 @@ function OpenSheet({ onClose, accessibilityLabel, children }: Omit<SheetProps, '
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
-}
-
-/** Presents the modal while the caller is mounted, and handles Android's back button. */
-function usePresentedModal(onClose: () => void) {
-  const modalRef = useRef<BottomSheetModal>(null);
-  const onCloseRef = useRef<(() => void) | null>(null);
-  const requestClose = useCallback(() => onCloseRef.current?.(), []);
-
-  // Cleared on unmount: the late `onDismiss` of this sheet must not close the one that follows it.
-  useEffect(() => {
-    onCloseRef.current = onClose;
-    return () => {
-      onCloseRef.current = null;
-    };
-  }, [onClose]);
-
-  useEffect(() => {
-    const modal = modalRef.current;
-    Keyboard.dismiss();
-    modal?.present();
-
-    return () => {
-      Keyboard.dismiss();
-      // Without this call, a modal that unmounts before its first animation stays in the portal.
-      modal?.dismiss();
-    };
-  }, []);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
-
-  return { modalRef, requestClose };
 }
 
 function Backdrop({
