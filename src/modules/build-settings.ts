@@ -1,9 +1,13 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+const INVALID_URL_MESSAGE = 'API_BASE_URL must be an https URL';
 
 const buildSettingsSchema = z.object({
   apiBaseUrl: z
-    .url({ protocol: /^https$/, error: 'API_BASE_URL must be an https URL' })
+    .string({ message: INVALID_URL_MESSAGE })
+    .url(INVALID_URL_MESSAGE)
+    .startsWith('https://', INVALID_URL_MESSAGE)
     .transform((url) => url.replace(/\/+$/, '')),
   release: z.string(),
   sentryDsn: z.string().optional(),
@@ -15,9 +19,5 @@ export type BuildSettings = z.infer<typeof buildSettingsSchema>;
 
 /** Reads the values that app.config.ts embedded at build time. Throws when one is invalid. */
 export function readBuildSettings(): BuildSettings {
-  const result = buildSettingsSchema.safeParse(Constants.expoConfig?.extra);
-  if (!result.success) {
-    throw new Error(`Invalid build settings:\n${z.prettifyError(result.error)}`);
-  }
-  return result.data;
+  return buildSettingsSchema.parse(Constants.expoConfig?.extra);
 }

@@ -15,7 +15,7 @@ const REASON_ICONS: Record<ReportReason, IconName> = {
 };
 
 type ReasonPickerProps = {
-  reasons: ReportReason[];
+  reasons: readonly ReportReason[];
   value: ReportReason | null;
   onChange: (reason: ReportReason) => void;
 };

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 
-/** Catches typing mistakes only, and admits international addresses. The server has the last word. */
+/** Catches typing mistakes only, and admits international addresses. The server validates it too. */
 export const emailSchema = z
   .string()
   .trim()

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { AppServices } from '@/shared/services/types';
 import { draftSchema, EMPTY_DRAFT, type Draft } from '../model/draft';
 

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { OVEN_TYPES } from '@/entities/submission';
 import type { Schemas } from '@/shared/api/schemas';
 import { normalizeText } from '@/shared/lib/text';
-import { OVEN_TYPES } from '@/entities/submission';
 
 const draftPhotoSchema = z.object({
   /** Relative to the documents directory. */

@@ -1,6 +1,6 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   emailSchema,
   isPasswordTooLong,

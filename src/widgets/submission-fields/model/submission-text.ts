@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { OVEN_TYPES } from '@/entities/submission';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 import { countCodePoints, normalizeText } from '@/shared/lib/text';
@@ -6,13 +6,13 @@ import { countCodePoints, normalizeText } from '@/shared/lib/text';
 function createTextSchema(maxLength: number) {
   return z
     .string()
-    .overwrite(normalizeText)
+    .transform(normalizeText)
     .refine((text) => countCodePoints(text) <= maxLength);
 }
 
 /** Takes the fields as typed, and outputs them as the API expects them. */
 export const submissionTextSchema = z.object({
-  ingredients: createTextSchema(INPUT_LIMITS.ingredientsLength).min(1),
+  ingredients: createTextSchema(INPUT_LIMITS.ingredientsLength).refine((text) => text !== ''),
   ovenType: z.enum(OVEN_TYPES).nullable().pipe(z.enum(OVEN_TYPES)),
   description: createTextSchema(INPUT_LIMITS.descriptionLength).transform((text) => text || null),
 });
