@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { getRelativeTime } from '../../dev/fake-api/fixtures/builders';
+import { emulateReleaseBuild } from '../support/deep-links';
 import {
   api,
   launchAppAs,
@@ -12,6 +13,8 @@ import {
 
 const VOTE_MESSAGE = 'Your pizza got 3 new votes';
 const UNREAD_ROW = { name: /unread$/ };
+
+beforeAll(emulateReleaseBuild);
 
 function getNotification(type) {
   return api.getUser('ana_bakes').notifications.find((item) => item.type === type);
@@ -113,6 +116,16 @@ describe('opening a row', () => {
 
     expect(await screen.findByRole('tab', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
     await waitFor(() => expect(getNotification('vote').read).toBe(true));
+  });
+
+  test('marks a second row while the first request is pending', async () => {
+    api.failRoute('POST /notifications/read', 'paused', { count: 1 });
+    await openNotifications();
+    await pressButton(/new votes/);
+    await pressButton('Back');
+    await pressButton(/^@tomas/);
+
+    await waitFor(() => expect(getNotification('comment').read).toBe(true));
   });
 
   test.each([

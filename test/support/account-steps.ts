@@ -4,6 +4,11 @@ import { api, launchApp, services, shortenRequestTimeout, user } from './test-ap
 export const REQUEST_FAULTS = ['offline', 'timeout', 'serverError'] as const;
 const FAILURE_MESSAGE = /You’re offline\. Check|connection dropped|went wrong on our side/;
 
+/** Home renders below every signed-in screen, and its feed slows down each role query. */
+export function clearFeed() {
+  api.state.submissions = [];
+}
+
 export async function fillField(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));

@@ -1,2 +1,3 @@
 export { PushListener } from './push-listener';
 export { PushPermissionPrompt } from './push-permission-prompt';
+export { usePushRegistration } from './use-push-registration';

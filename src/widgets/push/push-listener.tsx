@@ -1,9 +1,9 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { createURL, openURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
-import { getTargetPath, useMarkRead } from '@/entities/notification';
+import { createTargetLink, openLink, useMarkRead } from '@/entities/notification';
 import { invalidateKeys } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
+import { closeOpenSheets } from '@/shared/components/sheet-provider';
 import { useServices } from '@/shared/services/services-context';
 import type { PushData } from '@/shared/services/types';
 import { useViewerId } from '@/shared/session/session-store';
@@ -11,7 +11,7 @@ import { usePushRegistration } from './use-push-registration';
 
 const { comments, feed, finishedChallenges, history, leaderboard, profile, submission } = queryKeys;
 
-const OUTDATED_KEYS: Record<PushData['type'], QueryKey[]> = {
+const STALE_KEYS: Record<PushData['type'], QueryKey[]> = {
   vote: [submission, feed, leaderboard, history],
   comment: [submission, feed, comments],
   challenge: [feed, leaderboard],
@@ -20,7 +20,7 @@ const OUTDATED_KEYS: Record<PushData['type'], QueryKey[]> = {
 
 /** Mount once while signed in. A tap from a cold start is delivered when this mounts. */
 export function PushListener() {
-  const { push, crashReporter } = useServices();
+  const { push } = useServices();
   const queryClient = useQueryClient();
   const viewerId = useViewerId();
   const markRead = useMarkRead();
@@ -28,14 +28,15 @@ export function PushListener() {
 
   const refreshQueries = useEffectEvent(({ type }: PushData) => {
     const { notifications, currentChallenge } = queryKeys;
-    invalidateKeys(queryClient, notifications, currentChallenge, ...OUTDATED_KEYS[type]);
+    invalidateKeys(queryClient, notifications, currentChallenge, ...STALE_KEYS[type]);
   });
 
   const openTarget = useEffectEvent((data: PushData) => {
     if (data.userId !== viewerId) return;
     refreshQueries(data);
     markRead.mutate({ ids: [data.notificationId] });
-    openURL(createURL(getTargetPath(data))).catch(crashReporter.reportError);
+    closeOpenSheets();
+    openLink(createTargetLink(data));
   });
 
   useEffect(() => push.onReceive((data) => refreshQueries(data)), [push]);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMarkRead } from '@/entities/notification';
+import { useMarkAllRead } from '@/entities/notification';
 import { AppText } from '@/shared/components/app-text';
 import { OfflineBanner } from '@/shared/components/offline-banner';
 import { TextButton } from '@/shared/components/text-button';
@@ -16,7 +16,7 @@ export function NotificationsHeader({ hasUnread, savedAt }: NotificationsHeaderP
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const markRead = useMarkRead();
+  const markRead = useMarkAllRead();
 
   function markAllRead() {
     markRead.mutate(

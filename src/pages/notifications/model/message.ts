@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
 
-export type MessageSegment = { text: string; isBold: boolean };
+type MessageSegment = { text: string; isBold: boolean };
 
-/** Stands in for text written by a user until the translation's markup has been parsed. */
+/** Replaces text written by a user until the translation's markup has been parsed. */
 const USER_TEXT_TOKEN = '\uFFFC';
 
 export function formatMessage(

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router, useScrollToTop } from 'expo-router';
+import { useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getTargetPath, getUnreadCount, useMarkRead } from '@/entities/notification';
+import { createTargetLink, getUnreadCount, openLink, useMarkRead } from '@/entities/notification';
 import { loadNextPage } from '@/shared/api/pagination';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
@@ -11,9 +11,9 @@ import { MascotMessage } from '@/shared/components/mascot-message';
 import { NextPageFooter } from '@/shared/components/next-page-footer';
 import { useTabBarInset } from '@/shared/components/pill-tab-bar';
 import { QueryFallback } from '@/shared/components/query-fallback';
+import { StatusBarBackdrop } from '@/shared/components/status-bar-backdrop';
 import { useRefreshControl } from '@/shared/components/use-refresh-control';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { StatusBarBackdrop } from '@/shared/components/status-bar-backdrop';
 import { spacing } from '@/shared/design/tokens';
 import { NotificationRow } from '../components/notification-row';
 import { NotificationsHeader } from '../components/notifications-header';
@@ -33,7 +33,7 @@ export function NotificationsScreen() {
 
   function openNotification(notification: Schemas['Notification']) {
     if (!notification.read && isOnline) markRead.mutate({ ids: [notification.id] });
-    router.navigate(getTargetPath(notification));
+    openLink(createTargetLink(notification));
   }
 
   function renderItem({ item }: { item: ListItem }) {

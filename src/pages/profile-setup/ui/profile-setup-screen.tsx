@@ -4,12 +4,15 @@ import { ScreenHeader } from '@/shared/components/screen-header';
 import { TextButton } from '@/shared/components/text-button';
 import { FormHeading } from '@/widgets/account-form';
 import { ProfileForm } from '@/widgets/profile-form';
+import { usePushRegistration } from '@/widgets/push';
 
 const EMPTY_PROFILE = { handle: null, avatarKey: null };
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  // Takes the device's token from a previous user who signed out while offline.
+  usePushRegistration();
   const signOutButton = (
     <TextButton
       label={t('settings.signOut.action')}

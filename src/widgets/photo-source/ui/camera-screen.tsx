@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +35,7 @@ export function CameraScreen({ subject, onPhoto, onError, onClose }: CameraScree
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { camera } = useServices();
+  const isFocused = useIsFocused();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [facing, setFacing] = useState<CameraFacing>(subject === 'avatar' ? 'front' : 'back');
   const [flash, setFlash] = useState<CameraFlash>('off');
@@ -49,6 +51,8 @@ export function CameraScreen({ subject, onPhoto, onError, onClose }: CameraScree
 
   return (
     <Modal
+      // A push tap can open another screen, which a visible modal would cover.
+      visible={isFocused}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
