@@ -1,4 +1,5 @@
 export { useAccount } from './hooks/use-account';
+export { useDeleteAccount, useDeletionCleanup } from './hooks/use-delete-account';
 export { useHandleCheck, type HandleStatus } from './hooks/use-handle-check';
 export { useLocaleSync } from './hooks/use-locale-sync';
 export {
@@ -7,7 +8,7 @@ export {
   useResetPassword,
   useSendPasswordResetCode,
 } from './hooks/use-sign-in';
-export { useDeleteAccount, useSessionRevocation, useSignOut } from './hooks/use-sign-out';
+export { useSessionRevocation, useSignOut } from './hooks/use-sign-out';
 export { useUpdateProfile } from './hooks/use-update-profile';
 export { useSendVerificationCode, useVerifyEmail } from './hooks/use-verification';
 export { emailSchema, isCompleteCode, normalizeCode, normalizeHandle } from './model/input-rules';

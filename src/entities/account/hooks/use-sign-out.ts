@@ -1,25 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { useServices } from '@/shared/services/services-context';
-import type { AppServices, SecureStorage } from '@/shared/services/types';
+import type { SecureStorage } from '@/shared/services/types';
 import { endSession, getSession } from '@/shared/session/session-store';
-import { deleteAccount } from '../api/account-api';
 import { revokeSession } from '../api/auth-api';
-import { eraseAccountStorage } from '../model/account-storage';
+import { DELETED_USER_ID_KEY } from '../model/account-storage';
 
 const UNREVOKED_TOKEN_KEY = 'unrevoked-token';
 
 /** Signs out without the network, and leaves the token for `useSessionRevocation`. */
 export function useSignOut() {
-  const services = useServices();
+  const { secureStorage, identity, crashReporter } = useServices();
   return useExclusiveMutation({
     mutationFn: async () => {
       const token = getSession()?.token;
-      if (token) await services.secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
+      if (token) await secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
+      // Only the server can confirm a deletion, so a sign-out keeps the user's data.
+      await AsyncStorage.removeItem(DELETED_USER_ID_KEY);
     },
-    onError: (error) => services.crashReporter.reportError(error),
-    onSettled: () => closeSession(services),
+    onError: (error) => crashReporter.reportError(error),
+    onSettled: () => {
+      endSession();
+      identity.signOut().catch(crashReporter.reportError);
+    },
   });
 }
 
@@ -37,28 +42,9 @@ export function useSessionRevocation() {
   }, [isOnline, secureStorage]);
 }
 
-/** `onDeleted` runs before the session ends, to erase what other entities keep on the device. */
-export function useDeleteAccount(onDeleted: (userId: string) => Promise<unknown>) {
-  const services = useServices();
-  return useExclusiveMutation({
-    mutationFn: async (userId: string) => {
-      await deleteAccount();
-      await Promise.all([eraseAccountStorage(userId), onDeleted(userId)]).catch(
-        services.crashReporter.reportError,
-      );
-      closeSession(services);
-    },
-  });
-}
-
 async function revokeStoredToken(secureStorage: SecureStorage) {
   const token = await secureStorage.getItem(UNREVOKED_TOKEN_KEY);
   if (!token) return;
   await revokeSession(token);
   await secureStorage.deleteItem(UNREVOKED_TOKEN_KEY);
-}
-
-function closeSession({ identity, crashReporter }: AppServices) {
-  endSession();
-  identity.signOut().catch(crashReporter.reportError);
 }

@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+/** Holds the id of a user whose deletion succeeded or got no response, until their data is erased. */
+export const DELETED_USER_ID_KEY = 'deleted-user-id';
+
 /** The storage keys of what the device remembers about a user across restarts. */
 export function getAccountStorageKeys(userId: string) {
   return {

@@ -3,7 +3,7 @@ import { countCodePoints } from '@/shared/lib/text';
 
 export const PASSWORD_RULES = ['minLength', 'uppercase', 'lowercase', 'digit', 'noSpaces'] as const;
 
-export type PasswordRule = (typeof PASSWORD_RULES)[number];
+type PasswordRule = (typeof PASSWORD_RULES)[number];
 
 export function checkPasswordRules(password: string): Record<PasswordRule, boolean> {
   const hasMinLength = countCodePoints(password) >= INPUT_LIMITS.passwordMinLength;

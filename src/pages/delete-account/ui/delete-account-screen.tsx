@@ -1,32 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { normalizeHandle, useAccount, useDeleteAccount } from '@/entities/account';
-import { eraseDraft } from '@/entities/draft';
 import { Button } from '@/shared/components/button';
 import { FormScreen } from '@/shared/components/form-screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { TextField } from '@/shared/components/text-field';
-import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { goBack } from '@/shared/lib/navigation';
-import { useServices } from '@/shared/services/services-context';
 import { AccountFallback, FormAlert, FormHeading } from '@/widgets/account-form';
 import { DeletionSummary } from '../components/deletion-summary';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const services = useServices();
   const isOnline = useIsOnline();
   const accountQuery = useAccount();
-  const deletion = useDeleteAccount(finishDeletion);
+  const deletion = useDeleteAccount();
   const [typedHandle, setTypedHandle] = useState('');
   const account = accountQuery.data;
   const header = <ScreenHeader title={t('settings.deleteAccount.action')} onBack={goBack} />;
-
-  function finishDeletion(userId: string) {
-    showToast(t('settings.deleteAccount.deleted'));
-    return eraseDraft(services, userId);
-  }
 
   if (!account) return <AccountFallback header={header} query={accountQuery} />;
   return (

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useProviderSignIn, useSessionRevocation } from '@/entities/account';
+import { useDeletionCleanup, useProviderSignIn, useSessionRevocation } from '@/entities/account';
+import { eraseDraft } from '@/entities/draft';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
 import { StatusBarBackdrop } from '@/shared/components/status-bar-backdrop';
+import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { spacing } from '@/shared/design/tokens';
 import { useServices } from '@/shared/services/services-context';
@@ -17,10 +19,14 @@ import { TermsNotice } from '../components/terms-notice';
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { identity } = useServices();
+  const services = useServices();
   const isOnline = useIsOnline();
   const signIn = useProviderSignIn();
   useSessionRevocation();
+  useDeletionCleanup(async (userId) => {
+    await eraseDraft(services, userId);
+    showToast(t('settings.deleteAccount.deleted'));
+  });
 
   return (
     <View style={styles.screen}>
@@ -39,7 +45,7 @@ export function WelcomeScreen() {
         </View>
         <View style={styles.actions}>
           <FormAlert error={signIn.error} />
-          {identity.availableProviders.map((provider) => (
+          {services.identity.availableProviders.map((provider) => (
             <ProviderButton
               key={provider}
               provider={provider}
