@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  clearFeed,
   failNextRequest,
   fillField,
   findEnabledButton,
@@ -29,6 +30,8 @@ async function pickPhoto() {
 }
 
 describe('Profile Setup', () => {
+  beforeEach(clearFeed);
+
   test('acceptance check 2: a taken handle blocks Continue', async () => {
     await openProfileSetup();
     await fillField('Handle', 'Dough_Ray');
@@ -130,6 +133,8 @@ describe('Profile Setup', () => {
 });
 
 describe('Edit profile', () => {
+  beforeEach(clearFeed);
+
   test('Settings shows the new handle after saving', async () => {
     await launchAppAs('ana_bakes', '/settings');
     await pressWhenEnabled(/Edit handle and photo/);

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { i18n } from '@/shared/i18n/i18n';
 import { setLanguagePreference } from '@/shared/i18n/language-store';
 import {
+  clearFeed,
   failNextRequest,
   fillField,
   findHomeTab,
@@ -14,7 +16,10 @@ import {
 } from '../support/account-steps';
 import { api, launchApp, launchAppAs, restartApp, services, user } from '../support/test-app';
 
-beforeEach(() => setLanguagePreference('device'));
+beforeEach(() => {
+  clearFeed();
+  setLanguagePreference('device');
+});
 
 const findProfileSetup = () => screen.findByText('Who’s baking?');
 
@@ -193,6 +198,12 @@ describe('password reset', () => {
     await findHomeTab();
     expect(api.getRequests('POST /auth/password-reset')).toHaveLength(1);
     expect(api.getUser('jonas').password).toBe('Margherita1');
+  });
+
+  test('going back from the code returns to the typed email', async () => {
+    await fillNewPassword();
+    await act(async () => router.back());
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('jonas@example.com');
   });
 
   test('a wrong code keeps the new password', async () => {

@@ -9,7 +9,7 @@ type AccountFallbackProps = Pick<ComponentProps<typeof QueryFallback>, 'query'> 
   header: ReactNode;
 };
 
-/** The screen that stands in for a form until the account has loaded. */
+/** Shown instead of a form until the account has loaded. */
 export function AccountFallback({ header, query }: AccountFallbackProps) {
   const { t } = useTranslation();
   const skeleton = (

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '@/shared/components/text-button';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 
-const COOLDOWN_SECONDS = 30;
+/** Each code invalidates the previous one, which may still be in transit, and an hour allows five. */
+const COOLDOWN_SECONDS = 60;
 
 type ResendButtonProps = {
   /** When the last code was sent, in epoch milliseconds. Undefined after a failed send. */

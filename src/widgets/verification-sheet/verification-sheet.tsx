@@ -41,12 +41,15 @@ function VerificationForm({ onVerified }: Pick<VerificationSheetProps, 'onVerifi
   const [code, setCode] = useState('');
   const isCodeRefused = hasErrorCode(verification.error, 'code_invalid');
 
+  function verifyCode(completeCode: string) {
+    verification.mutate(completeCode, { onSuccess: onVerified });
+  }
+
   function changeCode(nextCode: string) {
     if (nextCode === code || verification.isPending) return;
     setCode(nextCode);
     verification.reset();
-    if (isCompleteCode(nextCode) && isOnline)
-      verification.mutate(nextCode, { onSuccess: onVerified });
+    if (isCompleteCode(nextCode) && isOnline) verifyCode(nextCode);
   }
 
   function resendCode() {
@@ -71,7 +74,7 @@ function VerificationForm({ onVerified }: Pick<VerificationSheetProps, 'onVerifi
           label={t('auth.verification.confirm')}
           isLoading={verification.isPending}
           isDisabled={!isCompleteCode(code) || isCodeRefused || !isOnline}
-          onPress={() => verification.mutate(code, { onSuccess: onVerified })}
+          onPress={() => verifyCode(code)}
         />
         <ResendButton
           sentAt={codeRequest.data}

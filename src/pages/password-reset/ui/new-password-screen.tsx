@@ -1,4 +1,6 @@
 import { useForm, useStore } from '@tanstack/react-form';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -12,6 +14,7 @@ import { Button } from '@/shared/components/button';
 import { FormScreen } from '@/shared/components/form-screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { goBack } from '@/shared/lib/navigation';
 import {
   CHECKLIST_CLEARANCE,
   CodeField,
@@ -21,15 +24,11 @@ import {
   ResendButton,
 } from '@/widgets/account-form';
 
-type NewPasswordFormProps = {
-  email: string;
-  codeSentAt: number;
-  onResent: () => void;
-  onBack: () => void;
-};
-
-export function NewPasswordForm({ email, codeSentAt, onResent, onBack }: NewPasswordFormProps) {
+/** Opens once a code has been mailed to the address in the route's `email` parameter. */
+export function NewPasswordScreen() {
   const { t } = useTranslation();
+  const { email } = useLocalSearchParams<{ email: string }>();
+  const [codeSentAt, setCodeSentAt] = useState(Date.now);
   const isOnline = useIsOnline();
   const passwordReset = useResetPassword();
   const codeRequest = useSendPasswordResetCode();
@@ -48,7 +47,7 @@ export function NewPasswordForm({ email, codeSentAt, onResent, onBack }: NewPass
 
   function resendCode() {
     changeCode('');
-    codeRequest.mutate(email, { onSuccess: onResent });
+    codeRequest.mutate(email, { onSuccess: () => setCodeSentAt(Date.now()) });
   }
 
   function submitForm() {
@@ -57,7 +56,7 @@ export function NewPasswordForm({ email, codeSentAt, onResent, onBack }: NewPass
 
   return (
     <FormScreen
-      header={<ScreenHeader onBack={onBack} />}
+      header={<ScreenHeader onBack={goBack} />}
       focusClearance={CHECKLIST_CLEARANCE}
       footer={
         <>
@@ -77,6 +76,7 @@ export function NewPasswordForm({ email, codeSentAt, onResent, onBack }: NewPass
       />
       <View>
         <CodeField
+          autoFocus
           value={code}
           onChangeText={changeCode}
           error={isCodeRefused ? t('errors.code_invalid') : undefined}

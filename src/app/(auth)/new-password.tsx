@@ -1,0 +1,1 @@
+export { NewPasswordScreen as default } from '@/pages/password-reset/ui/new-password-screen';
