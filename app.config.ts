@@ -80,6 +80,8 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     buildNumber,
     usesAppleSignIn: true,
+    // Lets system views, such as Apple's sign-in button, use the device's language.
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
   },
   android: {

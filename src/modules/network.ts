@@ -8,7 +8,7 @@ export const network: NetworkMonitor = {
 
     function reportState(state: NetworkState) {
       needsInitialState = false;
-      // An unknown state counts as connected: a request then settles the question.
+      // An unknown state counts as connected: a failed request corrects it.
       listener(state.isConnected ?? true);
     }
 

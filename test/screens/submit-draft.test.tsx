@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { fillField } from '../support/account-steps';
+import { clearFeed, fillField } from '../support/account-steps';
 import { CAMERA_PHOTO_URI } from '../support/fake-services';
 import {
   expectFormIntact,
@@ -34,6 +34,7 @@ async function returnFromBackground() {
 
 beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
+  clearFeed();
   await launchAppAs('jonas', '/submit');
 });
 
@@ -244,6 +245,12 @@ describe('draft', () => {
     await restartApp('/submit');
 
     expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue(expectedText);
+  });
+
+  test('a saved change is confirmed', async () => {
+    await fillField('Ingredients', INGREDIENTS);
+
+    expect(await screen.findByText('Draft saved on this phone')).toBeOnTheScreen();
   });
 
   test('a failed save is reported', async () => {

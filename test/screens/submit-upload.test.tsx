@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildBadges, buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
 import {
+  clearFeed,
   failNextRequest,
   fillField,
   pressWhenEnabled,
@@ -20,7 +22,7 @@ import {
 } from '../support/test-app';
 
 const STOPPED_MESSAGE = /^The upload stopped. Your draft is safe/;
-const ALREADY_ENTERED_MESSAGE = 'You already entered this week.';
+const ALREADY_SUBMITTED_MESSAGE = 'You already entered this week.';
 
 const countUploads = () => api.getRequests('POST /media').length;
 const listOwnSubmissions = () =>
@@ -28,7 +30,7 @@ const listOwnSubmissions = () =>
     ({ author, weekNumber }) => author.handle === 'jonas' && weekNumber >= 32,
   );
 
-async function expectEntryDetail() {
+async function expectSubmissionDetail() {
   expect(await screen.findByRole('button', { name: 'Your pizza' })).toBeDisabled();
 }
 
@@ -42,10 +44,12 @@ async function retryAfterReconnecting() {
   await pressWhenEnabled('Retry');
 }
 
-function enterFromAnotherPhone() {
+function submitFromAnotherDevice() {
   const challengeId = api.state.currentChallenge.id;
   api.state.submissions.push(buildSubmission({ author: getAuthor('jonas'), challengeId }));
 }
+
+beforeEach(clearFeed);
 
 test('acceptance check 3: an entry appears in the feed, earns points and a badge, and changes the button', async () => {
   await launchAppAs('jonas');
@@ -57,7 +61,7 @@ test('acceptance check 3: an entry appears in the feed, earns points and a badge
   });
 
   await pressButton(SUBMIT_LABEL);
-  await expectEntryDetail();
+  await expectSubmissionDetail();
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'View your entry' })).toBeOnTheScreen();
@@ -74,23 +78,23 @@ describe('with a complete form', () => {
   });
 
   test('acceptance check 4: a second entry in one week is rejected', async () => {
-    enterFromAnotherPhone();
+    submitFromAnotherDevice();
 
     await pressButton(SUBMIT_LABEL);
 
     expect(await screen.findByRole('button', { name: 'View your entry' })).toBeOnTheScreen();
-    expect(screen.getByText(ALREADY_ENTERED_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(ALREADY_SUBMITTED_MESSAGE)).toBeOnTheScreen();
     expect(listOwnSubmissions()).toHaveLength(1);
     await expectFormIntact();
   });
 
   test('a rejected second entry links to the first', async () => {
-    enterFromAnotherPhone();
+    submitFromAnotherDevice();
     await pressButton(SUBMIT_LABEL);
 
     await pressButton('View your entry');
 
-    await expectEntryDetail();
+    await expectSubmissionDetail();
   });
 
   test('text is sent trimmed, and a blank description as null', async () => {
@@ -99,7 +103,7 @@ describe('with a complete form', () => {
 
     await pressButton(SUBMIT_LABEL);
 
-    await expectEntryDetail();
+    await expectSubmissionDetail();
     expect(api.getRequests('POST /submissions')[0].body).toMatchObject({
       ingredients: '<b>00</b> & {{name}}',
       ovenType: 'woodFired',
@@ -109,7 +113,7 @@ describe('with a complete form', () => {
 
   test('success erases the draft and its photos', async () => {
     await pressButton(SUBMIT_LABEL);
-    await expectEntryDetail();
+    await expectSubmissionDetail();
 
     await restartApp('/submit');
 
@@ -120,9 +124,22 @@ describe('with a complete form', () => {
   test('a double tap submits once', async () => {
     await pressWhenEnabled(SUBMIT_LABEL, 2);
 
-    await expectEntryDetail();
+    await expectSubmissionDetail();
     expect(countUploads()).toBe(2);
     expect(api.getRequests('POST /submissions')).toHaveLength(1);
+  });
+
+  test('a screen opened during the upload is not replaced when the upload ends', async () => {
+    const resumeRequest = api.failRoute('POST /submissions', 'paused');
+    await pressButton(SUBMIT_LABEL);
+    await act(async () => router.navigate('/settings'));
+    resumeRequest();
+    await waitFor(() => expect(services.controls.savedPhotos.size).toBe(0));
+
+    await screen.findByText('Sign out');
+    await pressButton('Back');
+
+    await expectSubmissionDetail();
   });
 
   test('Cancel stops the upload and keeps the draft', async () => {
@@ -151,7 +168,7 @@ describe('with a complete form', () => {
 
     await retryAfterReconnecting();
 
-    await expectEntryDetail();
+    await expectSubmissionDetail();
     expect(listOwnSubmissions()).toHaveLength(1);
     expect(countUploads()).toBe(uploadCount);
     expect(services.controls.savedPhotos.size).toBe(0);
@@ -164,7 +181,7 @@ describe('with a complete form', () => {
 
     await pressButton(SUBMIT_LABEL);
 
-    await expectEntryDetail();
+    await expectSubmissionDetail();
     expect(countUploads()).toBe(3);
   });
 
@@ -175,7 +192,7 @@ describe('with a complete form', () => {
 
     await pressButton('Retry');
 
-    await expectEntryDetail();
+    await expectSubmissionDetail();
     expect(countUploads()).toBe(4);
   });
 
@@ -229,7 +246,7 @@ describe('with a complete form', () => {
     await pressButton('Use it for week 33');
     await pressButton(SUBMIT_LABEL);
 
-    await expectEntryDetail();
+    await expectSubmissionDetail();
     expect(listOwnSubmissions()).toMatchObject([{ weekNumber: 33, ingredients: INGREDIENTS }]);
   });
 

@@ -1,5 +1,4 @@
 export { eraseDraft } from './api/draft-storage';
-export type { UploadProgress } from './api/submit-draft';
 export { useDraft, useHasDraft } from './hooks/use-draft';
 export { useDraftCleanup } from './hooks/use-draft-cleanup';
 export { useDraftEditor, type DraftEditor } from './hooks/use-draft-editor';

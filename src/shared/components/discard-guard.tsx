@@ -1,15 +1,17 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './confirm-sheet';
 
 type DiscardGuardProps = {
   isEnabled: boolean;
-  title: string;
   body: string;
-  discardLabel: string;
-  keepLabel: string;
+  /** The title and the labels default to those for unsaved changes. */
+  title?: string;
+  discardLabel?: string;
+  keepLabel?: string;
 };
 
 /** Asks before the screen closes by its button, the back gesture or Android's back button. */
@@ -20,6 +22,7 @@ export function DiscardGuard({
   discardLabel,
   keepLabel,
 }: DiscardGuardProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
@@ -29,10 +32,10 @@ export function DiscardGuard({
     <ConfirmSheet
       isOpen
       onClose={() => setBlockedAction(null)}
-      title={title}
+      title={title ?? t('common.discardChanges.title')}
       body={body}
       confirm={{
-        label: discardLabel,
+        label: discardLabel ?? t('common.discardChanges.confirm'),
         variant: 'destructive',
         onPress: () => {
           setBlockedAction(null);
@@ -40,7 +43,7 @@ export function DiscardGuard({
           navigation.dispatch(blockedAction);
         },
       }}
-      cancel={{ label: keepLabel }}
+      cancel={{ label: keepLabel ?? t('common.discardChanges.cancel') }}
     />
   );
 }

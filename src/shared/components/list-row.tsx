@@ -100,6 +100,7 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps) {
     <SpringPressable
       role="radio"
       aria-label={content.label}
+      accessibilityHint={content.value}
       aria-checked={isSelected}
       pressedScale={PRESSED_SCALE}
       hasHaptic

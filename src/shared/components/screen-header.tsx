@@ -8,14 +8,19 @@ import { sizes, spacing } from '@/shared/design/tokens';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 
+/** The header does not scroll, so larger text would take the content's space. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 type ScreenHeaderProps = {
   title?: string;
+  /** A status line below the title. */
+  subtitle?: ReactNode;
   onBack?: () => void;
   onClose?: () => void;
   trailing?: ReactNode;
 };
 
-export function ScreenHeader({ title, onBack, onClose, trailing }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, onBack, onClose, trailing }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -27,10 +32,17 @@ export function ScreenHeader({ title, onBack, onClose, trailing }: ScreenHeaderP
       </View>
       <View style={styles.title}>
         {!!title && (
-          <AppText isHeader variant="heading" align="center" numberOfLines={2}>
+          <AppText
+            isHeader
+            variant="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
+        {subtitle}
       </View>
       <View style={styles.side}>{trailing}</View>
     </View>

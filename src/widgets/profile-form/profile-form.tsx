@@ -59,10 +59,7 @@ export function ProfileForm({
       />
       <DiscardGuard
         isEnabled={savedProfile.handle !== null && form.hasUnsavedChanges}
-        title={t('common.discardChanges.title')}
         body={t('settings.profile.discardBody')}
-        discardLabel={t('common.discardChanges.confirm')}
-        keepLabel={t('common.discardChanges.cancel')}
       />
     </FormScreen>
   );

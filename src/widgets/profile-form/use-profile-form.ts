@@ -9,7 +9,7 @@ import type { SourcePhoto } from '@/shared/services/types';
 
 export type SavedProfile = Pick<Schemas['Account'], 'handle' | 'avatarKey'>;
 
-/** `pickedPhoto` takes the place of `avatarKey` when the form is saved. */
+/** `pickedPhoto` replaces `avatarKey` when the form is saved. */
 type ProfileValues = { handle: string; avatarKey: string | null; pickedPhoto: SourcePhoto | null };
 
 export function useProfileForm(savedProfile: SavedProfile, onSaved?: () => void) {

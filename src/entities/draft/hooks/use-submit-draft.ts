@@ -30,7 +30,7 @@ export function useSubmitDraft({ updateDraft, clearDraft }: DraftEditor) {
     }));
   }
 
-  const { mutate, reset, isPending, isSuccess, error } = useExclusiveMutation({
+  const { mutate, reset, isPending, isSuccess, data, error } = useExclusiveMutation({
     mutationKey: mutationKeys.createSubmission,
     mutationFn: (draft: CompleteDraft) => {
       controllerRef.current = new AbortController();
@@ -56,6 +56,7 @@ export function useSubmitDraft({ updateDraft, clearDraft }: DraftEditor) {
     reset,
     /** Stays true after a success, until the screen is replaced. */
     isActive: isPending || isSuccess,
+    submission: data,
     /** After a failure, this is where the upload stopped. */
     progress,
     error: isCancel(error) ? null : error,

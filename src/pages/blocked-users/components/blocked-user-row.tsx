@@ -21,7 +21,7 @@ export function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
   const unblockUser = useUnblockUser();
   const handle = formatHandle(t, user);
 
-  function unblock() {
+  function requestUnblock() {
     unblockUser.mutate(user.id, {
       onSuccess: () => showToast(t('safety.blockedUsers.success', { handle })),
       onError: (error) => showToast(getErrorMessage(t, error)),
@@ -31,18 +31,20 @@ export function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
   return (
     <View style={styles.row}>
       <Avatar user={user} size={AVATAR_SIZE} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.handle}>
-        {handle}
-      </AppText>
-      <Button
-        variant="tonal"
-        label={t('safety.blockedUsers.unblock')}
-        aria-label={t('safety.blockedUsers.unblockLabel', { handle })}
-        isLoading={unblockUser.isPending}
-        isDisabled={!isOnline}
-        onPress={unblock}
-        style={styles.button}
-      />
+      <View style={styles.content}>
+        <AppText variant="bodyStrong" style={styles.handle}>
+          {handle}
+        </AppText>
+        <Button
+          variant="tonal"
+          label={t('safety.blockedUsers.unblock')}
+          aria-label={t('safety.blockedUsers.unblockLabel', { handle })}
+          isLoading={unblockUser.isPending}
+          isDisabled={!isOnline}
+          onPress={requestUnblock}
+          style={styles.button}
+        />
+      </View>
     </View>
   );
 }
@@ -54,7 +56,7 @@ export function BlockedUsersSkeleton() {
       {SKELETON_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>
           <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.full} />
-          <View style={styles.handle}>
+          <View style={styles.content}>
             <Skeleton width={width} height={14} />
           </View>
           <Skeleton width={96} height={sizes.touchTarget} />
@@ -72,6 +74,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
-  handle: { flex: 1 },
-  button: { minHeight: sizes.touchTarget, maxWidth: '50%' },
+  // The button moves below a long handle, which is all that identifies the user.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  handle: { flexShrink: 1 },
+  button: { minHeight: sizes.touchTarget },
 });

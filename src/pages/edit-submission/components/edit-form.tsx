@@ -40,8 +40,9 @@ export function EditForm({ submission }: { submission: Schemas['Submission'] }) 
   }, [update.isSuccess]);
 
   function renderNotice() {
-    if (isClosed)
+    if (isClosed) {
       return <InlineAlert tone="info" icon="time-outline" message={t('submit.edit.closed')} />;
+    }
     if (!isOnline) {
       return (
         <InlineAlert tone="info" icon="cloud-offline-outline" message={t('submit.edit.offline')} />
@@ -71,10 +72,7 @@ export function EditForm({ submission }: { submission: Schemas['Submission'] }) 
       <SubmissionFields form={form} isDisabled={update.isPending} />
       <DiscardGuard
         isEnabled={hasChanges && !update.isSuccess}
-        title={t('common.discardChanges.title')}
         body={t('submit.edit.discardBody')}
-        discardLabel={t('common.discardChanges.confirm')}
-        keepLabel={t('common.discardChanges.cancel')}
       />
     </FormScreen>
   );

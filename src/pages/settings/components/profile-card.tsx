@@ -25,7 +25,7 @@ export function ProfileCard() {
     >
       <Avatar user={account ?? { id: '', handle: null, avatarKey: null }} size={AVATAR_SIZE} />
       <View style={styles.texts}>
-        <AppText variant="heading">
+        <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
           {account ? formatHandle(t, account) : t('common.tabs.profile')}
         </AppText>
         <AppText variant="caption" color="textSecondary">

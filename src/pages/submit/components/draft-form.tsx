@@ -1,11 +1,12 @@
 import { useStore } from '@tanstack/react-form';
-import { router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { hasContent, useDraftEditor, useSubmitDraft, type Draft } from '@/entities/draft';
 import type { Schemas } from '@/shared/api/schemas';
 import { FormScreen } from '@/shared/components/form-screen';
+import { InlineAlert } from '@/shared/components/inline-alert';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { spacing } from '@/shared/design/tokens';
 import { goBack } from '@/shared/lib/navigation';
@@ -32,10 +33,7 @@ export function DraftForm({ draft, current }: DraftFormProps) {
     onChange: (values) => void editor.updateDraft(() => values),
     onSubmit: (text) => {
       if (photos.length === 0 || !current.challenge) return;
-      upload.start(
-        { ...text, photos, challengeId: current.challenge.id },
-        { onSuccess: ({ id }) => router.replace(`/submissions/${id}`) },
-      );
+      upload.start({ ...text, photos, challengeId: current.challenge.id });
     },
   });
   const hasAttempted = useStore(form.store, (state) => state.submissionAttempts > 0);
@@ -65,20 +63,24 @@ export function DraftForm({ draft, current }: DraftFormProps) {
       header={
         <ScreenHeader
           title={t('submit.title')}
+          subtitle={hasContent(draft) && !editor.hasSaveFailed && <DraftStatus />}
           onClose={goBack}
           trailing={canDiscard && <DiscardDraftButton onDiscard={discardDraft} />}
         />
       }
       footer={
-        <SubmitFooter
-          draft={draft}
-          current={current}
-          upload={upload}
-          isIncomplete={isPhotoMissing || !isTextValid}
-          isConverting={pending.isConverting}
-          onSubmit={submitForm}
-          onMoveToChallenge={moveToChallenge}
-        />
+        <>
+          {editor.hasSaveFailed && <InlineAlert message={t('submit.draft.saveFailed')} />}
+          <SubmitFooter
+            draft={draft}
+            current={current}
+            upload={upload}
+            isIncomplete={isPhotoMissing || !isTextValid}
+            isConverting={pending.isConverting}
+            onSubmit={submitForm}
+            onMoveToChallenge={moveToChallenge}
+          />
+        </>
       }
     >
       <PhotoField
@@ -89,7 +91,8 @@ export function DraftForm({ draft, current }: DraftFormProps) {
         isDisabled={upload.isActive}
       />
       <SubmissionFields form={form} isDisabled={upload.isActive} />
-      {hasContent(draft) && <DraftStatus hasSaveFailed={editor.hasSaveFailed} />}
+      {/* Waits for focus: a push tap during the upload can open a screen above this one. */}
+      {upload.submission && <Redirect href={`/submissions/${upload.submission.id}`} />}
     </FormScreen>
   );
 }

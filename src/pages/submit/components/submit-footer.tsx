@@ -26,9 +26,9 @@ export function SubmitFooter(props: SubmitFooterProps) {
 
   if (upload.isActive) return <UploadStatus upload={upload} photoCount={draft.photos.length} />;
 
-  // After a lost response the entry may be this draft, which only Retry can confirm.
+  // After a lost response the submission may be this draft, which only Retry can confirm.
   const isOutcomeUnknown = !!upload.error && !hasErrorCode(upload.error, 'already_submitted');
-  if (viewer.submission && !isOutcomeUnknown) return <AlreadyEntered {...viewer.submission} />;
+  if (viewer.submission && !isOutcomeUnknown) return <AlreadySubmitted {...viewer.submission} />;
 
   const isFromEarlierWeek =
     hasContent(draft) && draft.challengeId !== null && draft.challengeId !== challenge?.id;
@@ -38,7 +38,7 @@ export function SubmitFooter(props: SubmitFooterProps) {
   return <SubmitAction {...props} />;
 }
 
-function AlreadyEntered({ id, isHidden }: { id: string; isHidden: boolean }) {
+function AlreadySubmitted({ id, isHidden }: { id: string; isHidden: boolean }) {
   const { t } = useTranslation();
   return (
     <>

@@ -3,7 +3,7 @@ import type { DraftEditor } from '@/entities/draft';
 import type { SourcePhoto } from '@/shared/services/types';
 
 /** A chosen photo that is not in the draft: it is being converted, or its conversion failed. */
-export type PendingPhoto = { id: number; hasFailed: boolean };
+type PendingPhoto = { id: number; hasFailed: boolean };
 
 export type PendingPhotos = ReturnType<typeof usePendingPhotos>;
 
