@@ -10,7 +10,11 @@ const SCROLL_DISTANCE = 420;
 function addAdjacentWeeks({ state }) {
   const [challenge] = state.finishedChallenges;
   state.lastResults = { challenge, podium: state.leaderboards[challenge.id].slice(0, 3) };
-  state.nextChallenge = buildChallenge({ weekNumber: 33, title: 'White pies' });
+  state.nextChallenge = buildChallenge({
+    weekNumber: 33,
+    title: 'White pies',
+    theme: 'No tomato. Let the cheese lead.',
+  });
 }
 
 function awardBadge(api) {
@@ -18,15 +22,15 @@ function awardBadge(api) {
 }
 
 const screens = [
-  { name: 'home', url: '/' },
-  { name: 'home-adjacent-weeks', url: '/', setUpState: addAdjacentWeeks },
-  { name: 'entry', url: `/submissions/${getSubmissionId(32, 1)}` },
+  { name: 'home', url: '/', isLong: true },
+  { name: 'home-adjacent-weeks', url: '/', setUpState: addAdjacentWeeks, isLong: true },
+  { name: 'entry', url: `/submissions/${getSubmissionId(32, 1)}`, isLong: true },
   { name: 'leaderboard', url: '/leaderboard' },
   {
     name: 'leaderboard-past',
     url: `/leaderboard?challengeId=${buildChallenge({ weekNumber: 30 }).id}`,
   },
-  { name: 'profile', url: '/profile' },
+  { name: 'profile', url: '/profile', isLong: true },
   { name: 'badge', url: '/', setUpState: awardBadge },
 ];
 
@@ -34,7 +38,7 @@ async function openScreen({ api, page, openAppAs }, { url, setUpState }) {
   setUpState?.(api);
   api.getUser('dough_ray').handle = LONG_HANDLE;
   await openAppAs('ana_bakes', url);
-  await page.getByText(/^@/).first().waitFor();
+  await page.getByText(/^@/).filter({ visible: true }).first().waitFor();
   await page.waitForLoadState('networkidle');
 }
 
@@ -52,6 +56,7 @@ test.describe('in German at 320 × 568', () => {
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: IPHONE_SE_INSETS });
       await openScreen({ api, page, openAppAs }, screen);
       await capture(`${screen.name}-german`);
+      if (!screen.isLong) return;
       await scrollDown(page);
       await capture(`${screen.name}-german-scrolled`);
     });
@@ -64,6 +69,7 @@ test.describe('at 200% text size', () => {
       await openScreen({ api, page, openAppAs }, screen);
       await emulateLargeText(page);
       await capture(`${screen.name}-large-text`);
+      if (!screen.isLong) return;
       await scrollDown(page);
       await emulateLargeText(page);
       await capture(`${screen.name}-large-text-scrolled`);

@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { useLocaleSync } from '@/entities/account';
 import { useChallengeSync } from '@/entities/challenge';
+import { useAnnouncement } from '@/shared/components/use-announcement';
+import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { BadgeCelebration } from '@/widgets/badge-celebration';
 import { PushListener, PushPermissionPrompt } from '@/widgets/push';
 
@@ -11,6 +14,8 @@ const PAGING_OPTIONS = { fullScreenGestureEnabled: false };
 const VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 export function SignedInNavigator() {
+  const { t } = useTranslation();
+  useAnnouncement(useIsOnline() ? undefined : t('common.offline.title'));
   useChallengeSync();
   useLocaleSync();
 

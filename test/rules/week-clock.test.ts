@@ -24,11 +24,11 @@ describe('poll interval', () => {
   const closesAt = Date.parse(challenge.closesAt);
 
   test('is a minute in the middle of a week', () => {
-    expect(getPollInterval(schedule, closesAt - 30 * HOUR_MS)).toBe(MINUTE_MS);
+    expect(getPollInterval(schedule, closesAt - 30 * HOUR_MS, 0)).toBe(MINUTE_MS);
   });
 
   test('ends at the close', () => {
-    expect(getPollInterval(schedule, closesAt - 25 * SECOND_MS)).toBe(25 * SECOND_MS);
+    expect(getPollInterval(schedule, closesAt - 25 * SECOND_MS, 0)).toBe(25 * SECOND_MS);
   });
 
   test('ends after the close by the jitter', () => {
@@ -39,7 +39,7 @@ describe('poll interval', () => {
 
   test('backs off from two seconds after the close', () => {
     const delays = [0, 8 * SECOND_MS, HOUR_MS].map((ms) =>
-      getPollInterval(schedule, closesAt + ms),
+      getPollInterval(schedule, closesAt + ms, 0),
     );
 
     expect(delays).toEqual([2 * SECOND_MS, 8 * SECOND_MS, MINUTE_MS]);
@@ -48,13 +48,13 @@ describe('poll interval', () => {
   test('ends at the next opening between weeks', () => {
     const serverTimeMs = Date.parse(challenge.opensAt) - 10 * SECOND_MS;
 
-    expect(getPollInterval({ challenge: null, nextChallenge: challenge }, serverTimeMs)).toBe(
+    expect(getPollInterval({ challenge: null, nextChallenge: challenge }, serverTimeMs, 0)).toBe(
       10 * SECOND_MS,
     );
   });
 
   test('is a minute when no challenge is scheduled', () => {
-    expect(getPollInterval({ challenge: null, nextChallenge: null }, closesAt)).toBe(MINUTE_MS);
+    expect(getPollInterval({ challenge: null, nextChallenge: null }, closesAt, 0)).toBe(MINUTE_MS);
   });
 });
 

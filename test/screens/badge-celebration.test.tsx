@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { buildNewBadge } from '../../dev/fake-api/fixtures/builders';
+import { keepFeedSubmissionsOf } from '../support/contest-steps';
 import { waitUntilStored } from '../support/stored-cache';
 import { api, launchAppAs, pressButton, restartApp, services } from '../support/test-app';
 
@@ -28,6 +29,8 @@ async function refetchCurrentChallenge() {
   await act(async () => focusManager.onFocus());
   dateSpy.mockRestore();
 }
+
+beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
 
 test('celebrates a badge earned while the app was closed', async () => {
   awardBadge();
@@ -60,7 +63,7 @@ test('shows the points of a win on the first of its two badges only', async () =
   await waitFor(() => expect(screen.queryByText('+100 points')).toBeNull());
 });
 
-test('See my pizza opens the entry', async () => {
+test('See my pizza opens the submission', async () => {
   awardBadge({ submissionId: api.getSubmission('dough_ray').id });
   await launchAppAs('dough_ray', '/leaderboard');
   await pressButton('See my pizza');
@@ -68,7 +71,7 @@ test('See my pizza opens the entry', async () => {
   expect(await screen.findByRole('button', { name: 'Show details' })).toBeOnTheScreen();
 });
 
-test('offers Continue when the entry is already on screen', async () => {
+test('offers Continue when the submission is already on screen', async () => {
   const submissionId = api.getSubmission('dough_ray').id;
   awardBadge({ submissionId });
   await launchAppAs('dough_ray', `/submissions/${submissionId}`);

@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
-import { keepFeedSubmissionsOf, pressAfterReconnect, WRITE_FAULTS } from '../support/contest-steps';
+import {
+  confirmAndPressBackdrop,
+  keepFeedSubmissionsOf,
+  pressAfterReconnect,
+  WRITE_FAULTS,
+} from '../support/contest-steps';
 import {
   api,
   launchAppAs,
@@ -230,10 +235,7 @@ describe('deleting your own comment', () => {
 
   test('reports the deletion although the backdrop was pressed during the request', async () => {
     await openDeleteConfirmation();
-    const resumeRoute = api.failRoute(DELETE_ROUTE, 'paused');
-    await pressButton('Delete comment');
-    await pressButton('Close');
-    resumeRoute();
+    await confirmAndPressBackdrop('Delete comment', DELETE_ROUTE);
 
     expect(await screen.findByText('Your comment was deleted.')).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Settings } from 'luxon';
+import { AccessibilityInfo } from 'react-native';
 import { endSession, startSession } from '@/shared/session/session-store';
 import { buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
@@ -67,6 +68,19 @@ describe('offline', () => {
 
     expect(await screen.findByRole('button', VOTE_BUTTON)).toBeEnabled();
     expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+
+  test('a lost connection is announced once', async () => {
+    await launchAppAs('ana_bakes');
+    await screen.findByText('@dough_ray');
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    setOffline(true);
+
+    await screen.findByText(OFFLINE_BANNER);
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+      ['You’re offline'],
+    ]);
   });
 
   test('a 500 is an error with a retry, not Offline', async () => {

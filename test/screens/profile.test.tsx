@@ -105,6 +105,12 @@ describe('another profile', () => {
     expect(await findButton('Week 32, Live, 31 votes')).toBeOnTheScreen();
   });
 
+  test('shows the goal of Taste Tester without its progress', async () => {
+    await launchAppAs('ana_bakes', getProfilePath('dough_ray'));
+
+    expect(await findButton('Taste Tester, locked. Cast 50 votes')).toBeOnTheScreen();
+  });
+
   test('Back returns to the profile that another one was opened over', async () => {
     await launchAppAs('ana_bakes', getProfilePath('dough_ray'));
     await screen.findByRole('heading', { name: '@dough_ray' });

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { openSubmission } from '@/shared/lib/navigation';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
 import {
+  confirmAndPressBackdrop,
   findButton,
   keepFeedSubmissionsOf,
   pressAfterReconnect,
@@ -50,6 +51,17 @@ describe('a submission', () => {
     await pressButton(PHOTO_LABEL);
 
     expect(await screen.findByText('This pizza is no longer available')).toBeOnTheScreen();
+  });
+
+  test('leaves the feed after a 404', async () => {
+    await launchAppAs('ana_bakes');
+    await findButton(PHOTO_LABEL);
+    api.getSubmission('dough_ray').isHidden = true;
+    await pressButton(PHOTO_LABEL);
+
+    await pressButton('See this week’s pizzas');
+
+    expect(await screen.findByText('No entries yet — be the first.')).toBeOnTheScreen();
   });
 
   test('shows its author the notice when it is hidden', async () => {
@@ -143,10 +155,7 @@ describe('the submission of the viewer', () => {
 
   test('closes after a deletion during which the backdrop was pressed', async () => {
     await openDeleteConfirmation();
-    const resumeRoute = api.failRoute(DELETE_ROUTE, 'paused');
-    await pressButton('Delete entry');
-    await pressButton('Close');
-    resumeRoute();
+    await confirmAndPressBackdrop('Delete entry', DELETE_ROUTE);
 
     expect(await findButton('Submit your pizza')).toBeOnTheScreen();
   });

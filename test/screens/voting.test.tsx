@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
 import {
+  confirmAndPressBackdrop,
   findButton,
   keepFeedSubmissionsOf,
   pressAfterReconnect,
@@ -137,10 +138,7 @@ test('a double tap sends one vote', async () => {
 
 test('the confirmation stays open until a pending vote is answered', async () => {
   await openConfirmation();
-  const resumeRoute = api.failRoute(VOTE_ROUTE, 'paused');
-  await pressButton(CONFIRM_LABEL);
-  await pressButton('Close');
-  resumeRoute();
+  await confirmAndPressBackdrop(CONFIRM_LABEL, VOTE_ROUTE);
 
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(COUNTED_MESSAGE),

@@ -19,15 +19,24 @@ export async function pressAfterReconnect(name: string) {
   await pressButton(name);
 }
 
+/** Presses the backdrop of the open sheet while its request to `route` is pending. */
+export async function confirmAndPressBackdrop(name: string, route: string) {
+  const resumeRoute = api.failRoute(route, 'paused');
+  await pressButton(name);
+  await screen.findByRole('button', { name, busy: true });
+  await pressButton('Close');
+  resumeRoute();
+}
+
 export async function pullToRefresh(listTestId: string) {
   await act(async () => screen.getByTestId(listTestId).props.refreshControl.props.onRefresh());
 }
 
-export function scrollList(listTestId: string, y: number, contentHeight = 10_000) {
+export function scrollList(listTestId: string, y: number) {
   fireEvent.scroll(screen.getByTestId(listTestId), {
     nativeEvent: {
       contentOffset: { x: 0, y },
-      contentSize: { width: 390, height: contentHeight },
+      contentSize: { width: 390, height: 10_000 },
       layoutMeasurement: { width: 390, height: 844 },
     },
   });

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { useTheme } from '@/shared/design/theme';
 import { fontFamilies, typography, type ColorName, type TextVariant } from '@/shared/design/tokens';
 
-export type AppTextProps = TextProps & {
+type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -15,13 +15,13 @@ type OfflineBannerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Renders nothing while online. */
+/** Renders nothing while online. Several are mounted at once, so none of them announces itself. */
 export function OfflineBanner({ savedAt = 0, style }: OfflineBannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (useIsOnline()) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={[styles.banner, style]}>
+    <View accessible role="alert" style={[styles.banner, style]}>
       <Icon name="cloud-offline-outline" size={16} color="background" />
       <AppText variant="captionStrong" color="background" style={styles.text}>
         {formatBannerText(t, savedAt)}

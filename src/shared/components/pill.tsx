@@ -6,10 +6,12 @@ import { corners, spacing, type ColorName } from '@/shared/design/tokens';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
+// A pill shares its row with a title, and a small one lies on a thumbnail.
+const MAX_FONT_SCALE = 1.5;
+const MAX_SMALL_FONT_SCALE = 1.2;
+
 type PillProps = {
   label: string;
-  /** Spoken in place of `label`: "240 points" for "240". */
-  accessibilityLabel?: string;
   icon?: IconName;
   iconColor?: ColorName;
   hasDot?: boolean;
@@ -21,7 +23,6 @@ type PillProps = {
 
 export function Pill({
   label,
-  accessibilityLabel,
   icon,
   color = 'textPrimary',
   iconColor = color,
@@ -39,9 +40,9 @@ export function Pill({
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[iconColor] }]} />}
       {icon && <Icon name={icon} size={isSmall ? 12 : 15} color={iconColor} />}
       <AppText
-        aria-label={accessibilityLabel}
         variant={isSmall ? 'captionStrong' : 'smallStrong'}
         color={color}
+        maxFontSizeMultiplier={isSmall ? MAX_SMALL_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

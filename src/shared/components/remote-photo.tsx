@@ -4,18 +4,13 @@ import { getPhotoUrl, type PhotoSize } from '../api/photo-url';
 
 const FADE_DURATION_MS = 180;
 
-type RemotePhotoProps = Pick<
-  ImageProps,
-  'style' | 'contentFit' | 'priority' | 'onLoad' | 'allowDownscaling'
-> & {
+type RemotePhotoProps = Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'allowDownscaling'> & {
   photo: { key: string; thumbhash?: string };
   size: PhotoSize;
-  /** Omit it for a photo inside a labelled control. */
-  label?: string;
 };
 
-/** A photo from the server, fading in from its ThumbHash. Safe in a recycled list row. */
-export function RemotePhoto({ photo, size, label = '', ...imageProps }: RemotePhotoProps) {
+/** A server photo that fades in from its ThumbHash. The control around it carries the label. */
+export function RemotePhoto({ photo, size, ...imageProps }: RemotePhotoProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <Image
@@ -25,8 +20,8 @@ export function RemotePhoto({ photo, size, label = '', ...imageProps }: RemotePh
       recyclingKey={photo.key}
       cachePolicy="memory-disk"
       transition={isMotionReduced ? 0 : FADE_DURATION_MS}
-      accessible={label !== ''}
-      accessibilityLabel={label}
+      accessible={false}
+      accessibilityLabel=""
       accessibilityIgnoresInvertColors
       {...imageProps}
     />

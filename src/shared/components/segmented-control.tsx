@@ -8,6 +8,9 @@ import { corners, sizes, spacing, springConfig } from '@/shared/design/tokens';
 import { AppText } from './app-text';
 import { SpringPressable } from './spring-pressable';
 
+const THUMB_INSET = 3;
+const MAX_FONT_SCALE = 1.5;
+
 type SegmentedControlProps<Value extends string> = {
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -59,6 +62,7 @@ export function SegmentedControl<Value extends string>({
           <AppText
             variant="smallStrong"
             align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={option.value === value ? 'textPrimary' : 'textSecondary'}
           >
             {option.label}
@@ -78,8 +82,6 @@ function Thumb({ x, width }: { x: number; width: number }) {
 
   return <Animated.View style={[styles.thumb, slideStyle]} />;
 }
-
-const THUMB_INSET = 3;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   control: { flexDirection: 'row', paddingHorizontal: THUMB_INSET },

@@ -18,7 +18,7 @@ export function getPollJitter(userId: string): number {
 export function getPollInterval(
   { challenge, nextChallenge }: Schedule,
   serverTimeMs: number,
-  jitterMs = 0,
+  jitterMs: number,
 ) {
   const distances = [challenge?.opensAt, challenge?.closesAt, nextChallenge?.opensAt]
     .filter((boundary) => boundary !== undefined)

@@ -38,9 +38,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
   title: { flexShrink: 1 },
 }));

@@ -56,6 +56,8 @@ export function LeaderboardScreen() {
         keyExtractor={(row) => row.submissionId}
         renderItem={renderRow}
         itemLayoutAnimation={LinearTransition}
+        // Android would detach a row that starts its slide outside the viewport.
+        removeClippedSubviews={false}
         ListHeaderComponent={<LeaderboardHeader standings={standings} onSelectWeek={showWeek} />}
         ListEmptyComponent={<EmptyStandings standings={standings} onSelectWeek={showWeek} />}
         ListFooterComponent={<NextPageFooter query={query} />}

@@ -7,14 +7,17 @@ import { BadgeArt } from '@/shared/art/badge-art';
 import { AppText } from '@/shared/components/app-text';
 import { SpringPressable } from '@/shared/components/spring-pressable';
 import { spacing } from '@/shared/design/tokens';
+import { useViewerId } from '@/shared/session/session-store';
 import { BadgeSheet } from './badge-sheet';
 
 type Badge = Schemas['BadgeProgress'];
 
 const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 
-export function BadgeGrid({ badges }: { badges: Badge[] }) {
+export function BadgeGrid({ profile }: { profile: Schemas['Profile'] }) {
   const { t } = useTranslation();
+  const isViewer = useViewerId() === profile.id;
+  const badges = isViewer ? profile.badges : profile.badges.map(hidePrivateProgress);
   const [selectedCode, setSelectedCode] = useState<Badge['code'] | null>(null);
   const selectedBadge = badges.find(({ code }) => code === selectedCode);
   const earnedCount = badges.filter(({ awardCount }) => awardCount > 0).length;
@@ -37,6 +40,11 @@ export function BadgeGrid({ badges }: { badges: Badge[] }) {
       {selectedBadge && <BadgeSheet badge={selectedBadge} onClose={() => setSelectedCode(null)} />}
     </View>
   );
+}
+
+/** The server sends 0 for another user's vote count, because it would reveal who voted. */
+function hidePrivateProgress(badge: Badge): Badge {
+  return badge.code === 'tasteTester' ? { ...badge, threshold: null } : badge;
 }
 
 function BadgeCell({ badge, onPress }: { badge: Badge; onPress: () => void }) {
@@ -83,7 +91,12 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: spacing.md },
-  cell: { width: '33.33%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: 3 },
+  cell: {
+    width: '33.33%',
+    alignItems: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
+  },
   wideCell: { width: '50%' },
   name: { marginTop: 2 },
   caption: { fontSize: 11, lineHeight: 14 },

@@ -63,7 +63,7 @@ export function ProfileContent({
       </TintedHeader>
       {profile ? (
         <>
-          <BadgeGrid badges={profile.badges} />
+          <BadgeGrid profile={profile} />
           <AppText isHeader variant="heading" style={styles.historyTitle}>
             {t('profile.history.title')}
           </AppText>

@@ -45,7 +45,12 @@ export function TopBar({ author, isCollapsed, onOpenMenu }: TopBarProps) {
           onPress={goBack}
         />
         {isCollapsed && (
-          <AppText variant="heading" numberOfLines={1} style={styles.title}>
+          <AppText
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {formatHandle(t, author)}
           </AppText>
         )}

@@ -14,6 +14,17 @@ import { SubmissionLink } from './submission-link';
 const RANKS_LEFT_TO_RIGHT = [2, 1, 3];
 const MAX_FONT_SCALE = 1.2;
 const CAPTION_HEIGHT = sizes.touchTarget + spacing.xs;
+// The compact podium is narrower, so its columns are equal to leave each handle room.
+const LAYOUTS = {
+  regular: {
+    winner: { columnWeight: 4, frameWidth: '96%' },
+    other: { columnWeight: 3, frameWidth: '96%' },
+  },
+  compact: {
+    winner: { columnWeight: 1, frameWidth: '92%' },
+    other: { columnWeight: 1, frameWidth: '74%' },
+  },
+} as const;
 
 type PodiumProps = {
   /** Rows below the podium are ignored. */
@@ -28,12 +39,13 @@ export function Podium({ rows, isCompact = false }: PodiumProps) {
     <View style={styles.podium}>
       {RANKS_LEFT_TO_RIGHT.map((rank) => {
         const row = rows.find((candidate) => candidate.rank === rank);
-        const frameStyle = isCompact ? styles.compactFrame : styles.frame;
+        const layout = LAYOUTS[isCompact ? 'compact' : 'regular'][rank === 1 ? 'winner' : 'other'];
+        const frameStyle = [styles.frame, { width: layout.frameWidth }];
         return (
           <Animated.View
             key={row?.submissionId ?? rank}
             layout={LinearTransition}
-            style={rank === 1 ? styles.winnerColumn : styles.column}
+            style={{ flex: layout.columnWeight }}
           >
             {row ? (
               <>
@@ -87,10 +99,7 @@ function Caption({ row }: { row: Schemas['LeaderboardRow'] }) {
 
 const styles = StyleSheet.create({
   podium: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  column: { flex: 3 },
-  winnerColumn: { flex: 4 },
-  frame: { alignSelf: 'center', width: '96%' },
-  compactFrame: { alignSelf: 'center', width: '76%' },
+  frame: { alignSelf: 'center' },
   emptyFrame: { marginBottom: CAPTION_HEIGHT },
   caption: { height: CAPTION_HEIGHT, justifyContent: 'center', gap: 1 },
   handle: { fontSize: 13 },
