@@ -34,8 +34,12 @@ function startJobs(services: Services) {
   ];
 }
 
-async function requireCurrentSchema({ database }: Services) {
-  const names = await listPendingMigrations(database);
+async function requireCurrentSchema({ database, config }: Services) {
+  const names = await listPendingMigrations(database).catch((error: unknown) => {
+    const { host } = new URL(config.DATABASE_URL);
+    const reason = getErrorCode(error) || String(error);
+    throw new ConfigError(`Cannot use the database at ${host} (${reason}). Check DATABASE_URL.`);
+  });
   if (names.length === 0) return;
   throw new ConfigError(
     `The database has pending migrations (${names.join(', ')}). Run "npm run migrate".`,

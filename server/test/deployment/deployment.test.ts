@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/database-admin.js';
 import { EXAMPLE_OPERATOR } from '../../dev/environment.js';
 import { createApp } from '../../src/app.js';
@@ -58,6 +58,16 @@ describe('start', () => {
     );
   });
 
+  test('names the address and the reason when the database refuses the login', async () => {
+    const url = new URL(server.services.config.DATABASE_URL);
+    url.password = 'incorrect';
+    const services = createServicesFrom({ DATABASE_URL: url.href });
+
+    await expect(startServer(services, createApp(services))).rejects.toThrow(
+      `Cannot use the database at ${url.host} (ER_ACCESS_DENIED`,
+    );
+  });
+
   test('names a port that is in use', async () => {
     const { port } = new URL(server.url);
     const services = createServicesFrom({ PORT: port });
@@ -100,6 +110,7 @@ describe('a bucket', () => {
   });
 
   test('that hangs fails a read with 503', async () => {
+    vi.stubEnv('AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED', 'true');
     const { host } = await startSilentServer();
     const { mediaStorage } = createServicesFrom({ ...BUCKET, S3_ENDPOINT: `http://${host}` });
 
