@@ -9,7 +9,7 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.strict,
   {
-    files: ['{src,migrations,dev,bench}/**/*.{ts,tsx}'],
+    files: ['{src,migrations,dev,bench,faults}/**/*.{ts,tsx}'],
     extends: [tseslint.configs.strictTypeChecked],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
@@ -30,7 +30,7 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
-            { target: ['./src', './migrations'], from: ['./dev', './test', './bench'] },
+            { target: ['./src', './migrations'], from: ['./dev', './test', './bench', './faults'] },
             { target: './src/infrastructure', from: ['./src/features', './src/api', './src/jobs'] },
           ],
         },
