@@ -32,7 +32,7 @@ export const submit = {
     incomplete: 'Fast geschafft. Prüf, was oben markiert ist.',
   },
   draft: {
-    saved: 'Entwurf auf dem Handy gespeichert',
+    saved: 'Entwurf gespeichert',
     saveFailed:
       'Wir konnten deinen Entwurf nicht speichern. Gib Speicherplatz frei, bevor du die Seite verlässt.',
     discard: 'Entwurf verwerfen',

@@ -30,7 +30,7 @@ export const submit = {
     incomplete: 'Almost there. Check what’s marked above.',
   },
   draft: {
-    saved: 'Draft saved on this phone',
+    saved: 'Draft saved',
     saveFailed: 'We couldn’t save your draft on this phone. Free up some space before you leave.',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',

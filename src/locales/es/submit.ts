@@ -30,7 +30,7 @@ export const submit = {
     incomplete: 'Ya casi. Revisa lo marcado arriba.',
   },
   draft: {
-    saved: 'Borrador guardado en este teléfono',
+    saved: 'Borrador guardado',
     saveFailed:
       'No hemos podido guardar el borrador en este teléfono. Libera espacio antes de salir.',
     discard: 'Descartar borrador',

@@ -31,7 +31,7 @@ export const submit = {
     incomplete: 'Tu y es presque. Vérifie ce qui est indiqué plus haut.',
   },
   draft: {
-    saved: 'Brouillon enregistré sur ce téléphone',
+    saved: 'Brouillon enregistré',
     saveFailed:
       'Impossible d’enregistrer ton brouillon sur ce téléphone. Libère de l’espace avant de quitter.',
     discard: 'Supprimer le brouillon',

@@ -32,7 +32,7 @@ export const submit = {
     incomplete: 'Ci sei quasi. Controlla i campi indicati sopra.',
   },
   draft: {
-    saved: 'Bozza salvata su questo telefono',
+    saved: 'Bozza salvata',
     saveFailed:
       'Non siamo riusciti a salvare la bozza sul telefono. Libera un po’ di spazio prima di uscire.',
     discard: 'Scarta la bozza',

@@ -30,7 +30,7 @@ export const submit = {
     incomplete: 'Quase lá. Confira o que está marcado acima.',
   },
   draft: {
-    saved: 'Rascunho salvo neste celular',
+    saved: 'Rascunho salvo',
     saveFailed:
       'Não deu para salvar o rascunho neste celular. Libere espaço antes de sair da tela.',
     discard: 'Descartar rascunho',

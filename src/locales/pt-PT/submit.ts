@@ -30,7 +30,7 @@ export const submit = {
     incomplete: 'Está quase. Revê o que está assinalado acima.',
   },
   draft: {
-    saved: 'Rascunho guardado neste telemóvel',
+    saved: 'Rascunho guardado',
     saveFailed:
       'Não conseguimos guardar o rascunho neste telemóvel. Liberta espaço antes de saíres deste ecrã.',
     discard: 'Descartar rascunho',

@@ -42,7 +42,7 @@ export const legal: LegalTexts = {
       },
       {
         heading: 'Was wir speichern',
-        body: 'Für den Wettbewerb speichern wir deine E-Mail-Adresse, deinen Profilnamen, dein Foto und deine Sprache sowie einen Hash deines Passworts oder deine Anmeldekennung von Apple oder Google. Außerdem speichern wir deine Beiträge, Stimmen, Kommentare, Punkte, Abzeichen, Mitteilungen, Meldungen und Blockierungen und das Push-Token deines Handys. Standort und andere Metadaten werden aus Fotos entfernt. Um Missbrauch zu begrenzen, bewahren wir einen Hash deiner IP-Adresse einige Stunden auf.',
+        body: 'Für den Wettbewerb speichern wir deine E-Mail-Adresse, deinen Profilnamen, dein Foto und deine Sprache sowie einen Hash deines Passworts oder deine Anmeldekennung von Apple oder Google. Außerdem speichern wir deine Beiträge, Stimmen, Kommentare, Punkte, Abzeichen, Mitteilungen, Meldungen und Blockierungen und das Push-Token deines Handys. Eine Meldung enthält eine Kopie des gemeldeten Textes, die bleibt, auch wenn der Text geändert oder gelöscht wird. Wenn du dich mit Apple anmeldest, speichern wir ein verschlüsseltes Token, um Fornada beim Löschen deines Kontos von deinem Apple Account zu trennen. Standort und andere Metadaten werden aus Fotos entfernt. Um Missbrauch zu begrenzen, bewahren wir einen Hash deiner IP-Adresse einige Stunden auf.',
       },
       {
         heading: 'Was andere sehen',

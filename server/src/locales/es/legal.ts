@@ -42,7 +42,7 @@ export const legal: LegalTexts = {
       },
       {
         heading: 'Qué guardamos',
-        body: 'Para organizar el concurso, guardamos tu correo, tu nombre de usuario, foto e idioma, y un hash de tu contraseña o tu identificador de acceso de Apple o Google. También guardamos tus participaciones, votos, comentarios, puntos, insignias, avisos, denuncias y bloqueos, y el token de notificaciones de tu teléfono. La ubicación y otros metadatos se eliminan de las fotos. Para limitar los abusos, conservamos un hash de tu dirección IP durante unas horas.',
+        body: 'Para organizar el concurso, guardamos tu correo, tu nombre de usuario, foto e idioma, y un hash de tu contraseña o tu identificador de acceso de Apple o Google. También guardamos tus participaciones, votos, comentarios, puntos, insignias, avisos, denuncias y bloqueos, y el token de notificaciones de tu teléfono. Cada denuncia incluye una copia del texto denunciado, que se conserva aunque ese texto se edite o se elimine. Si inicias sesión con Apple, guardamos un token cifrado para desvincular Fornada de tu cuenta de Apple cuando elimines tu cuenta. La ubicación y otros metadatos se eliminan de las fotos. Para limitar los abusos, conservamos un hash de tu dirección IP durante unas horas.',
       },
       {
         heading: 'Qué ven los demás',

@@ -42,7 +42,7 @@ export const legal: LegalTexts = {
       },
       {
         heading: 'Ce que nous conservons',
-        body: 'Pour organiser le concours, nous conservons ton adresse e-mail, ton pseudo, ta photo et ta langue, ainsi qu’une empreinte de ton mot de passe ou ton identifiant de connexion Apple ou Google. Nous conservons aussi tes participations, votes, commentaires, points, badges, notifications, signalements et blocages, et le jeton de notification de ton téléphone. La position et les autres métadonnées sont retirées des photos. Pour limiter les abus, nous gardons une empreinte de ton adresse IP pendant quelques heures.',
+        body: 'Pour organiser le concours, nous conservons ton adresse e-mail, ton pseudo, ta photo et ta langue, ainsi qu’une empreinte de ton mot de passe ou ton identifiant de connexion Apple ou Google. Nous conservons aussi tes participations, votes, commentaires, points, badges, notifications, signalements et blocages, et le jeton de notification de ton téléphone. Un signalement contient une copie du texte signalé, conservée même si ce texte est modifié ou supprimé. Si tu te connectes avec Apple, nous gardons un jeton chiffré pour dissocier Fornada de ton compte Apple quand tu supprimes ton compte. La position et les autres métadonnées sont retirées des photos. Pour limiter les abus, nous gardons une empreinte de ton adresse IP pendant quelques heures.',
       },
       {
         heading: 'Ce que voient les autres',

@@ -42,7 +42,7 @@ export const legal: LegalTexts = {
       },
       {
         heading: 'Cosa conserviamo',
-        body: 'Per gestire la gara conserviamo il tuo indirizzo email, nome utente, foto e lingua, e un hash della tua password oppure il tuo identificativo di accesso Apple o Google. Conserviamo anche le tue pizze, i voti, i commenti, i punti, le medaglie, le notifiche, le segnalazioni e i blocchi, e il token push del tuo telefono. La posizione e gli altri metadati vengono rimossi dalle foto. Per limitare gli abusi, teniamo per qualche ora un hash del tuo indirizzo IP.',
+        body: 'Per gestire la gara conserviamo il tuo indirizzo email, nome utente, foto e lingua, e un hash della tua password oppure il tuo identificativo di accesso Apple o Google. Conserviamo anche le tue pizze, i voti, i commenti, i punti, le medaglie, le notifiche, le segnalazioni e i blocchi, e il token push del tuo telefono. Ogni segnalazione include una copia del testo segnalato, che resta anche se il testo viene modificato o eliminato. Se accedi con Apple, conserviamo un token cifrato per scollegare Fornada dal tuo Apple Account quando elimini l’account. La posizione e gli altri metadati vengono rimossi dalle foto. Per limitare gli abusi, teniamo per qualche ora un hash del tuo indirizzo IP.',
       },
       {
         heading: 'Cosa vedono gli altri',

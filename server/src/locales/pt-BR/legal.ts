@@ -42,7 +42,7 @@ export const legal: LegalTexts = {
       },
       {
         heading: 'O que armazenamos',
-        body: 'Para realizar o concurso, armazenamos seu endereço de e-mail, nome de usuário, foto e idioma, e um hash da sua senha ou seu identificador de login da Apple ou do Google. Também armazenamos suas participações, votos, comentários, pontos, medalhas, notificações, denúncias e bloqueios, e o token de notificações do seu celular. A localização e outros metadados são removidos das fotos. Para limitar abusos, guardamos um hash do seu endereço IP por algumas horas.',
+        body: 'Para realizar o concurso, armazenamos seu endereço de e-mail, nome de usuário, foto e idioma, e um hash da sua senha ou seu identificador de login da Apple ou do Google. Também armazenamos suas participações, votos, comentários, pontos, medalhas, notificações, denúncias e bloqueios, e o token de notificações do seu celular. Cada denúncia inclui uma cópia do texto denunciado, que é mantida mesmo que o texto seja editado ou excluído. Se você entrar com a Apple, guardamos um token criptografado para desvincular o Fornada da sua Conta Apple quando você excluir sua conta. A localização e outros metadados são removidos das fotos. Para limitar abusos, guardamos um hash do seu endereço IP por algumas horas.',
       },
       {
         heading: 'O que os outros veem',

@@ -42,7 +42,7 @@ export const legal: LegalTexts = {
       },
       {
         heading: 'O que guardamos',
-        body: 'Para realizar o concurso, guardamos o teu endereço de e-mail, nome de utilizador, foto e idioma, e um hash da tua palavra-passe ou o teu identificador de início de sessão da Apple ou da Google. Guardamos também as tuas participações, votos, comentários, pontos, medalhas, notificações, denúncias e bloqueios, e o token de notificações do teu telemóvel. A localização e outros metadados são removidos das fotos. Para limitar abusos, guardamos um hash do teu endereço IP durante algumas horas.',
+        body: 'Para realizar o concurso, guardamos o teu endereço de e-mail, nome de utilizador, foto e idioma, e um hash da tua palavra-passe ou o teu identificador de início de sessão da Apple ou da Google. Guardamos também as tuas participações, votos, comentários, pontos, medalhas, notificações, denúncias e bloqueios, e o token de notificações do teu telemóvel. Cada denúncia inclui uma cópia do texto denunciado, que se mantém mesmo que o texto seja editado ou eliminado. Se iniciares sessão com a Apple, guardamos um token encriptado para desassociar a Fornada da tua Conta Apple quando eliminares a tua conta. A localização e outros metadados são removidos das fotos. Para limitar abusos, guardamos um hash do teu endereço IP durante algumas horas.',
       },
       {
         heading: 'O que os outros veem',
