@@ -125,6 +125,22 @@ describe('a user with an avatar, a past entry, a current entry and an unattached
     await expectCountersToMatchRows(server);
   });
 
+  test.each(['user_badges', 'point_events', 'sessions'])('leaves no row in %s', async (table) => {
+    const rows = await server.database.selectFrom(table).select('userId').execute();
+
+    expect(rows).not.toContainEqual({ userId: user.id });
+  });
+
+  test('earns nothing when the past entry is hidden and restored', async () => {
+    const moderator = await createModerator(server);
+
+    await moderator.runAction(`/entries/${pastSubmission.id}/hide`);
+    await moderator.runAction(`/entries/${pastSubmission.id}/restore`);
+
+    expect(await countRows(server, 'point_events')).toBe(0);
+    expect(await countRows(server, 'user_badges')).toBe(0);
+  });
+
   test('has no profile and no past entry to open', async () => {
     await other.api.get(`/users/${user.id}`).expect(404);
     await other.api.get(`/submissions/${pastSubmission.id}`).expect(404);
@@ -223,4 +239,15 @@ test('blocks and reports are deleted in both directions, and those between other
 
   expect(await countRows(server, 'blocks')).toBe(1);
   expect(await countRows(server, 'reports')).toBe(1);
+});
+
+test('the audit log keeps its events without the former handle', async () => {
+  const moderator = await createModerator(server);
+  await moderator.runAction(`/bakers/${user.id}/reset-handle`);
+
+  await deleteAccount(user);
+
+  const text = await moderator.getText('/audit');
+  expect(text).toContain('Reset the handle of deleted baker');
+  expect(text).not.toContain(user.handle);
 });

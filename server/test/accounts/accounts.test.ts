@@ -153,6 +153,20 @@ describe('sessions', () => {
     expect(await listSessions()).toEqual(expectedSessions);
   });
 
+  test.each(['suspendedAt', 'deletedAt'])(
+    'that survived the revocation are refused once %s is set',
+    async (column) => {
+      const user = await createUser(server);
+
+      await server.database
+        .updateTable('users')
+        .set({ [column]: server.clock.now() })
+        .execute();
+
+      expectProblem(await user.api.get('/me'), 401, 'session_invalid');
+    },
+  );
+
   test('reach the contest only once a handle is set', async () => {
     const user = await createUser(server, { handle: null });
     expectProblem(await user.api.get('/submissions'), 403, 'profile_incomplete');

@@ -27,7 +27,7 @@ export async function insertPhoto(server, user) {
 export async function downloadPhoto(server, key, size) {
   const { body } = await server.guest.get(`/media/${key}/${size}`).expect(200);
   const operation = ['VipsForeignLoadWebpBuffer'];
-  sharp.deleteBlock({ operation });
+  sharp.unblock({ operation });
   try {
     return { metadata: await sharp(body).metadata(), pixels: await sharp(body).raw().toBuffer() };
   } finally {
