@@ -42,7 +42,7 @@ export const legal: LegalTexts = {
       },
       {
         heading: 'What we store',
-        body: 'To run the contest, we store your email address, your handle, photo and language, and either a hash of your password or your Apple or Google sign-in identifier. We also store your entries, votes, comments, points, badges, notifications, reports and blocks, and your phone’s push token. Location and other metadata are removed from photos. To limit abuse, we keep a hash of your IP address for a few hours.',
+        body: 'To run the contest, we store your email address, your handle, photo and language, and either a hash of your password or your Apple or Google sign-in identifier. We also store your entries, votes, comments, points, badges, notifications, reports and blocks, and your phone’s push token. A report includes a copy of the reported text, which stays if its author edits or deletes that text. If you sign in with Apple, we keep an encrypted token to disconnect Fornada from your Apple Account when you delete your account. Location and other metadata are removed from photos. To limit abuse, we keep a hash of your IP address for a few hours.',
       },
       {
         heading: 'What others see',
