@@ -7,6 +7,8 @@ import type {
   IdentityService,
 } from '@/shared/services/types';
 
+import { FakeAppleButton } from './fake-apple-button';
+
 /** Signs in with a token from the dev server's issuer, which the real verifier then checks. */
 export function createFakeIdentity(
   apiBaseUrl: string,
@@ -24,6 +26,7 @@ export function createFakeIdentity(
 
   return {
     availableProviders: ['apple', 'google'],
+    AppleButton: FakeAppleButton,
     signInWithApple: () => requestCredential<AppleCredential>('apple'),
     signInWithGoogle: () => requestCredential<GoogleCredential>('google'),
     signOut: async () => undefined,

@@ -10,6 +10,7 @@ import type {
   IdentityService,
 } from '@/shared/services/types';
 
+import { AppleButton } from './apple-button';
 import type { BuildSettings } from './build-settings';
 
 async function signInWithApple(): Promise<AppleCredential | null> {
@@ -53,6 +54,7 @@ export function createIdentityService(settings: BuildSettings): IdentityService 
 
   return {
     availableProviders,
+    AppleButton,
     signInWithApple,
     signInWithGoogle,
     async signOut() {

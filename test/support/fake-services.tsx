@@ -13,6 +13,7 @@ import type {
   ViewfinderProps,
 } from '@/shared/services/types';
 
+import { FakeAppleButton } from '../../dev/services/fake-apple-button';
 import { createFakePermission, createMemoryStatusStore } from '../../dev/services/fake-permission';
 
 export const CAMERA_PHOTO_URI = 'file:///cache/camera.jpg';
@@ -97,6 +98,7 @@ export function createFakeServices(apiBaseUrl: string) {
     crashReporter: { reportError: jest.fn() },
     identity: {
       availableProviders: ['apple', 'google'] as IdentityProvider[],
+      AppleButton: FakeAppleButton,
       signInWithApple: () =>
         finishSignIn({ identityToken: 'apple-token', authorizationCode: 'code', nonce: 'nonce' }),
       signInWithGoogle: () => finishSignIn({ identityToken: 'google-token' }),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { SignInButtonProps } from '../components/brand-button';
 import type { Camera, PhotoConverter, PhotoFiles, PhotoLibrary } from './photo-types';
 import type { PushService } from './push-types';
 
@@ -35,6 +36,8 @@ export type GoogleCredential = { identityToken: string };
 /** A sign-in resolves to `null` when the user cancels it, and rejects when it fails. */
 export type IdentityService = {
   availableProviders: readonly IdentityProvider[];
+  /** Render it only when `availableProviders` has `apple`. */
+  AppleButton: ComponentType<SignInButtonProps>;
   signInWithApple: () => Promise<AppleCredential | null>;
   signInWithGoogle: () => Promise<GoogleCredential | null>;
   /** Forgets the chosen Google account. Safe to call after any kind of sign-in. */
