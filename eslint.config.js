@@ -25,6 +25,11 @@ const publicSurfacePattern = {
   message: 'Import an entity or a widget through its index.ts.',
 };
 
+const zodPaths = ['zod', 'zod/mini', 'zod/v4'].map((name) => ({
+  name,
+  message: 'Import zod/v3: Metro does not tree-shake, and zod 4 adds about 600 kB of bytecode.',
+}));
+
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'e2e/.output', 'src/shared/api/generated.ts']),
   expoConfig,
@@ -54,7 +59,7 @@ module.exports = defineConfig([
         },
       ],
       'no-console': 'error',
-      'no-restricted-imports': ['error', { patterns: [publicSurfacePattern] }],
+      'no-restricted-imports': ['error', { paths: zodPaths, patterns: [publicSurfacePattern] }],
     },
   },
   {
@@ -63,6 +68,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: zodPaths,
           patterns: [
             publicSurfacePattern,
             { group: ['@/pages/*'], message: 'Move what two pages share into a widget.' },
