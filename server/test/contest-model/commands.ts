@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { startSession } from '../../src/features/auth/sessions.js';
 import { createModerator } from '../support/console.js';
 import { closeWeek, postSubmission, postVote } from '../support/contest.js';
+import { insertPhoto } from '../support/photos.js';
 import { createClient } from '../support/test-server.js';
 import { createUser } from '../support/users.js';
 import {
@@ -37,8 +38,9 @@ export const commands = {
   submit: {
     weight: 12,
     input: { userIndex, ovenType: fc.constantFrom('homeOven', 'grill', 'woodFired') },
-    async run({ model, users }, { userIndex, ovenType }) {
-      const { status, body } = await postSubmission(users[userIndex], { ovenType });
+    async run({ model, server, users }, { userIndex, ovenType }) {
+      const photoKeys = [(await insertPhoto(server, users[userIndex])).key];
+      const { status, body } = await postSubmission(users[userIndex], { ovenType, photoKeys });
       expect(status).toBe(findSubmission(model, userIndex) ? 409 : 201);
       if (status !== 201) return;
 

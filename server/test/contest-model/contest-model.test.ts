@@ -14,6 +14,9 @@ import { createModel, describeUser, rankWeek } from './model.js';
 
 const server = useTestServer();
 
+// One test plays hundreds of commands, and many more while it shrinks a failure.
+const TIMEOUT_MS = 600_000;
+
 async function expectUsersToMatch({ model, users }) {
   for (const [userIndex, user] of users.entries()) {
     const { totalPoints, badges } = await getProfile(user);
@@ -36,26 +39,30 @@ async function expectLeaderboardsToMatch({ model }) {
   }
 }
 
-test('random weeks give the ranks, counters, points and badges of the reference model', async () => {
-  const steps = fc.array(commandArbitrary, { maxLength: 160, size: 'max' });
-  const property = fc.asyncProperty(steps, async (sequence) => {
-    await server.reset();
-    const context = {
-      server,
-      model: createModel(USER_COUNT),
-      moderator: await createModerator(server),
-      users: await createUsers(server, USER_COUNT),
-    };
+test(
+  'random weeks give the ranks, counters, points and badges of the reference model',
+  async () => {
+    const steps = fc.array(commandArbitrary, { maxLength: 160, size: 'max' });
+    const property = fc.asyncProperty(steps, async (sequence) => {
+      await server.reset();
+      const context = {
+        server,
+        model: createModel(USER_COUNT),
+        moderator: await createModerator(server),
+        users: await createUsers(server, USER_COUNT),
+      };
 
-    for (const { name, input } of sequence) {
-      await commands[name].run(context, input);
-      server.clock.advance(1000);
-    }
+      for (const { name, input } of sequence) {
+        await commands[name].run(context, input);
+        server.clock.advance(1000);
+      }
 
-    await expectUsersToMatch(context);
-    await expectLeaderboardsToMatch(context);
-    await expectCountersToMatchRows(server);
-  });
+      await expectUsersToMatch(context);
+      await expectLeaderboardsToMatch(context);
+      await expectCountersToMatchRows(server);
+    });
 
-  await fc.assert(property, { seed: 20260303, numRuns: 6 });
-});
+    await fc.assert(property, { seed: 20260303, numRuns: 6 });
+  },
+  TIMEOUT_MS,
+);
