@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Database } from '../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../infrastructure/database/prepared-query.js';
 import type { JobQueue } from '../infrastructure/database/tables/infrastructure.js';
 
 /** Each queue has its own worker loop, so neither a backlog nor slow SMTP delays an urgent job. */
@@ -41,6 +42,21 @@ export class RetryJobError extends Error {
   }
 }
 
+function buildJobRow<Kind extends JobKind>(kind: Kind, payload: JobPayload<Kind>, runAt: Date) {
+  return { kind, payload: JSON.stringify(payload), queue: JOB_KINDS[kind].queue, runAt };
+}
+
+type JobRow = { kind: JobKind; payload: string; queue: JobQueue; runAt: Date };
+
+const insertJob = prepareQuery((database, bind: Bind<JobRow>) =>
+  database.insertInto('outbox_jobs').values({
+    kind: bind('kind'),
+    payload: bind('payload'),
+    queue: bind('queue'),
+    runAt: bind('runAt'),
+  }),
+);
+
 /** Pass the transaction that causes the job, so that both commit or neither does. */
 export async function enqueueJob<Kind extends JobKind>(
   database: Database,
@@ -48,8 +64,17 @@ export async function enqueueJob<Kind extends JobKind>(
   payload: JobPayload<Kind>,
   runAt: Date,
 ) {
-  await database
-    .insertInto('outbox_jobs')
-    .values({ kind, payload: JSON.stringify(payload), queue: JOB_KINDS[kind].queue, runAt })
-    .execute();
+  await insertJob(database, buildJobRow(kind, payload, runAt));
+}
+
+/** Enqueues one job per element of `payloads`, in a single statement. */
+export async function enqueueJobs<Kind extends JobKind>(
+  database: Database,
+  kind: Kind,
+  payloads: JobPayload<Kind>[],
+  runAt: Date,
+) {
+  if (payloads.length === 0) return;
+  const rows = payloads.map((payload) => buildJobRow(kind, payload, runAt));
+  await database.insertInto('outbox_jobs').values(rows).execute();
 }

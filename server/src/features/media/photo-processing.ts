@@ -10,6 +10,8 @@ const THUMBNAIL_DIMENSION = 320;
 const FEED_DIMENSION = 1080;
 // At a phone's pixel density, quality 75 looks the same and is over a quarter larger.
 const WEBP_OPTIONS = { quality: 60, effort: 4 };
+// Optimised coding would hold the whole image in memory, to save a few percent of a rarely read file.
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 
 // Uploads are untrusted, so no decoder but JPEG's may see them. The setting is process-wide.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -43,7 +45,7 @@ export async function processPhoto(jpeg: Buffer | string): Promise<ProcessedPhot
   const image = await openJpeg(jpeg);
   const full = await image
     .clone()
-    .jpeg({ quality: 85 })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(throwUnsupportedImage);
 

@@ -7,7 +7,7 @@ import {
 } from '../../infrastructure/database/database.js';
 import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { createFieldError } from '../../infrastructure/http/api-error.js';
-import { enqueueJob } from '../../jobs/outbox.js';
+import { enqueueJob, enqueueJobs } from '../../jobs/outbox.js';
 import type { Services } from '../../services.js';
 import { lockActiveUser } from '../safety/user-locks.js';
 import { writePhotoFiles } from './photo-files.js';
@@ -82,7 +82,8 @@ export async function attachAvatar(transaction: Transaction, ownerId: string, ke
 export async function deletePhotos(transaction: Transaction, keys: string[], now: Date) {
   if (keys.length === 0) return;
   await transaction.deleteFrom('photos').where('key', 'in', keys).execute();
-  for (const key of keys) await enqueueJob(transaction, 'deletePhotoFiles', { key }, now);
+  const payloads = keys.map((key) => ({ key }));
+  await enqueueJobs(transaction, 'deletePhotoFiles', payloads, now);
 }
 
 export async function expireUpload({ database, clock }: Services, key: string) {
