@@ -6,6 +6,7 @@ import {
   findEnabledButton,
   findHomeTab,
   findWelcomeScreen,
+  limitFeedTo,
   pressWhenEnabled,
   recoverFromFailure,
   REQUEST_FAULTS,
@@ -167,6 +168,8 @@ describe('verification sheet', () => {
   const getCodeRequests = () => api.getRequests('POST /auth/verification-codes');
   const getSubmissionPath = () => `/submissions/${api.getSubmission('dough_ray').id}`;
   const getMailedCode = () => api.getUser('jonas').emailCode ?? '';
+
+  beforeEach(() => limitFeedTo('dough_ray'));
 
   async function requestVote() {
     await pressWhenEnabled('Vote');

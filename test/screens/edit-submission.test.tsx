@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import {
   failNextRequest,
   fillField,
+  limitFeedTo,
   pressWhenEnabled,
   REQUEST_FAULTS,
   setConnected,
@@ -13,6 +14,8 @@ const NEW_TEXT = 'Rye flour and smoked scamorza';
 const UPDATE_ROUTE = 'PATCH /submissions/:id';
 
 const getEditPath = () => `/submissions/${api.getSubmission('dough_ray').id}/edit`;
+
+beforeEach(() => limitFeedTo('dough_ray'));
 
 async function expectFormClosed() {
   await waitFor(() =>

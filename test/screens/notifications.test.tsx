@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { getRelativeTime } from '../../dev/fake-api/fixtures/builders';
+import { clearFeed } from '../support/account-steps';
 import { emulateReleaseBuild } from '../support/deep-links';
 import {
   api,
@@ -15,6 +16,7 @@ const VOTE_MESSAGE = 'Your pizza got 3 new votes';
 const UNREAD_ROW = { name: /unread$/ };
 
 beforeAll(emulateReleaseBuild);
+beforeEach(clearFeed);
 
 function getNotification(type) {
   return api.getUser('ana_bakes').notifications.find((item) => item.type === type);
@@ -122,6 +124,7 @@ describe('opening a row', () => {
     api.failRoute('POST /notifications/read', 'paused', { count: 1 });
     await openNotifications();
     await pressButton(/new votes/);
+    await screen.findByText('Show details');
     await pressButton('Back');
     await pressButton(/^@tomas/);
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { pressWhenEnabled, REQUEST_FAULTS } from '../support/account-steps';
+import { limitFeedTo, pressWhenEnabled, REQUEST_FAULTS } from '../support/account-steps';
 import {
   api,
   launchAppAs,
@@ -13,6 +13,8 @@ import {
 
 const FAILURE_MESSAGE = /Check your connection|on our side/;
 const NOTE_LABEL = 'What’s wrong?';
+
+beforeEach(() => limitFeedTo('dough_ray', 'tomas'));
 
 async function openFeedMenu(handle) {
   await pressButton(`More options for the pizza by @${handle}`);

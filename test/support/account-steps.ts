@@ -5,8 +5,15 @@ export const REQUEST_FAULTS = ['offline', 'timeout', 'serverError'] as const;
 const FAILURE_MESSAGE = /You’re offline\. Check|connection dropped|went wrong on our side/;
 
 /** Home renders below every signed-in screen, and its feed slows down each role query. */
+export function limitFeedTo(...handles: string[]) {
+  api.state.submissions = api.state.submissions.filter(
+    ({ challengeId, author }) =>
+      challengeId !== api.state.currentChallenge.id || handles.includes(author.handle),
+  );
+}
+
 export function clearFeed() {
-  api.state.submissions = [];
+  limitFeedTo();
 }
 
 export async function fillField(label: string, text: string) {
