@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  handle: { flexShrink: 1 },
+  handle: { maxWidth: '100%' },
   button: { minHeight: sizes.touchTarget },
 });
