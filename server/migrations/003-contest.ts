@@ -68,9 +68,10 @@ export async function up(database: Kysely<unknown>) {
     'votes',
     `submissionId ${UUID} NOT NULL,
      voterId ${UUID} NOT NULL,
+     isFromNewAccount BOOLEAN NOT NULL,
      createdAt DATETIME(3) NOT NULL,
      PRIMARY KEY (voterId, submissionId),
-     KEY by_submission (submissionId, createdAt),
+     KEY by_submission (submissionId, isFromNewAccount, createdAt),
      FOREIGN KEY (submissionId) REFERENCES submissions (id) ON DELETE CASCADE,
      FOREIGN KEY (voterId) REFERENCES users (id)`,
   );

@@ -1,4 +1,5 @@
 import type { InferResult } from 'kysely';
+import { NEW_ACCOUNT_DAYS } from '../../features/votes/votes.js';
 import { createNotFoundError } from '../../infrastructure/http/api-error.js';
 import { idParamsSchema } from '../../infrastructure/http/validation.js';
 import { SubmissionCard } from '../components/cards.js';
@@ -11,7 +12,7 @@ import { definePage } from '../define-page.js';
 import { formatCount, formatDuration, formatTime, formatUserName } from '../format.js';
 import { selectComments, selectSubmissions } from '../queries/content.js';
 import { pageNumberSchema, readPage } from '../queries/paging.js';
-import { countNewAccountVotes, NEW_ACCOUNT_DAYS, selectVoters } from '../queries/votes.js';
+import { countNewAccountVotes, selectVoters } from '../queries/votes.js';
 
 export const VOTER_PAGE_SIZE = 100;
 

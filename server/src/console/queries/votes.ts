@@ -1,23 +1,15 @@
-import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.js';
 import { USER_COLUMNS } from './content.js';
 
-/** An account counts as new for a vote that it cast within this time of signing up. */
-export const NEW_ACCOUNT_DAYS = 3;
-
-const isNewAccount = sql<SqlBool>`votes.createdAt < users.createdAt + INTERVAL ${sql.lit(NEW_ACCOUNT_DAYS)} DAY`;
-
-function selectVotes(database: Database) {
-  return database.selectFrom('votes').innerJoin('users', 'users.id', 'votes.voterId');
-}
-
 export function selectVoters(database: Database, submissionId: string) {
-  return selectVotes(database)
+  return database
+    .selectFrom('votes')
+    .innerJoin('users', 'users.id', 'votes.voterId')
     .select(USER_COLUMNS)
     .select([
       'votes.createdAt as votedAt',
       'users.createdAt as joinedAt',
-      isNewAccount.as('isNewAccount'),
+      'isFromNewAccount as isNewAccount',
     ])
     .select((eb) =>
       eb
@@ -35,10 +27,11 @@ export function selectVoters(database: Database, submissionId: string) {
 export async function countNewAccountVotes(database: Database, submissionIds: string[]) {
   if (submissionIds.length === 0) return new Map<string, number>();
 
-  const rows = await selectVotes(database)
+  const rows = await database
+    .selectFrom('votes')
     .select((eb) => ['submissionId', eb.fn.countAll<number>().as('count')])
     .where('submissionId', 'in', submissionIds)
-    .where(isNewAccount)
+    .where('isFromNewAccount', '=', true)
     .groupBy('submissionId')
     .execute();
   return new Map(rows.map(({ submissionId, count }) => [submissionId, count]));

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { runTransaction, type Transaction } from '../../infrastructure/database/database.js';
 import { mapDuplicateKeyError } from '../../infrastructure/database/errors.js';
 import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
@@ -13,6 +13,9 @@ import { lockActiveUser } from '../safety/user-locks.js';
 import { isContentVisible } from '../safety/visibility.js';
 import { getSubmissionReference } from '../submissions/submissions.js';
 
+/** An account counts as new for a vote that it cast within this time of signing up. */
+export const NEW_ACCOUNT_DAYS = 3;
+
 type Vote = { submissionId: string; voterId: string };
 
 const updateVoteCount = prepareQuery(
@@ -25,13 +28,15 @@ const updateVoteCount = prepareQuery(
 );
 
 const insertVote = prepareQuery((database, bind: Bind<Vote & { now: Date }>) =>
-  database
-    .insertInto('votes')
-    .values({
-      submissionId: bind('submissionId'),
-      voterId: bind('voterId'),
-      createdAt: bind('now'),
-    }),
+  database.insertInto('votes').values({
+    submissionId: bind('submissionId'),
+    voterId: bind('voterId'),
+    isFromNewAccount: sql<SqlBool>`(
+      SELECT createdAt + INTERVAL ${sql.lit(NEW_ACCOUNT_DAYS)} DAY > ${bind('now')}
+      FROM users WHERE id = ${bind('voterId')}
+    )`,
+    createdAt: bind('now'),
+  }),
 );
 
 /**

@@ -64,7 +64,13 @@ export type ContestTables = {
     submissionId: string | null;
     createdAt: Date;
   };
-  votes: { submissionId: string; voterId: string; createdAt: Date };
+  votes: {
+    submissionId: string;
+    voterId: string;
+    /** Stored, so that the console counts such votes without reading every voter's row. */
+    isFromNewAccount: SqlBool;
+    createdAt: Date;
+  };
   point_events: {
     userId: string;
     challengeId: string;
