@@ -40,11 +40,7 @@ function authenticateProfile(state: FakeState, authorization?: string): Authenti
   return authentication;
 }
 
-/**
- * Registers handlers typed by the generated `paths`; request bodies are trusted to match them.
- * Routes go directly on `app` because a nested Express router falls through with `setImmediate`,
- * which never fires under Jest's fake timers.
- */
+/** Registers handlers typed by the generated `paths`; request bodies are trusted to match them. */
 export function createRouter(app: Express, state: FakeState) {
   function createRegistrar<Context>(authenticate: (state: FakeState, header?: string) => Context) {
     return <Path extends keyof paths, RouteMethod extends Method>(

@@ -65,7 +65,7 @@ export function addAccountRoutes(router: Router, state: FakeState) {
     Object.assign(viewer.notificationPrefs, body),
   );
 
-  router.addRoute('put', '/me/push-token', ({ viewer, body }) => {
+  router.addSessionRoute('put', '/me/push-token', ({ viewer, body }) => {
     const previousOwner = state.users.find(({ pushToken }) => pushToken?.token === body.token);
     if (previousOwner) previousOwner.pushToken = null;
     viewer.pushToken = body;
