@@ -2,6 +2,7 @@ import PolyfillPluralRules from 'intl-pluralrules/plural-rules';
 import { catalogues } from '@/locales';
 import { i18n } from '@/shared/i18n/i18n';
 import { LOCALES } from '@/shared/i18n/locales';
+import { formatRank } from '@/shared/i18n/rank';
 
 const PLURAL_KEY = /^(.+?(_ordinal)?)_(zero|one|two|few|many|other)$/;
 
@@ -74,8 +75,20 @@ test.each([
   ['fr', 1, '1re'],
   ['fr', 2, '2e'],
   ['de', 2, '2.'],
-])('in %s, rank %i reads %s', (lng, count, expectedText) => {
-  expect(i18n.t('common.rank', { lng, count, ordinal: true })).toBe(expectedText);
+])('in %s, rank %i reads %s', (lng, rank, expectedText) => {
+  expect(formatRank(i18n.getFixedT(lng), rank)).toBe(expectedText);
+});
+
+test('ranks from 1,000 up read the same with the plural polyfill for Hermes', () => {
+  const polyfillRules = new PolyfillPluralRules('en', { type: 'ordinal' });
+  const selectSpy = jest
+    .spyOn(Intl.PluralRules.prototype, 'select')
+    .mockImplementation((count) => polyfillRules.select(count));
+
+  const texts = [1001, 1012, 2023].map((rank) => formatRank(i18n.getFixedT('en'), rank));
+  selectSpy.mockRestore();
+
+  expect(texts).toEqual(['1001st', '1012th', '2023rd']);
 });
 
 // From 1,000 up the polyfill always selects `other`, which is right for every cardinal text.

@@ -15,7 +15,7 @@ export const common = {
   votes_other: '{{count, number}} Stimmen',
   points_one: '{{count, number}} Punkt',
   points_other: '{{count, number}} Punkte',
-  rank_ordinal_other: '{{count}}.',
+  rank_ordinal_other: '{{rank}}.',
   number: '{{value, number}}',
   tabs: {
     challenge: 'Challenge',

@@ -15,7 +15,7 @@ export const common = {
   votes_other: '{{count, number}} votos',
   points_one: '{{count, number}} punto',
   points_other: '{{count, number}} puntos',
-  rank_ordinal_other: '{{count}}.ª',
+  rank_ordinal_other: '{{rank}}.ª',
   number: '{{value, number}}',
   tabs: {
     challenge: 'Reto',

@@ -15,8 +15,8 @@ export const common = {
   votes_other: '{{count, number}} votes',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
-  rank_ordinal_one: '{{count}}re',
-  rank_ordinal_other: '{{count}}e',
+  rank_ordinal_one: '{{rank}}re',
+  rank_ordinal_other: '{{rank}}e',
   number: '{{value, number}}',
   tabs: {
     challenge: 'Défi',

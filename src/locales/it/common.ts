@@ -15,8 +15,8 @@ export const common = {
   votes_other: '{{count, number}} voti',
   points_one: '{{count, number}} punto',
   points_other: '{{count, number}} punti',
-  rank_ordinal_many: '{{count}}º',
-  rank_ordinal_other: '{{count}}º',
+  rank_ordinal_many: '{{rank}}º',
+  rank_ordinal_other: '{{rank}}º',
   number: '{{value, number}}',
   tabs: {
     challenge: 'Sfida',

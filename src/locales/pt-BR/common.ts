@@ -15,7 +15,7 @@ export const common = {
   votes_other: '{{count, number}} votos',
   points_one: '{{count, number}} ponto',
   points_other: '{{count, number}} pontos',
-  rank_ordinal_other: '{{count}}º',
+  rank_ordinal_other: '{{rank}}º',
   number: '{{value, number}}',
   tabs: {
     challenge: 'Desafio',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
 import { MascotCard } from '@/shared/components/mascot-card';
+import { formatRank } from '@/shared/i18n/rank';
 
 /** Congratulates the viewer on a final rank in the top three. */
 export function ResultCard({ row: { rank, voteCount } }: { row: Schemas['LeaderboardRow'] }) {
@@ -13,7 +14,7 @@ export function ResultCard({ row: { rank, voteCount } }: { row: Schemas['Leaderb
       </AppText>
       <AppText variant="small" color="textSecondary">
         {t('leaderboard.result.body', {
-          rank: t('common.rank', { count: rank, ordinal: true }),
+          rank: formatRank(t, rank),
           count: voteCount,
         })}
       </AppText>

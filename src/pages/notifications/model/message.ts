@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
+import { formatRank } from '@/shared/i18n/rank';
 
 type MessageSegment = { text: string; isBold: boolean };
 
@@ -32,7 +33,7 @@ function translateResult(
   { weekNumber, finalRank, points }: Extract<Schemas['Notification'], { type: 'result' }>,
 ): string {
   if (finalRank === null) return t('notifications.messages.result', { weekNumber });
-  const rank = t('common.rank', { count: finalRank, ordinal: true });
+  const rank = formatRank(t, finalRank);
   if (points === 0) return t('notifications.messages.rank', { weekNumber, rank });
   return t('notifications.messages.rankWithPoints', { weekNumber, rank, count: points });
 }

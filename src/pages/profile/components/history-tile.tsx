@@ -9,6 +9,7 @@ import { RemotePhoto } from '@/shared/components/remote-photo';
 import { SpringPressable } from '@/shared/components/spring-pressable';
 import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
+import { formatRank } from '@/shared/i18n/rank';
 
 type HistoryTileProps = { item: Schemas['HistoryItem']; onPress: () => void };
 
@@ -41,7 +42,7 @@ export function HistoryTile({ item, onPress }: HistoryTileProps) {
 function formatStatus(t: TFunction, { isHidden, finalRank }: Schemas['HistoryItem']): string {
   if (isHidden) return t('profile.history.hidden');
   if (finalRank === null) return t('profile.history.live');
-  return t('common.rank', { count: finalRank, ordinal: true });
+  return formatRank(t, finalRank);
 }
 
 function getStatusAppearance({ isHidden, finalRank }: Schemas['HistoryItem']) {

@@ -8,6 +8,7 @@ import { AppText } from '@/shared/components/app-text';
 import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 import { toLocalTime } from '@/shared/i18n/dates';
+import { formatRank } from '@/shared/i18n/rank';
 import { IdentitySkeleton } from './profile-skeleton';
 
 type ProfileProps = { profile: Schemas['Profile'] };
@@ -73,11 +74,7 @@ function Stats({ profile: { totalPoints, submissionCount, bestRank } }: ProfileP
         caption={t('profile.stats.pizzas', { count: submissionCount })}
       />
       <Stat
-        value={
-          bestRank
-            ? t('common.rank', { count: bestRank, ordinal: true })
-            : t('profile.stats.noRank')
-        }
+        value={bestRank ? formatRank(t, bestRank) : t('profile.stats.noRank')}
         caption={t('profile.stats.bestRank')}
         label={bestRank ? undefined : t('profile.stats.noRankLabel')}
       />

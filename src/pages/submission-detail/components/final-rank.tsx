@@ -5,6 +5,7 @@ import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
 import { createThemedStyles, useTheme } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
+import { formatRank } from '@/shared/i18n/rank';
 
 export function FinalRank({ rank, weekNumber }: { rank: number; weekNumber: number }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function FinalRank({ rank, weekNumber }: { rank: number; weekNumber: numb
       </View>
       <AppText variant="bodyStrong" style={styles.text}>
         {t('submission.finalRank', {
-          rank: t('common.rank', { count: rank, ordinal: true }),
+          rank: formatRank(t, rank),
           weekNumber,
         })}
       </AppText>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
 import { SpringPressable, type SpringPressableProps } from '@/shared/components/spring-pressable';
+import { formatRank } from '@/shared/i18n/rank';
 import { openSubmission } from '@/shared/lib/navigation';
 import { useViewerId } from '@/shared/session/session-store';
 
@@ -14,7 +15,7 @@ export function SubmissionLink({ row, ...pressableProps }: SubmissionLinkProps) 
   return (
     <SpringPressable
       aria-label={t(isViewer ? 'leaderboard.ownRowLabel' : 'leaderboard.rowLabel', {
-        rank: t('common.rank', { count: row.rank, ordinal: true }),
+        rank: formatRank(t, row.rank),
         handle: formatHandle(t, row.author),
         count: row.voteCount,
       })}
