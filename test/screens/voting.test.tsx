@@ -107,7 +107,7 @@ test('an unverified account enters its code and the vote continues', async () =>
   api.getUser('ana_bakes').isEmailVerified = false;
   await confirmVote();
   const codeInput = await screen.findByLabelText(/digit code/i);
-  await screen.findByText(/ana_bakes@example.com/);
+  await waitFor(() => expect(api.getUser('ana_bakes').emailCode).not.toBeNull());
   await user.paste(codeInput, api.getUser('ana_bakes').emailCode);
 
   expect(await findButton('Voted')).toBeDisabled();

@@ -36,6 +36,7 @@ beforeEach(() => {
   api.reset();
   services = createFakeServices(api.baseUrl);
   httpClient.defaults.timeout = defaultTimeout;
+  httpClient.interceptors.response.clear();
 });
 
 afterAll(() => api.close());
@@ -65,9 +66,16 @@ export async function restartApp(path = '/') {
   await launchApp(path);
 }
 
-/** Makes requests time out quickly, for a route that fails with the `timeout` mode. */
+/**
+ * Makes requests time out quickly until one has failed, for a route with the `timeout` mode.
+ * The retry gets the default timeout, because a busy machine can exceed the short one.
+ */
 export function shortenRequestTimeout() {
   httpClient.defaults.timeout = 500;
+  httpClient.interceptors.response.use(undefined, (error) => {
+    httpClient.defaults.timeout = defaultTimeout;
+    throw error;
+  });
 }
 
 export async function pressButton(name: string | RegExp) {
