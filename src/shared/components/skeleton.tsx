@@ -11,7 +11,7 @@ import Animated, {
 import { useTheme } from '@/shared/design/theme';
 import { radius } from '@/shared/design/tokens';
 
-type SkeletonProps = {
+type SkeletonBlockProps = {
   width?: DimensionValue;
   height?: DimensionValue;
   borderRadius?: number;
@@ -20,13 +20,13 @@ type SkeletonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Skeleton({
+export function SkeletonBlock({
   width,
   height,
   borderRadius = radius.md,
   on = 'background',
   style,
-}: SkeletonProps) {
+}: SkeletonBlockProps) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '@/shared/components/query-fallback';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { sizes, spacing } from '@/shared/design/tokens';
 
 type AccountFallbackProps = Pick<ComponentProps<typeof QueryFallback>, 'query'> & {
@@ -14,8 +14,8 @@ export function AccountFallback({ header, query }: AccountFallbackProps) {
   const { t } = useTranslation();
   const skeleton = (
     <SkeletonGroup label={t('common.loading')} style={styles.skeleton}>
-      <Skeleton height={180} />
-      <Skeleton height={sizes.control} />
+      <SkeletonBlock height={180} />
+      <SkeletonBlock height={sizes.control} />
     </SkeletonGroup>
   );
 

@@ -1,5 +1,5 @@
-import { HomeScreen } from '@/pages/home/ui/home-screen';
+import { ChallengeHomeScreen } from '@/pages/home/ui/challenge-home-screen';
 
 export default function HomeRoute() {
-  return <HomeScreen />;
+  return <ChallengeHomeScreen />;
 }

@@ -5,7 +5,7 @@ import { Avatar, formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { radius, sizes, spacing } from '@/shared/design/tokens';
@@ -55,11 +55,11 @@ export function BlockedUsersSkeleton() {
     <SkeletonGroup label={t('common.loading')}>
       {SKELETON_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>
-          <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.full} />
+          <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.full} />
           <View style={styles.content}>
-            <Skeleton width={width} height={14} />
+            <SkeletonBlock width={width} height={14} />
           </View>
-          <Skeleton width={96} height={sizes.touchTarget} />
+          <SkeletonBlock width={96} height={sizes.touchTarget} />
         </View>
       ))}
     </SkeletonGroup>

@@ -6,7 +6,7 @@ import { AppText } from '@/shared/components/app-text';
 import { SegmentedControl } from '@/shared/components/segmented-control';
 import { spacing } from '@/shared/design/tokens';
 import { ClosedNotice } from './closed-notice';
-import { HomeHeader, WeekTitle } from './home-header';
+import { ChallengeHeader, WeekTitle } from './challenge-header';
 import { LastWeekCard } from './last-week-card';
 import { NextThemeCard } from './next-theme-card';
 import { HeaderSkeleton } from './skeletons';
@@ -30,9 +30,9 @@ export function FeedHeader(props: FeedHeaderProps) {
   if (!data?.challenge) {
     return (
       <View style={!isLoading && styles.aboveMessage}>
-        <HomeHeader totalPoints={undefined} savedAt={savedAt}>
+        <ChallengeHeader totalPoints={undefined} savedAt={savedAt}>
           {isLoading && <HeaderSkeleton />}
-        </HomeHeader>
+        </ChallengeHeader>
       </View>
     );
   }
@@ -40,7 +40,7 @@ export function FeedHeader(props: FeedHeaderProps) {
   const { challenge, lastResults, nextChallenge, viewer } = data;
   return (
     <>
-      <HomeHeader totalPoints={viewer.totalPoints} savedAt={savedAt}>
+      <ChallengeHeader totalPoints={viewer.totalPoints} savedAt={savedAt}>
         <WeekTitle
           overline={t('common.week', { weekNumber: challenge.weekNumber })}
           title={challenge.title}
@@ -53,7 +53,7 @@ export function FeedHeader(props: FeedHeaderProps) {
         ) : (
           <SubmissionActions closesAt={challenge.closesAt} submission={viewer.submission} />
         )}
-      </HomeHeader>
+      </ChallengeHeader>
       {lastResults && lastResults.podium.length > 0 && <LastWeekCard results={lastResults} />}
       {nextChallenge && <NextThemeCard challenge={nextChallenge} />}
       {!isFeedEmpty && challenge.submissionCount > 0 && (

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, sizes, spacing } from '@/shared/design/tokens';
 
 export function HeaderSkeleton() {
   return (
     <View aria-hidden style={styles.header}>
-      <Skeleton on="surface" width={70} height={12} />
-      <Skeleton on="surface" width="62%" height={28} />
-      <Skeleton on="surface" width="84%" height={14} />
-      <Skeleton on="surface" height={sizes.control} />
+      <SkeletonBlock on="surface" width={70} height={12} />
+      <SkeletonBlock on="surface" width="62%" height={28} />
+      <SkeletonBlock on="surface" width="84%" height={14} />
+      <SkeletonBlock on="surface" height={sizes.control} />
     </View>
   );
 }
@@ -20,7 +20,7 @@ export function FeedSkeleton() {
   return (
     <SkeletonGroup label={t('common.loading')}>
       <RowSkeleton />
-      <Skeleton height={width} borderRadius={0} />
+      <SkeletonBlock height={width} borderRadius={0} />
       <RowSkeleton />
     </SkeletonGroup>
   );
@@ -29,8 +29,8 @@ export function FeedSkeleton() {
 function RowSkeleton() {
   return (
     <View style={styles.row}>
-      <Skeleton width={34} height={34} borderRadius={radius.full} />
-      <Skeleton width={130} height={14} />
+      <SkeletonBlock width={34} height={34} borderRadius={radius.full} />
+      <SkeletonBlock width={130} height={14} />
     </View>
   );
 }

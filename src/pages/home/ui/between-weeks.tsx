@@ -4,7 +4,7 @@ import type { Schemas } from '@/shared/api/schemas';
 import { MascotMessage } from '@/shared/components/mascot-message';
 import { useTabBarInset } from '@/shared/components/pill-tab-bar';
 import { useRefreshControl } from '@/shared/components/use-refresh-control';
-import { HomeHeader } from '../components/home-header';
+import { ChallengeHeader } from '../components/challenge-header';
 import { useOpeningText } from '../hooks/use-opening-text';
 import { WeekResults } from './week-results';
 
@@ -20,7 +20,7 @@ export function BetweenWeeks({ current }: { current: Schemas['CurrentChallenge']
       refreshControl={refreshControl}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}
     >
-      <HomeHeader totalPoints={current.viewer.totalPoints} savedAt={query.dataUpdatedAt} />
+      <ChallengeHeader totalPoints={current.viewer.totalPoints} savedAt={query.dataUpdatedAt} />
       <MascotMessage mood="sleeping" {...openingText} />
     </ScrollView>
   );

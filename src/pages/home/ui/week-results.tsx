@@ -14,7 +14,7 @@ import { QueryFallback } from '@/shared/components/query-fallback';
 import { useRefreshControl } from '@/shared/components/use-refresh-control';
 import { spacing } from '@/shared/design/tokens';
 import { Podium, StandingRow, StandingRowsSkeleton } from '@/widgets/standings';
-import { HomeHeader, WeekTitle } from '../components/home-header';
+import { ChallengeHeader, WeekTitle } from '../components/challenge-header';
 import { NextOpeningCard } from '../components/next-opening-card';
 
 type WeekResultsProps = {
@@ -33,7 +33,10 @@ export function WeekResults({ current, results: { challenge, podium } }: WeekRes
 
   const header = (
     <View style={styles.header}>
-      <HomeHeader totalPoints={current.viewer.totalPoints} savedAt={currentQuery.dataUpdatedAt}>
+      <ChallengeHeader
+        totalPoints={current.viewer.totalPoints}
+        savedAt={currentQuery.dataUpdatedAt}
+      >
         <WeekTitle
           overline={t('home.results.week', { weekNumber: challenge.weekNumber })}
           title={challenge.title}
@@ -47,7 +50,7 @@ export function WeekResults({ current, results: { challenge, podium } }: WeekRes
             <Podium rows={podium} />
           </View>
         )}
-      </HomeHeader>
+      </ChallengeHeader>
       <NextOpeningCard challenge={current.nextChallenge} />
     </View>
   );

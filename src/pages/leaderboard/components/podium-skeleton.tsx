@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Skeleton } from '@/shared/components/skeleton';
+import { SkeletonBlock } from '@/shared/components/skeleton';
 import { radius, spacing } from '@/shared/design/tokens';
 
 const PODIUM_COLUMN_WEIGHTS = [3, 4, 3];
@@ -9,9 +9,14 @@ export function PodiumSkeleton() {
     <View style={styles.podium}>
       {PODIUM_COLUMN_WEIGHTS.map((flex, index) => (
         <View key={index} style={[styles.column, { flex }]}>
-          <Skeleton on="surface" width="96%" borderRadius={radius.full} style={styles.circle} />
-          <Skeleton on="surface" width={72} height={12} />
-          <Skeleton on="surface" width={48} height={10} />
+          <SkeletonBlock
+            on="surface"
+            width="96%"
+            borderRadius={radius.full}
+            style={styles.circle}
+          />
+          <SkeletonBlock on="surface" width={72} height={12} />
+          <SkeletonBlock on="surface" width={48} height={10} />
         </View>
       ))}
     </View>

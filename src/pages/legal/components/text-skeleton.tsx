@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { spacing } from '@/shared/design/tokens';
 
 export function TextSkeleton({ sectionCount }: { sectionCount: number }) {
@@ -9,10 +9,10 @@ export function TextSkeleton({ sectionCount }: { sectionCount: number }) {
     <SkeletonGroup label={t('common.loading')} style={styles.sections}>
       {Array.from({ length: sectionCount }, (_, index) => (
         <View key={index} style={styles.section}>
-          <Skeleton width="40%" height={20} />
-          <Skeleton height={14} />
-          <Skeleton height={14} />
-          <Skeleton width="70%" height={14} />
+          <SkeletonBlock width="40%" height={20} />
+          <SkeletonBlock height={14} />
+          <SkeletonBlock height={14} />
+          <SkeletonBlock width="70%" height={14} />
         </View>
       ))}
     </SkeletonGroup>

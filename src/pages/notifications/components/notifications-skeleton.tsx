@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, spacing } from '@/shared/design/tokens';
 import { ICON_SIZE, THUMBNAIL_SIZE } from './notification-row';
 
@@ -10,15 +10,15 @@ export function NotificationsSkeleton() {
   const { t } = useTranslation();
   return (
     <SkeletonGroup label={t('common.loading')} style={styles.group}>
-      <Skeleton width={64} height={14} />
+      <SkeletonBlock width={64} height={14} />
       {LINE_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>
-          <Skeleton width={ICON_SIZE} height={ICON_SIZE} borderRadius={radius.full} />
+          <SkeletonBlock width={ICON_SIZE} height={ICON_SIZE} borderRadius={radius.full} />
           <View style={styles.texts}>
-            <Skeleton width={width} height={14} />
-            <Skeleton width={72} height={10} />
+            <SkeletonBlock width={width} height={14} />
+            <SkeletonBlock width={72} height={10} />
           </View>
-          <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius={radius.sm} />
+          <SkeletonBlock width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius={radius.sm} />
         </View>
       ))}
     </SkeletonGroup>

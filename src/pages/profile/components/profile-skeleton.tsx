@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, spacing } from '@/shared/design/tokens';
 
 export function IdentitySkeleton() {
   return (
     <>
-      <Skeleton on="surface" width={68} height={68} borderRadius={radius.full} />
+      <SkeletonBlock on="surface" width={68} height={68} borderRadius={radius.full} />
       <View style={styles.names}>
-        <Skeleton on="surface" width="65%" height={20} />
-        <Skeleton on="surface" width="85%" height={12} />
+        <SkeletonBlock on="surface" width="65%" height={20} />
+        <SkeletonBlock on="surface" width="85%" height={12} />
       </View>
     </>
   );
@@ -21,8 +21,8 @@ export function BadgesSkeleton() {
     <SkeletonGroup label={t('common.loading')} style={styles.badges}>
       {Array.from({ length: 9 }, (_, index) => (
         <View key={index} style={styles.badge}>
-          <Skeleton width={58} height={58} borderRadius={radius.full} />
-          <Skeleton width={76} height={12} />
+          <SkeletonBlock width={58} height={58} borderRadius={radius.full} />
+          <SkeletonBlock width={76} height={12} />
         </View>
       ))}
     </SkeletonGroup>
@@ -34,7 +34,7 @@ export function HistorySkeleton() {
   return (
     <SkeletonGroup label={t('common.loading')} style={styles.tiles}>
       {Array.from({ length: 3 }, (_, index) => (
-        <Skeleton key={index} height={140} style={styles.tile} />
+        <SkeletonBlock key={index} height={140} style={styles.tile} />
       ))}
     </SkeletonGroup>
   );

@@ -8,7 +8,7 @@ import {
 import { AppText } from '@/shared/components/app-text';
 import { ListGroup } from '@/shared/components/list-group';
 import { SwitchRow } from '@/shared/components/list-row';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { getErrorMessage } from '@/shared/i18n/error-message';
@@ -88,8 +88,8 @@ function PreferenceRows() {
     <SkeletonGroup label={t('common.loading')}>
       {PREFERENCES.map(({ name }) => (
         <View key={name} style={styles.skeletonRow}>
-          <Skeleton width="45%" height={16} on="surface" />
-          <Skeleton width={46} height={28} on="surface" />
+          <SkeletonBlock width="45%" height={16} on="surface" />
+          <SkeletonBlock width={46} height={28} on="surface" />
         </View>
       ))}
     </SkeletonGroup>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, sizes, spacing } from '@/shared/design/tokens';
 import { PANEL_OVERLAP, usePhotoHeight } from '../hooks/use-photo-height';
 
@@ -9,14 +9,14 @@ export function DetailSkeleton() {
   const photoHeight = usePhotoHeight();
   return (
     <SkeletonGroup label={t('common.loading')}>
-      <Skeleton height={photoHeight - PANEL_OVERLAP} borderRadius={0} on="surface" />
+      <SkeletonBlock height={photoHeight - PANEL_OVERLAP} borderRadius={0} on="surface" />
       <View style={styles.panel}>
         <AvatarRowSkeleton avatarSize={sizes.touchTarget} />
         <View style={styles.row}>
-          <Skeleton height={sizes.control} style={styles.column} />
-          <Skeleton height={sizes.control} style={styles.column} />
+          <SkeletonBlock height={sizes.control} style={styles.column} />
+          <SkeletonBlock height={sizes.control} style={styles.column} />
         </View>
-        <Skeleton width={110} height={18} />
+        <SkeletonBlock width={110} height={18} />
         <AvatarRowSkeleton />
         <AvatarRowSkeleton />
       </View>
@@ -27,10 +27,10 @@ export function DetailSkeleton() {
 export function AvatarRowSkeleton({ avatarSize = 32 }: { avatarSize?: number }) {
   return (
     <View style={styles.row}>
-      <Skeleton width={avatarSize} height={avatarSize} borderRadius={radius.full} />
+      <SkeletonBlock width={avatarSize} height={avatarSize} borderRadius={radius.full} />
       <View style={styles.column}>
-        <Skeleton width="35%" height={14} />
-        <Skeleton width="75%" height={14} />
+        <SkeletonBlock width="35%" height={14} />
+        <SkeletonBlock width="75%" height={14} />
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, spacing } from '@/shared/design/tokens';
 
 const HANDLE_WIDTHS = [130, 100, 150, 110];
@@ -11,9 +11,9 @@ export function StandingRowsSkeleton() {
     <SkeletonGroup label={t('common.loading')}>
       {HANDLE_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>
-          <Skeleton width={24} height={14} />
-          <Skeleton width={48} height={48} borderRadius={radius.sm} />
-          <Skeleton width={width} height={14} />
+          <SkeletonBlock width={24} height={14} />
+          <SkeletonBlock width={48} height={48} borderRadius={radius.sm} />
+          <SkeletonBlock width={width} height={14} />
         </View>
       ))}
     </SkeletonGroup>

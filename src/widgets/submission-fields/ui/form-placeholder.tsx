@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenHeader } from '@/shared/components/screen-header';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, spacing } from '@/shared/design/tokens';
 import { goBack } from '@/shared/lib/navigation';
 
@@ -24,8 +24,8 @@ export function FormSkeleton() {
     <SkeletonGroup label={t('common.loading')} style={styles.skeleton}>
       {FIELD_HEIGHTS.map((height, index) => (
         <View key={index} style={styles.field}>
-          <Skeleton width={96} height={16} />
-          <Skeleton height={height} borderRadius={radius.md} />
+          <SkeletonBlock width={96} height={16} />
+          <SkeletonBlock height={height} borderRadius={radius.md} />
         </View>
       ))}
     </SkeletonGroup>

@@ -9,10 +9,14 @@ import { SpringPressable } from '@/shared/components/spring-pressable';
 import { TintedHeader } from '@/shared/components/tinted-header';
 import { sizes, spacing } from '@/shared/design/tokens';
 
-type HomeHeaderProps = { totalPoints: number | undefined; savedAt: number; children?: ReactNode };
+type ChallengeHeaderProps = {
+  totalPoints: number | undefined;
+  savedAt: number;
+  children?: ReactNode;
+};
 
 /** The tinted header that every state of Home shares. */
-export function HomeHeader({ totalPoints, savedAt, children }: HomeHeaderProps) {
+export function ChallengeHeader({ totalPoints, savedAt, children }: ChallengeHeaderProps) {
   const { t } = useTranslation();
   return (
     <TintedHeader>

@@ -5,7 +5,7 @@ import { StatusBarBackdrop } from '@/shared/components/status-bar-backdrop';
 import { BetweenWeeks } from './between-weeks';
 import { ChallengeFeed } from './challenge-feed';
 
-export function HomeScreen() {
+export function ChallengeHomeScreen() {
   const { data } = useCurrentChallenge();
   useDraftCleanup();
 
