@@ -10,7 +10,7 @@ import type { Services } from './services.js';
 
 export function createApp(services: Services) {
   const app = express();
-  app.disable('etag');
+  app.disable('etag').disable('x-powered-by');
   app.set('trust proxy', services.config.TRUSTED_PROXIES);
   // The rest of helmet's headers concern documents, so API responses go without them.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../infrastructure/clock.js';
 import { runTransaction, type Tables } from '../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../infrastructure/database/prepared-query.js';
 import type { JobQueue } from '../infrastructure/database/tables/infrastructure.js';
 import type { Services } from '../services.js';
 import { jobHandlers } from './handlers.js';
@@ -55,12 +56,16 @@ function callHandler<Kind extends JobKind>(
   return jobHandlers[kind](services, payload);
 }
 
+const deleteJob = prepareQuery((database, bind: Bind<{ id: number }>) =>
+  database.deleteFrom('outbox_jobs').where('id', '=', bind('id')),
+);
+
 async function runJob(services: Services, { id, kind, payload, attemptCount }: Job) {
   const { database, clock, logger } = services;
   try {
     if (!isJobKind(kind)) throw new Error(`No handler for job kind ${kind}`);
     await callHandler(services, kind, JOB_KINDS[kind].payloadSchema.parse(JSON.parse(payload)));
-    await database.deleteFrom('outbox_jobs').where('id', '=', id).execute();
+    await deleteJob(database, { id });
   } catch (error) {
     const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** attemptCount, MAX_BACKOFF_MS);
     const delayMs = error instanceof RetryJobError ? error.delayMs : backoffMs;

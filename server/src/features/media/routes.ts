@@ -52,7 +52,6 @@ export const mediaRoutes = [
         'Content-Type': getContentType(size),
         // Private, because a shared cache would keep serving a photo after it is hidden.
         'Cache-Control': 'private, max-age=604800, immutable',
-        'Cross-Origin-Resource-Policy': 'cross-origin',
       });
       response.send(file);
     },

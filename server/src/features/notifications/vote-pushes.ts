@@ -30,8 +30,20 @@ async function findUnpushedGroup(database: Database, id: string) {
   return (await selectUnpushedGroup(database, { id })).rows[0];
 }
 
+const clearUnpushedCount = prepareQuery(
+  (database, bind: Bind<{ id: string; pushedVoteCount: number }>) =>
+    database
+      .updateTable('notifications')
+      .set({ unpushedVoteCount: 0 })
+      .where('id', '=', bind('id'))
+      .where('voteCount', '=', bind('pushedVoteCount')),
+);
+
 /** Votes that arrived during the send enqueued no job of their own, so this enqueues theirs. */
 async function markVotesPushed({ database, clock }: Services, id: string, pushedVoteCount: number) {
+  const { numAffectedRows } = await clearUnpushedCount(database, { id, pushedVoteCount });
+  if (numAffectedRows) return;
+
   await runTransaction(database, async (transaction) => {
     await transaction
       .updateTable('notifications')
