@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { countCodePoints } from '@/shared/lib/text';
 
 test('an emoji outside the Basic Multilingual Plane counts once', () => {
