@@ -18,6 +18,8 @@ module.exports = {
     defineProject('ios', ['<rootDir>/test/**/*.test.ts?(x)', '!**/test/android/**']),
     defineProject('android', ['<rootDir>/test/android/**/*.test.ts?(x)']),
   ],
+  // Screen tests spend a quarter of their time waiting on timers, so every core gets a worker.
+  maxWorkers: '100%',
   // The first test of a file also compiles the app when Jest's cache is cold.
   testTimeout: 90_000,
 };

@@ -256,9 +256,11 @@ describe('draft', () => {
   test('a failed save is reported', async () => {
     await screen.findByLabelText('Ingredients');
     const setItem = jest.mocked(AsyncStorage.setItem);
-    setItem.mockRejectedValueOnce(new Error('The disk is full'));
 
-    await fillField('Ingredients', INGREDIENTS);
+    await setItem.withImplementation(
+      () => Promise.reject(new Error('The disk is full')),
+      () => fillField('Ingredients', INGREDIENTS),
+    );
 
     expect(await screen.findByText(/^We couldn’t save your draft/)).toBeOnTheScreen();
   });
