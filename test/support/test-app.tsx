@@ -16,9 +16,15 @@ export const user = userEvent.setup();
 
 const defaultTimeout = httpClient.defaults.timeout;
 
-// React Query's five-minute garbage collection timers must not keep a Jest worker alive.
+// React Query's timers outlive the app. They must not keep a Jest worker alive, and a throttled
+// cache write must not land in the next test's storage.
+const queryTimers = new Set<NodeJS.Timeout>();
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setTimeout(callback, delay) {
+    const timer = setTimeout(callback, delay).unref();
+    queryTimers.add(timer);
+    return timer;
+  },
   clearTimeout: (timer) => clearTimeout(timer),
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
@@ -33,6 +39,8 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
+  queryTimers.forEach((timer) => clearTimeout(timer));
+  queryTimers.clear();
   api.reset();
   services = createFakeServices(api.baseUrl);
   httpClient.defaults.timeout = defaultTimeout;
