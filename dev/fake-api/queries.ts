@@ -14,7 +14,7 @@ export function getOpenChallenge(state: FakeState): Schemas['Challenge'] | null 
   return { ...challenge, submissionCount: submissions.length };
 }
 
-export function getUser(state: FakeState, handle: string): FakeUser {
+export function getUserByHandle(state: FakeState, handle: string): FakeUser {
   const user = state.users.find((candidate) => candidate.handle === handle);
   if (!user) throw new Error(`No user in state.users has handle "${handle}"`);
   return user;

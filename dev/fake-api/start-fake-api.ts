@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp, type RecordedRequest } from './create-app';
 import { matchesRoute, NO_FAULTS, type FaultMode, type RouteFault } from './faults';
 import { createInitialState } from './fixtures/initial-state';
-import { findOpenSubmission, getUser } from './queries';
+import { findOpenSubmission, getUserByHandle } from './queries';
 import { createSession, type EmailCodeListener } from './routes/auth';
 
 type FakeApiOptions = { port: number; host?: string; onEmailCode?: EmailCodeListener };
@@ -43,12 +43,12 @@ export async function startFakeApi({ port, host = '127.0.0.1', onEmailCode }: Fa
     failRoute,
     failRouteOnce: (route: string, mode: FaultMode) => failRoute(route, mode, { count: 1 }),
     getRequests: (route: string) => requests.filter((request) => matchesRoute(route, request)),
-    getUser: (handle: string) => getUser(state, handle),
-    createSession: (handle: string) => createSession(state, getUser(state, handle)),
+    getUserByHandle: (handle: string) => getUserByHandle(state, handle),
+    createSession: (handle: string) => createSession(state, getUserByHandle(state, handle)),
 
     /** Returns the user's submission to the current challenge. */
     getSubmission(handle: string) {
-      const submission = findOpenSubmission(state, getUser(state, handle).id);
+      const submission = findOpenSubmission(state, getUserByHandle(state, handle).id);
       if (!submission)
         throw new Error(`User "${handle}" has no submission to the current challenge`);
       return submission;

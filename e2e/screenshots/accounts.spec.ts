@@ -44,7 +44,7 @@ test('password reset', async ({ page, capture }) => {
 
 test('profile setup', async ({ page, api, capture }) => {
   const session = api.createSession('jonas');
-  api.getUser('jonas').handle = null;
+  api.getUserByHandle('jonas').handle = null;
   await openAppWithSession(page, { ...session, user: { ...session.user, handle: null } });
   await getField(page, 'Handle').waitFor();
   await capture('profile-setup-empty');
@@ -60,7 +60,7 @@ test('profile setup', async ({ page, api, capture }) => {
 });
 
 test('verification sheet', async ({ page, api, openAppAs, capture }) => {
-  api.getUser('jonas').isEmailVerified = false;
+  api.getUserByHandle('jonas').isEmailVerified = false;
   await openAppAs('jonas', `/submissions/${api.getSubmission('dough_ray').id}`);
   await getButton(page, 'Vote').click();
   await getButton(page, 'Vote for @dough_ray').click();

@@ -18,7 +18,7 @@ function addAdjacentWeeks({ state }) {
 }
 
 function awardBadge(api) {
-  api.getUser('ana_bakes').newBadges = [buildNewBadge({ code: 'pizzaEnthusiast' })];
+  api.getUserByHandle('ana_bakes').newBadges = [buildNewBadge({ code: 'pizzaEnthusiast' })];
 }
 
 const screens = [
@@ -36,7 +36,7 @@ const screens = [
 
 async function openScreen({ api, page, openAppAs }, { url, setUpState }) {
   setUpState?.(api);
-  api.getUser('dough_ray').handle = LONG_HANDLE;
+  api.getUserByHandle('dough_ray').handle = LONG_HANDLE;
   await openAppAs('ana_bakes', url);
   await page.getByText(/^@/).filter({ visible: true }).first().waitFor();
   await page.waitForLoadState('networkidle');

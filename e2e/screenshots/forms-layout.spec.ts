@@ -35,7 +35,7 @@ for (const { suffix, texts, options, insets } of VARIANTS) {
     variantTest.beforeEach(async ({ page, api }) => {
       const devtools = await page.context().newCDPSession(page);
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      api.getUser('ana_bakes').handle = HANDLE;
+      api.getUserByHandle('ana_bakes').handle = HANDLE;
     });
 
     variantTest('sign-up', async ({ page, captureVariant }) => {
@@ -99,7 +99,7 @@ for (const { suffix, texts, options, insets } of VARIANTS) {
     });
 
     variantTest('safety', async ({ page, api, openAppAs, captureVariant }) => {
-      await openAppAs('jonas', `/users/${api.getUser(HANDLE).id}`);
+      await openAppAs('jonas', `/users/${api.getUserByHandle(HANDLE).id}`);
       await getButton(page, common.moreOptions).click();
       await getButton(page, safety.report.title.user).click();
       await page.getByRole('radio', { name: safety.report.reasons.other }).click();

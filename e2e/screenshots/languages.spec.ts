@@ -18,8 +18,8 @@ test.describe('German on a small phone', () => {
   test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
 
   test.beforeEach(async ({ page, api }) => {
-    api.getUser('ana_bakes').handle = VIEWER_HANDLE;
-    api.getUser('dough_ray').handle = AUTHOR_HANDLE;
+    api.getUserByHandle('ana_bakes').handle = VIEWER_HANDLE;
+    api.getUserByHandle('dough_ray').handle = AUTHOR_HANDLE;
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20, bottom: 0 } });
   });
@@ -83,7 +83,7 @@ test.describe('German on a small phone', () => {
   });
 
   test('badge celebration', async ({ page, api, openAppAs, capture }) => {
-    api.getUser(VIEWER_HANDLE).newBadges = [buildNewBadge({ code: 'weeklyWinner' })];
+    api.getUserByHandle(VIEWER_HANDLE).newBadges = [buildNewBadge({ code: 'weeklyWinner' })];
     await openAppAs(VIEWER_HANDLE);
     await page.getByText(de.badges.weeklyWinner.praise).waitFor();
     await capture('de-badge-celebration');

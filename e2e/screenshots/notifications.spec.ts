@@ -4,7 +4,7 @@ import { getButton, seedLocalStorage } from '../support/preview';
 import { test } from '../support/screenshots';
 
 test('notifications', async ({ page, api, openAppAs, capture }) => {
-  const { notifications } = api.getUser('ana_bakes');
+  const { notifications } = api.getUserByHandle('ana_bakes');
   const [vote, comment, , result] = notifications;
   const older = { read: true, createdAt: getRelativeTime(-24 * 9) };
   notifications.push(

@@ -27,8 +27,10 @@ test('report and block', async ({ page, api, openAppAs, capture }) => {
 });
 
 test('blocked bakers', async ({ page, api, openAppAs, capture }) => {
-  const blockerId = api.getUser('ana_bakes').id;
-  const blockedUsers = ['tomas', 'crustpunk', 'marta_b'].map((handle) => api.getUser(handle));
+  const blockerId = api.getUserByHandle('ana_bakes').id;
+  const blockedUsers = ['tomas', 'crustpunk', 'marta_b'].map((handle) =>
+    api.getUserByHandle(handle),
+  );
   blockedUsers[2].handle = 'margherita_massima20';
   api.state.blocks = blockedUsers.map(({ id }) => ({ blockerId, blockedId: id }));
   await openAppAs('ana_bakes', '/settings/blocked');

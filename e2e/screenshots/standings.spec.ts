@@ -86,7 +86,9 @@ test('profile', async ({ page, openAppAs, capture }) => {
 });
 
 test('profile with a hidden entry', async ({ api, page, openAppAs, capture }) => {
-  api.getUser('ana_bakes').history.unshift(buildHistoryItem({ isHidden: true, photo: null }));
+  api
+    .getUserByHandle('ana_bakes')
+    .history.unshift(buildHistoryItem({ isHidden: true, photo: null }));
   await openAppAs('ana_bakes', '/profile');
   await getButton(page, 'Week 32, hidden').waitFor();
   await capture('profile-hidden-entry');
@@ -108,7 +110,7 @@ test('unavailable profile', async ({ page, openAppAs, capture }) => {
 
 test('badge celebration', async ({ api, page, openAppAs, capture }) => {
   const submissionId = api.getSubmission('dough_ray').id;
-  api.getUser('dough_ray').newBadges = [
+  api.getUserByHandle('dough_ray').newBadges = [
     buildNewBadge({ submissionId }),
     buildNewBadge({ code: 'weeklyWinner', points: 100, submissionId }),
   ];

@@ -1,1 +1,1 @@
-export { RootLayout as default } from '@/root/root-layout';
+export { AppShell as default } from '@/root/app-shell';

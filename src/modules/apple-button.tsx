@@ -6,7 +6,7 @@ import {
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SignInButtonProps } from '@/shared/components/brand-button';
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { brandColors, radius, sizes, spacing } from '@/shared/design/tokens';
 
 // iOS derives the title's font size from the height, and a larger title would not fit the width.
@@ -14,7 +14,7 @@ const MAX_HEIGHT_SCALE = 1.25;
 
 /** The system's own button, which has no disabled or loading state. */
 export function AppleButton({ label, isLoading, isDisabled, onPress }: SignInButtonProps) {
-  const { scheme } = useTheme();
+  const { scheme } = useActiveTheme();
   const { fontScale } = useWindowDimensions();
   const height = sizes.control * Math.min(Math.max(fontScale, 1), MAX_HEIGHT_SCALE);
 

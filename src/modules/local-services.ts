@@ -8,11 +8,11 @@ import { camera } from './photos/camera';
 import { createPhotoConverter } from './photos/photo-converter';
 import { getFileSize, photoFiles } from './photos/photo-files';
 import { photoLibrary } from './photos/photo-library';
-import { secureStorage } from './secure-storage';
+import { keychainStorage } from './keychain-storage';
 
 /** The services that need no provider account, and no native module that Expo Go lacks. */
 export const localServices = {
-  secureStorage,
+  secureStorage: keychainStorage,
   network,
   camera,
   photoLibrary,

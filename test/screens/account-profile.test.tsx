@@ -106,7 +106,7 @@ describe('Profile Setup', () => {
     await pressWhenEnabled('Continue');
     await findHomeTab();
     expect(api.getRequests('POST /media')).toHaveLength(1);
-    expect(api.getUser('sam').avatarKey).toEqual(expect.any(String));
+    expect(api.getUserByHandle('sam').avatarKey).toEqual(expect.any(String));
   });
 
   test('a photo that cannot be converted is reported, and the handle stays', async () => {
@@ -154,20 +154,20 @@ describe('Edit profile', () => {
   });
 
   test('the photo can be removed', async () => {
-    api.getUser('ana_bakes').avatarKey = 'margherita-1';
+    api.getUserByHandle('ana_bakes').avatarKey = 'margherita-1';
     await launchAppAs('ana_bakes', '/settings/profile');
     await pressWhenEnabled('Change photo');
     await pressWhenEnabled('Remove photo');
     await pressWhenEnabled('Save');
     await screen.findByText('Profile saved');
-    expect(api.getUser('ana_bakes').avatarKey).toBeNull();
+    expect(api.getUserByHandle('ana_bakes').avatarKey).toBeNull();
   });
 });
 
 describe('verification sheet', () => {
   const getCodeRequests = () => api.getRequests('POST /auth/verification-codes');
   const getSubmissionPath = () => `/submissions/${api.getSubmission('dough_ray').id}`;
-  const getMailedCode = () => api.getUser('jonas').emailCode ?? '';
+  const getMailedCode = () => api.getUserByHandle('jonas').emailCode ?? '';
 
   beforeEach(() => limitFeedTo('dough_ray'));
 
@@ -179,7 +179,11 @@ describe('verification sheet', () => {
 
   async function openSheet(accountAgeMinutes: number) {
     const createdAt = new Date(Date.now() - accountAgeMinutes * 60_000).toISOString();
-    Object.assign(api.getUser('jonas'), { isEmailVerified: false, emailCode: '123456', createdAt });
+    Object.assign(api.getUserByHandle('jonas'), {
+      isEmailVerified: false,
+      emailCode: '123456',
+      createdAt,
+    });
     await launchAppAs('jonas', getSubmissionPath());
     await requestVote();
   }

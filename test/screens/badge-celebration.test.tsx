@@ -15,7 +15,7 @@ jest.mock('expo-haptics', () => ({
 const ACKNOWLEDGE_ROUTE = 'POST /me/badge-acknowledgements';
 
 const findHeading = (name) => screen.findByRole('heading', { name });
-const getNewBadges = () => api.getUser('dough_ray').newBadges;
+const getNewBadges = () => api.getUserByHandle('dough_ray').newBadges;
 
 function awardBadge(overrides = {}) {
   const badge = buildNewBadge(overrides);
@@ -101,7 +101,7 @@ test('ignores a badge in the stored cache', async () => {
   api.failRoute(ACKNOWLEDGE_ROUTE, 'serverError');
   await launchAppAs('dough_ray', '/leaderboard');
   await waitUntilStored('dough_ray', id);
-  api.getUser('dough_ray').newBadges = [];
+  api.getUserByHandle('dough_ray').newBadges = [];
   await restartApp('/profile');
 
   expect(await findHeading('@dough_ray')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ test('waits until another sheet closes', async () => {
 
 test('waits until the submit screen closes', async () => {
   const badge = buildNewBadge({ code: 'tasteTester', points: 0 });
-  api.getUser('jonas').newBadges = [badge];
+  api.getUserByHandle('jonas').newBadges = [badge];
   await launchAppAs('jonas', '/submit');
   await waitUntilStored('jonas', badge.id);
   expect(screen.queryByText('New badge')).toBeNull();

@@ -82,7 +82,9 @@ describe('the list', () => {
     await user.press(screen.getByRole('link', { name: /@tomas/ }));
 
     await waitFor(() =>
-      expect(api.requests.map(({ path }) => path)).toContain(`/users/${api.getUser('tomas').id}`),
+      expect(api.requests.map(({ path }) => path)).toContain(
+        `/users/${api.getUserByHandle('tomas').id}`,
+      ),
     );
   });
 

@@ -11,7 +11,7 @@ import { api, launchAppAs, pressButton, restartApp, services } from '../support/
 const OFFLINE_BANNER = /^Offline · showing what was saved/;
 const VOTE_BUTTON = { name: 'Vote for @dough_ray, 31 votes' };
 
-const getCacheKey = () => `cache:${api.getUser('ana_bakes').id}`;
+const getCacheKey = () => `cache:${api.getUserByHandle('ana_bakes').id}`;
 
 async function launchAndFillCache() {
   await launchAppAs('ana_bakes');

@@ -60,7 +60,7 @@ describe('header', () => {
   });
 
   test('mentions a waiting draft', async () => {
-    await saveDraft(api.getUser('ana_bakes').id, { ...EMPTY_DRAFT, ingredients: 'Flour' });
+    await saveDraft(api.getUserByHandle('ana_bakes').id, { ...EMPTY_DRAFT, ingredients: 'Flour' });
     await launchAppAs('ana_bakes');
 
     expect(await screen.findByText('Your draft is saved and waiting for you.')).toBeOnTheScreen();

@@ -19,12 +19,12 @@ beforeAll(emulateReleaseBuild);
 beforeEach(clearFeed);
 
 function getNotification(type) {
-  return api.getUser('ana_bakes').notifications.find((item) => item.type === type);
+  return api.getUserByHandle('ana_bakes').notifications.find((item) => item.type === type);
 }
 
 function addVoteNotification() {
   const notification = { ...getNotification('vote'), id: 'new-vote', voteCount: 7 };
-  api.getUser('ana_bakes').notifications.unshift(notification);
+  api.getUserByHandle('ana_bakes').notifications.unshift(notification);
 }
 
 async function openNotifications() {

@@ -49,7 +49,7 @@ describe('own profile', () => {
   });
 
   test('the tile of a hidden submission opens the notice with the contact address', async () => {
-    api.getUser('jonas').history = [buildHistoryItem({ isHidden: true, photo: null })];
+    api.getUserByHandle('jonas').history = [buildHistoryItem({ isHidden: true, photo: null })];
     await launchAppAs('jonas', '/profile');
     await pressButton('Week 32, hidden');
 

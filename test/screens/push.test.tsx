@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { endSession, startSession } from '@/shared/session/session-store';
-import { setLanguagePreference } from '@/shared/i18n/language-store';
+import { selectLanguage } from '@/shared/i18n/language-store';
 import { buildNewBadge } from '../../dev/fake-api/fixtures/builders';
 import { clearFeed, limitFeedTo, pressWhenEnabled } from '../support/account-steps';
 import { emulateReleaseBuild } from '../support/deep-links';
@@ -26,7 +26,7 @@ beforeAll(emulateReleaseBuild);
 beforeEach(() => limitFeedTo('dough_ray', 'giulia_forno'));
 
 function buildPushData(type) {
-  const { id: userId, notifications } = api.getUser('ana_bakes');
+  const { id: userId, notifications } = api.getUserByHandle('ana_bakes');
   const { id: notificationId, targetId } = notifications.find((item) => item.type === type);
   return { notificationId, userId, type, targetId };
 }
@@ -41,7 +41,7 @@ async function launchHome(handle = 'ana_bakes') {
 }
 
 function waitForToken(handle) {
-  return waitFor(() => expect(api.getUser(handle).pushToken).toEqual(PUSH_TOKEN));
+  return waitFor(() => expect(api.getUserByHandle(handle).pushToken).toEqual(PUSH_TOKEN));
 }
 
 describe('registration', () => {
@@ -71,10 +71,10 @@ describe('registration', () => {
   test('registers again when the language changes', async () => {
     await launchHome();
     const register = jest.spyOn(services.push, 'register');
-    await act(async () => setLanguagePreference('de'));
+    await act(async () => selectLanguage('de'));
 
     expect(register).toHaveBeenCalledTimes(1);
-    await act(async () => setLanguagePreference('device'));
+    await act(async () => selectLanguage('device'));
   });
 
   test('unregisters when a 401 ends the session', async () => {
@@ -105,18 +105,18 @@ describe('registration', () => {
     await act(async () => startSession(api.createSession('jonas')));
 
     await waitForToken('jonas');
-    expect(api.getUser('ana_bakes').pushToken).toBeNull();
+    expect(api.getUserByHandle('ana_bakes').pushToken).toBeNull();
   });
 });
 
 describe('delivery', () => {
   test('acceptance check 10: a vote push adds a row that opens the entry', async () => {
     const pushData = buildPushData('vote');
-    const [voteNotification] = api.getUser('ana_bakes').notifications.splice(0);
+    const [voteNotification] = api.getUserByHandle('ana_bakes').notifications.splice(0);
     await launchAppAs('ana_bakes', '/notifications');
     await screen.findByText('Nothing yet.');
 
-    api.getUser('ana_bakes').notifications.push(voteNotification);
+    api.getUserByHandle('ana_bakes').notifications.push(voteNotification);
     act(() => services.controls.receivePush(pushData));
     await pressButton(/^Your pizza got 3 new votes/);
 
@@ -137,7 +137,7 @@ describe('delivery', () => {
     await launchHome();
     await tapPush('vote');
 
-    await waitFor(() => expect(api.getUser('ana_bakes').notifications[0].read).toBe(true));
+    await waitFor(() => expect(api.getUserByHandle('ana_bakes').notifications[0].read).toBe(true));
   });
 
   test('the same tap delivered twice navigates once', async () => {
@@ -221,7 +221,9 @@ describe('permission prompt', () => {
 
   test('waits for a badge celebration to close', async () => {
     await launchHome();
-    api.getUser('ana_bakes').newBadges = [buildNewBadge({ code: 'tasteTester', points: 0 })];
+    api.getUserByHandle('ana_bakes').newBadges = [
+      buildNewBadge({ code: 'tasteTester', points: 0 }),
+    ];
     await pressButton(/^Vote for @dough_ray,/);
     await pressButton('Vote for @dough_ray');
     await screen.findByText('Taste Tester');
@@ -246,7 +248,9 @@ describe('settings', () => {
     await screen.findByRole('switch', { name: 'Votes', checked: false });
     resumeRequest();
 
-    await waitFor(() => expect(api.getUser('ana_bakes').notificationPrefs.votes).toBe(false));
+    await waitFor(() =>
+      expect(api.getUserByHandle('ana_bakes').notificationPrefs.votes).toBe(false),
+    );
   });
 
   test.each(['offline', 'timeout', 'serverError'] as const)(

@@ -172,7 +172,7 @@ describe('block', () => {
   test('empties the baker’s submission below their profile', async () => {
     await launchAppAs('ana_bakes', `/submissions/${api.getSubmission('dough_ray').id}`);
     await screen.findByText('Show details');
-    act(() => router.navigate(`/users/${api.getUser('dough_ray').id}`));
+    act(() => router.navigate(`/users/${api.getUserByHandle('dough_ray').id}`));
     await screen.findByText(/^Baking since/);
     await pressButton('More options');
     await blockWithoutRefetch('dough_ray');
@@ -220,8 +220,8 @@ describe('block', () => {
 
 describe('blocked bakers', () => {
   beforeEach(async () => {
-    const blockerId = api.getUser('ana_bakes').id;
-    api.state.blocks = [{ blockerId, blockedId: api.getUser('tomas').id }];
+    const blockerId = api.getUserByHandle('ana_bakes').id;
+    api.state.blocks = [{ blockerId, blockedId: api.getUserByHandle('tomas').id }];
     await launchAppAs('ana_bakes', '/settings/blocked');
     await screen.findByText('@tomas');
   });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { i18n } from '@/shared/i18n/i18n';
-import { setLanguagePreference } from '@/shared/i18n/language-store';
+import { selectLanguage } from '@/shared/i18n/language-store';
 import {
   clearFeed,
   failNextRequest,
@@ -19,11 +19,14 @@ import { api, launchApp, launchAppAs, restartApp, services, user } from '../supp
 
 beforeEach(() => {
   clearFeed();
-  setLanguagePreference('device');
+  selectLanguage('device');
 });
 
 test('Settings counts the blocked users', async () => {
-  api.state.blocks.push({ blockerId: api.getUser('jonas').id, blockedId: api.getUser('tomas').id });
+  api.state.blocks.push({
+    blockerId: api.getUserByHandle('jonas').id,
+    blockedId: api.getUserByHandle('tomas').id,
+  });
   await launchAppAs('jonas', '/settings');
   const row = await screen.findByRole('button', { name: 'Blocked bakers' });
   expect(await within(row).findByText('1')).toBeOnTheScreen();
@@ -32,7 +35,7 @@ test('Settings counts the blocked users', async () => {
 describe('language', () => {
   const getLocaleUpdates = () => api.getRequests('PATCH /me');
   const waitForServerLocale = (locale: string) =>
-    waitFor(() => expect(api.getUser('jonas').locale).toBe(locale));
+    waitFor(() => expect(api.getUserByHandle('jonas').locale).toBe(locale));
 
   async function chooseLanguage(name: string) {
     await user.press(await screen.findByRole('radio', { name }));
@@ -83,7 +86,7 @@ describe('language', () => {
 
 describe('legal', () => {
   test('the texts are requested in the interface locale', async () => {
-    setLanguagePreference('pt-PT');
+    selectLanguage('pt-PT');
     await launchApp('/legal/privacy');
     await screen.findByText('What we keep');
     expect(api.getRequests('GET /legal')).toMatchObject([{ query: { locale: 'pt-PT' } }]);
@@ -160,7 +163,7 @@ describe('account deletion', () => {
   ] as const)(
     'acceptance check 12: after deletion, the same %s identity gets a new empty account',
     async (authProvider, signInAgain) => {
-      const oldUser = api.getUser('jonas');
+      const oldUser = api.getUserByHandle('jonas');
       Object.assign(oldUser, { authProvider, subject: 'jonas', totalPoints: 10 });
       api.state.identityTokens['google-token'] = { provider: 'google', subject: 'jonas' };
       await typeConfirmation();
@@ -186,8 +189,8 @@ describe('account deletion', () => {
   });
 
   test('only the deleted user’s draft photos are erased', async () => {
-    await services.photoFiles.savePhoto(api.getUser('jonas').id, 'file:///own.jpg');
-    await services.photoFiles.savePhoto(api.getUser('tomas').id, 'file:///other.jpg');
+    await services.photoFiles.savePhoto(api.getUserByHandle('jonas').id, 'file:///own.jpg');
+    await services.photoFiles.savePhoto(api.getUserByHandle('tomas').id, 'file:///other.jpg');
     await typeConfirmation();
     await pressWhenEnabled('Delete my account');
     await screen.findByText(DELETED_MESSAGE);
@@ -195,7 +198,7 @@ describe('account deletion', () => {
   });
 
   async function requestDeletionWithDraft(fault) {
-    await services.photoFiles.savePhoto(api.getUser('jonas').id, 'file:///own.jpg');
+    await services.photoFiles.savePhoto(api.getUserByHandle('jonas').id, 'file:///own.jpg');
     await typeConfirmation();
     failNextRequest('DELETE /me', fault);
     await pressWhenEnabled('Delete my account');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { i18n } from '@/shared/i18n/i18n';
-import { setLanguagePreference } from '@/shared/i18n/language-store';
+import { selectLanguage } from '@/shared/i18n/language-store';
 import {
   clearFeed,
   failNextRequest,
@@ -18,7 +18,7 @@ import { api, launchApp, launchAppAs, restartApp, services, user } from '../supp
 
 beforeEach(() => {
   clearFeed();
-  setLanguagePreference('device');
+  selectLanguage('device');
 });
 
 const findProfileSetup = () => screen.findByText('Who’s baking?');
@@ -92,7 +92,7 @@ describe('sign-up', () => {
   });
 
   test('the request carries the interface locale', async () => {
-    setLanguagePreference('pt-BR');
+    selectLanguage('pt-BR');
     await launchApp('/email');
     await fillField(i18n.t('auth.email.label'), 'sam@example.com');
     await fillField(i18n.t('auth.password.label'), 'Abcdefg1');
@@ -138,7 +138,7 @@ describe('sign-up', () => {
 
 describe('sign-in', () => {
   test('an email with spaces and capitals signs in', async () => {
-    api.getUser('ana_bakes').email = 'ana@example.com';
+    api.getUserByHandle('ana_bakes').email = 'ana@example.com';
     await signIn(' Ana@Example.com ');
     expect(await findHomeTab()).toBeOnTheScreen();
     expect(api.getRequests('POST /auth/email')[0].body).toMatchObject({ email: 'ana@example.com' });
@@ -156,7 +156,7 @@ describe('sign-in', () => {
   });
 
   test('a suspended account is given the contact address', async () => {
-    api.getUser('jonas').isSuspended = true;
+    api.getUserByHandle('jonas').isSuspended = true;
     await signIn('jonas@example.com');
     expect(await screen.findByText(/suspended.*hello@example\.com/)).toBeOnTheScreen();
   });
@@ -180,7 +180,7 @@ describe('password reset', () => {
     await launchApp('/password-reset?email=jonas@example.com');
     await pressWhenEnabled('Send code');
     await fillField('New password', 'Margherita1');
-    await fillField('6-digit code', api.getUser('jonas').emailCode ?? '');
+    await fillField('6-digit code', api.getUserByHandle('jonas').emailCode ?? '');
   }
 
   test('the sign-in form passes its email on', async () => {
@@ -197,7 +197,7 @@ describe('password reset', () => {
     await pressWhenEnabled('Save and sign in', 2);
     await findHomeTab();
     expect(api.getRequests('POST /auth/password-reset')).toHaveLength(1);
-    expect(api.getUser('jonas').password).toBe('Margherita1');
+    expect(api.getUserByHandle('jonas').password).toBe('Margherita1');
   });
 
   test('going back from the code returns to the typed email', async () => {
@@ -208,7 +208,7 @@ describe('password reset', () => {
 
   test('a wrong code keeps the new password', async () => {
     await fillNewPassword();
-    api.getUser('jonas').emailCode = null;
+    api.getUserByHandle('jonas').emailCode = null;
     await pressWhenEnabled('Save and sign in');
     await screen.findByText('That code is wrong or has expired.');
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('Margherita1');

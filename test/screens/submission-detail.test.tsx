@@ -72,7 +72,7 @@ describe('a submission', () => {
   });
 
   test('shows its author the notice when it is hidden in a finished week', async () => {
-    const [historyItem] = api.getUser('ana_bakes').history;
+    const [historyItem] = api.getUserByHandle('ana_bakes').history;
     historyItem.isHidden = true;
     api.state.submissions.find(({ id }) => id === historyItem.submissionId).isHidden = true;
     await launchAppAs('ana_bakes', `/submissions/${historyItem.submissionId}`);
@@ -101,7 +101,7 @@ describe('a submission', () => {
 
     await waitFor(() =>
       expect(api.requests.map(({ path }) => path)).toContain(
-        `/users/${api.getUser('giulia_forno').id}`,
+        `/users/${api.getUserByHandle('giulia_forno').id}`,
       ),
     );
   });

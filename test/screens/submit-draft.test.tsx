@@ -13,7 +13,7 @@ import {
 } from '../support/submit-form';
 import { api, launchAppAs, pressButton, restartApp, services } from '../support/test-app';
 
-const getDraftKey = () => `draft:${api.getUser('jonas').id}`;
+const getDraftKey = () => `draft:${api.getUserByHandle('jonas').id}`;
 const listSavedUris = () => [...services.controls.savedPhotos.values()];
 
 /** Submits, and returns the URI that each uploaded file was copied from, in upload order. */
@@ -222,7 +222,7 @@ describe('draft', () => {
 
     const { draft } = JSON.parse(await AsyncStorage.getItem(getDraftKey()));
 
-    expect(draft.photos).toEqual([{ path: `${api.getUser('jonas').id}/1.jpg`, key: null }]);
+    expect(draft.photos).toEqual([{ path: `${api.getUserByHandle('jonas').id}/1.jpg`, key: null }]);
   });
 
   test('its text survives the loss of the photo files', async () => {

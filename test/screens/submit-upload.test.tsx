@@ -55,7 +55,7 @@ test('acceptance check 3: an entry appears in the feed, earns points and a badge
   await launchAppAs('jonas');
   await pressButton(SUBMIT_LABEL);
   await fillForm();
-  Object.assign(api.getUser('jonas'), {
+  Object.assign(api.getUserByHandle('jonas'), {
     totalPoints: 10,
     badges: buildBadges({ firstSlice: { awardCount: 1, weekNumber: 32, progress: 1 } }),
   });
@@ -221,7 +221,7 @@ describe('with a complete form', () => {
     await submitUntilStopped();
     await screen.unmountAsync();
     // Without its cache the app asks for the current challenge at once, as it does after a while.
-    await AsyncStorage.removeItem(`cache:${api.getUser('jonas').id}`);
+    await AsyncStorage.removeItem(`cache:${api.getUserByHandle('jonas').id}`);
 
     await launchApp();
 

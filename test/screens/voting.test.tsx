@@ -104,11 +104,11 @@ test('a vote that arrives after the close shows the closed state', async () => {
 });
 
 test('an unverified account enters its code and the vote continues', async () => {
-  api.getUser('ana_bakes').isEmailVerified = false;
+  api.getUserByHandle('ana_bakes').isEmailVerified = false;
   await confirmVote();
   const codeInput = await screen.findByLabelText(/digit code/i);
-  await waitFor(() => expect(api.getUser('ana_bakes').emailCode).not.toBeNull());
-  await user.paste(codeInput, api.getUser('ana_bakes').emailCode);
+  await waitFor(() => expect(api.getUserByHandle('ana_bakes').emailCode).not.toBeNull());
+  await user.paste(codeInput, api.getUserByHandle('ana_bakes').emailCode);
 
   expect(await findButton('Voted')).toBeDisabled();
   expect(api.state.votes).toHaveLength(1);

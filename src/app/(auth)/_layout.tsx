@@ -2,6 +2,6 @@ import { Stack } from 'expo-router';
 
 export const unstable_settings = { anchor: 'welcome' };
 
-export default function AuthLayout() {
+export default function SignedOutStack() {
   return <Stack screenOptions={{ headerShown: false }} />;
 }

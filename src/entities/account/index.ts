@@ -1,5 +1,5 @@
 export { useAccount } from './hooks/use-account';
-export { useDeleteAccount, useDeletionCleanup } from './hooks/use-delete-account';
+export { useAccountDeletion, useDeletionCleanup } from './hooks/use-account-deletion';
 export { useHandleCheck, type HandleStatus } from './hooks/use-handle-check';
 export { useLocaleSync } from './hooks/use-locale-sync';
 export {

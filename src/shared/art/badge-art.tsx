@@ -1,6 +1,6 @@
 import { Circle, Path } from 'react-native-svg';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import type { Theme } from '@/shared/design/tokens';
 
 import { ArtCanvas } from './art-canvas';
@@ -37,7 +37,7 @@ const rimPath = Array.from({ length: SCALLOP_COUNT + 1 }, (_, index) => {
 type BadgeArtProps = { code: BadgeCode; size: number; isLocked?: boolean };
 
 export function BadgeArt({ code, size, isLocked = false }: BadgeArtProps) {
-  const { scheme } = useTheme();
+  const { scheme } = useActiveTheme();
   const palette = isLocked ? lockedPalettes[scheme] : { ...symbolColors, ...earnedColors[code] };
 
   return (

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { fontFamilies, typography, type ColorName, type TextVariant } from '@/shared/design/tokens';
 
 type AppTextProps = TextProps & {
@@ -21,7 +21,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const font = typography[variant];
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { brandColors, corners, sizes, spacing } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
@@ -25,7 +25,7 @@ export function BrandButton({
   isDisabled,
   onPress,
 }: BrandButtonProps) {
-  const { background, border, text } = brandColors[brand][useTheme().scheme];
+  const { background, border, text } = brandColors[brand][useActiveTheme().scheme];
 
   return (
     <SpringPressable

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { corners, sizes, spacing, type ColorName } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
@@ -35,7 +35,7 @@ export function Button({
   style,
   ...pressableProps
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const isGreyedOut = isDisabled && !isLoading && variant !== 'plain';
   const { fill, content } = isGreyedOut ? disabledPalette : palettes[variant];
 

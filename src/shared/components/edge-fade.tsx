@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import type { ColorName } from '@/shared/design/tokens';
 
 type EdgeFadeProps = {
@@ -15,7 +15,7 @@ type EdgeFadeProps = {
 
 /** A gradient over the content that scrolls under a floating control. */
 export function EdgeFade({ edge, color, style }: EdgeFadeProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const gradientId = useId();
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { corners, sizes, type ColorName } from '@/shared/design/tokens';
 
 import { Icon, type IconName } from './icon';
@@ -30,7 +30,7 @@ export function IconButton({
   style,
   ...pressableProps
 }: IconButtonProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const { fill, content } = palettes[variant];
   const isFilledWithAccent = variant === 'primary' || variant === 'tonal';
   const disabledContent = variant === 'onPhoto' ? 'onPhotoMuted' : 'outline';

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
@@ -20,7 +20,7 @@ type InlineAlertProps = {
 };
 
 export function InlineAlert({ message, tone = 'error', icon, style }: InlineAlertProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const { fill, content, defaultIcon } = tones[tone];
   useAnnouncement(message);
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Mascot, type MascotMood } from '@/shared/art/mascot';
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { corners, spacing, type ColorName } from '@/shared/design/tokens';
 
 type MascotCardProps = {
@@ -15,7 +15,7 @@ type MascotCardProps = {
 
 /** The mascot beside a few lines of text, inset from the screen's edges. */
 export function MascotCard({ mood, fill = 'primaryContainer', style, children }: MascotCardProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
 
   return (
     <View accessible style={[styles.card, { backgroundColor: colors[fill] }, style]}>

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../design/theme';
+import { useActiveTheme } from '../design/theme';
 import { spacing } from '../design/tokens';
 import { AppText } from './app-text';
 import { TextButton } from './text-button';
@@ -9,7 +9,7 @@ import { TextButton } from './text-button';
 /** The end of a paged list: a spinner while the next page loads, and a retry when it failed. */
 export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator

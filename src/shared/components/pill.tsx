@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { corners, spacing, type ColorName } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
@@ -31,7 +31,7 @@ export function Pill({
   isSmall = false,
   style,
 }: PillProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
 
   return (
     <View

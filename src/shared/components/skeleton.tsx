@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { radius } from '@/shared/design/tokens';
 
 type SkeletonBlockProps = {
@@ -27,7 +27,7 @@ export function SkeletonBlock({
   on = 'background',
   style,
 }: SkeletonBlockProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles, useActiveTheme } from '@/shared/design/theme';
 import { corners, sizes, spacing, typography } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
@@ -37,7 +37,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
   const message = error || hint;

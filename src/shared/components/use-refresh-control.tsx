@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../connectivity/use-is-online';
-import { useTheme } from '../design/theme';
+import { useActiveTheme } from '../design/theme';
 import { showToast } from './toast';
 
 type Refetchable = { refetch: () => Promise<{ isError: boolean }> };
@@ -12,7 +12,7 @@ type Refetchable = { refetch: () => Promise<{ isError: boolean }> };
 /** Returns the `refreshControl` of a list that starts under the status bar. */
 export function useRefreshControl(...queries: Refetchable[]) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { themes, type Theme } from './tokens';
 
-export function useTheme(): Theme {
+export function useActiveTheme(): Theme {
   return useColorScheme() === 'dark' ? themes.dark : themes.light;
 }
 
@@ -16,6 +16,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   };
 
   return function useStyles(): Styles {
-    return stylesByScheme[useTheme().scheme];
+    return stylesByScheme[useActiveTheme().scheme];
   };
 }

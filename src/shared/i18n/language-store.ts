@@ -15,7 +15,7 @@ export const useLanguageStore = create<{ preference: LanguagePreference }>()(
   }),
 );
 
-export function setLanguagePreference(preference: LanguagePreference) {
+export function selectLanguage(preference: LanguagePreference) {
   useLanguageStore.setState({ preference });
 }
 

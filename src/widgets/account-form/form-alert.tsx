@@ -3,7 +3,7 @@ import { useLegal } from '@/entities/legal';
 import { hasErrorCode } from '@/shared/api/api-error';
 import { InlineAlert } from '@/shared/components/inline-alert';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { translateError } from '@/shared/i18n/error-message';
 
 /** Says why a form cannot be sent while offline, or else why its last request failed. */
 export function FormAlert({ error }: { error: Error | null }) {
@@ -15,7 +15,7 @@ export function FormAlert({ error }: { error: Error | null }) {
   }
   if (hasErrorCode(error, 'account_suspended')) return <SuspensionAlert />;
   if (hasErrorCode(error, 'offline')) return <InlineAlert message={t('auth.connectionLost')} />;
-  return error && <InlineAlert message={getErrorMessage(t, error)} />;
+  return error && <InlineAlert message={translateError(t, error)} />;
 }
 
 function SuspensionAlert() {

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
 import { RemotePhoto } from '@/shared/components/remote-photo';
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
 import { PhotoPager } from './photo-pager';
 
@@ -27,7 +27,7 @@ export function PhotoCarousel({
   onPress,
 }: PhotoCarouselProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const { width } = useWindowDimensions();
   const size = { width, height: height ?? width };
   const handle = formatHandle(t, author);

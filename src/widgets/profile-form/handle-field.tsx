@@ -4,7 +4,7 @@ import { normalizeHandle, type HandleStatus } from '@/entities/account';
 import { Icon } from '@/shared/components/icon';
 import { TextField, type TextFieldProps } from '@/shared/components/text-field';
 import { useAnnouncement } from '@/shared/components/use-announcement';
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 import { countCodePoints } from '@/shared/lib/text';
 
@@ -52,7 +52,7 @@ export function HandleField({ status, onChangeText, ...fieldProps }: HandleField
 }
 
 function StatusIcon({ status }: { status: HandleStatus }) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   if (status === 'checking') return <ActivityIndicator aria-hidden color={colors.textSecondary} />;
   if (status === 'available') return <Icon name="checkmark-circle" color="success" />;
   return isRefused(status) && <Icon name="close-circle" color="error" />;

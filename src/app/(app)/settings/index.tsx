@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/pages/settings/ui/settings-screen';
+export { SettingsMenuScreen as default } from '@/pages/settings/ui/settings-menu-screen';

@@ -9,7 +9,7 @@ export function updateAccount(body: Schemas['AccountUpdate']) {
   return callApi('patch', '/me', { body });
 }
 
-export function deleteAccount() {
+export function deleteOwnAccount() {
   return callApi('delete', '/me');
 }
 

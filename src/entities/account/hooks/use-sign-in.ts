@@ -13,7 +13,7 @@ import {
   authenticateWithProvider,
   resetPassword,
   sendPasswordResetCode,
-} from '../api/auth-api';
+} from '../api/credential-api';
 import { getAccountStorageKeys } from '../model/account-storage';
 import { accountQuery } from './use-account';
 

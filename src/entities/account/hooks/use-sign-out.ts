@@ -5,7 +5,7 @@ import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { useServices } from '@/shared/services/services-context';
 import type { SecureStorage } from '@/shared/services/types';
 import { endSession, getSession } from '@/shared/session/session-store';
-import { revokeSession } from '../api/auth-api';
+import { revokeSession } from '../api/credential-api';
 import { DELETED_USER_ID_KEY } from '../model/account-storage';
 
 const UNREVOKED_TOKEN_KEY = 'unrevoked-token';

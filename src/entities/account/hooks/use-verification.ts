@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '@/shared/api/api-error';
 import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
 import { fetchAccount } from '../api/account-api';
-import { sendVerificationCode, verifyEmail } from '../api/auth-api';
+import { sendVerificationCode, verifyEmail } from '../api/credential-api';
 import { getAccountStorageKeys } from '../model/account-storage';
 import { accountQuery } from './use-account';
 

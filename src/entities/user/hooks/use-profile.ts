@@ -4,7 +4,7 @@ import { persistedQuery } from '@/shared/api/cache-persistence';
 import { cursorPagination } from '@/shared/api/pagination';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useViewerId } from '@/shared/session/session-store';
-import { fetchHistory, fetchProfile } from '../api/user-api';
+import { fetchHistory, fetchProfile } from '../api/profile-api';
 
 /** Only the viewer's own data is persisted. Stale data is refetched when the screen regains focus. */
 function useProfileOptions(userId: string) {

@@ -3,14 +3,14 @@ import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
 import { RemotePhoto } from '@/shared/components/remote-photo';
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { avatarColors, radius } from '@/shared/design/tokens';
 
 type AvatarProps = { user: Schemas['UserSummary']; size: number };
 
 /** The user's photo over their initial, or a silhouette for a deleted user. Decorative. */
 export function Avatar({ user, size }: AvatarProps) {
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const backgroundColor = user.handle ? pickAvatarColor(user.handle) : colors.border;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>

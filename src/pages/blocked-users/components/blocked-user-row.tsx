@@ -9,7 +9,7 @@ import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { radius, sizes, spacing } from '@/shared/design/tokens';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { translateError } from '@/shared/i18n/error-message';
 
 const AVATAR_SIZE = 44;
 const SKELETON_WIDTHS = [120, 160, 96];
@@ -24,7 +24,7 @@ export function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
   function requestUnblock() {
     unblockUser.mutate(user.id, {
       onSuccess: () => showToast(t('safety.blockedUsers.success', { handle })),
-      onError: (error) => showToast(getErrorMessage(t, error)),
+      onError: (error) => showToast(translateError(t, error)),
     });
   }
 

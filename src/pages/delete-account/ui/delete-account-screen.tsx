@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { normalizeHandle, useAccount, useDeleteAccount } from '@/entities/account';
+import { normalizeHandle, useAccount, useAccountDeletion } from '@/entities/account';
 import { Button } from '@/shared/components/button';
 import { FormScreen } from '@/shared/components/form-screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
@@ -14,7 +14,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const accountQuery = useAccount();
-  const deletion = useDeleteAccount();
+  const deletion = useAccountDeletion();
   const [typedHandle, setTypedHandle] = useState('');
   const account = accountQuery.data;
   const header = <ScreenHeader title={t('settings.deleteAccount.action')} onBack={goBack} />;

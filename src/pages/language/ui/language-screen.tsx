@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RadioRow } from '@/shared/components/list-row';
 import { ScrollScreen } from '@/shared/components/scroll-screen';
-import { setLanguagePreference, useLanguageStore } from '@/shared/i18n/language-store';
+import { selectLanguage, useLanguageStore } from '@/shared/i18n/language-store';
 import { LOCALE_NAMES, LOCALES, resolveLocale } from '@/shared/i18n/locales';
 
 export function LanguageScreen() {
@@ -18,14 +18,14 @@ export function LanguageScreen() {
           label={t('settings.language.device')}
           value={LOCALE_NAMES[deviceLocale]}
           isSelected={preference === 'device'}
-          onPress={() => setLanguagePreference('device')}
+          onPress={() => selectLanguage('device')}
         />
         {LOCALES.map((locale) => (
           <RadioRow
             key={locale}
             label={LOCALE_NAMES[locale]}
             isSelected={preference === locale}
-            onPress={() => setLanguagePreference(locale)}
+            onPress={() => selectLanguage(locale)}
           />
         ))}
       </View>

@@ -8,7 +8,7 @@ import { TextButton } from '@/shared/components/text-button';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { sizes, spacing } from '@/shared/design/tokens';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { translateError } from '@/shared/i18n/error-message';
 
 type NotificationsHeaderProps = { hasUnread: boolean; savedAt: number };
 
@@ -23,7 +23,7 @@ export function NotificationsHeader({ hasUnread, savedAt }: NotificationsHeaderP
       {},
       {
         onSuccess: () => AccessibilityInfo.announceForAccessibility(t('notifications.allRead')),
-        onError: (error) => showToast(getErrorMessage(t, error)),
+        onError: (error) => showToast(translateError(t, error)),
       },
     );
   }

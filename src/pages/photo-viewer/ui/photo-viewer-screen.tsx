@@ -5,14 +5,14 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSubmission } from '@/entities/submission';
 import { IconButton } from '@/shared/components/icon-button';
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles, useActiveTheme } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
 import { goBack } from '@/shared/lib/navigation';
 import { PhotoGallery } from '../components/photo-gallery';
 
 export function PhotoViewerScreen() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { id, photoIndex } = useLocalSearchParams<{ id: string; photoIndex?: string }>();

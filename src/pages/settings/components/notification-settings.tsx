@@ -11,7 +11,7 @@ import { SwitchRow } from '@/shared/components/list-row';
 import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { translateError } from '@/shared/i18n/error-message';
 import { useServices } from '@/shared/services/services-context';
 import { NoticeRow } from './notice-row';
 
@@ -59,7 +59,7 @@ function PreferenceRows() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { query, prefs } = useNotificationPrefs();
-  const updatePrefs = useUpdateNotificationPrefs((error) => showToast(getErrorMessage(t, error)));
+  const updatePrefs = useUpdateNotificationPrefs((error) => showToast(translateError(t, error)));
 
   if (prefs) {
     return PREFERENCES.map(({ name, icon }) => (

@@ -7,7 +7,7 @@ import type { Schemas } from '@/shared/api/schemas';
 import { DiscardGuard } from '@/shared/components/discard-guard';
 import { IconButton } from '@/shared/components/icon-button';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles, useActiveTheme } from '@/shared/design/theme';
 import { sizes, spacing, typography } from '@/shared/design/tokens';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 import { countCodePoints } from '@/shared/lib/text';
@@ -25,7 +25,7 @@ export function CommentComposer({
   onSent,
 }: CommentComposerProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();

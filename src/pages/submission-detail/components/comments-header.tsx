@@ -5,14 +5,14 @@ import { AppText } from '@/shared/components/app-text';
 import { InlineAlert } from '@/shared/components/inline-alert';
 import { TextButton } from '@/shared/components/text-button';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
 
 type CommentsHeaderProps = { commentCount: number; query: UseInfiniteQueryResult };
 
 export function CommentsHeader({ commentCount, query }: CommentsHeaderProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const isOnline = useIsOnline();
   const isLoadingEarlier = query.isFetchingNextPage;
 

@@ -5,7 +5,7 @@ import { AppText } from '@/shared/components/app-text';
 import { useAnnouncement } from '@/shared/components/use-announcement';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { spacing } from '@/shared/design/tokens';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { translateError } from '@/shared/i18n/error-message';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 
 const maxLength = INPUT_LIMITS.commentLength;
@@ -20,7 +20,7 @@ export function ComposerStatus({ length, error }: { length: number; error: Error
     if (isTooLong) return t('comments.composer.tooLong', { maxLength });
     if (!isOnline) return t('comments.composer.offline');
     if (hasErrorCode(error, 'offline')) return t('comments.composer.notSent');
-    return error ? getErrorMessage(t, error) : undefined;
+    return error ? translateError(t, error) : undefined;
   }
   const message = getMessage();
   useAnnouncement(message);

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { getMedalColor } from '@/entities/leaderboard';
 import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles, useActiveTheme } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 import { formatRank } from '@/shared/i18n/rank';
 
 export function FinalRank({ rank, weekNumber }: { rank: number; weekNumber: number }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const styles = useStyles();
   const medalColor = getMedalColor(rank);
 

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
 import { SpringPressable } from '@/shared/components/spring-pressable';
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles, useActiveTheme } from '@/shared/design/theme';
 import { corners, sizes, spacing } from '@/shared/design/tokens';
 import { useServices } from '@/shared/services/services-context';
 
@@ -68,7 +68,7 @@ export function PendingPhotoTile({
 }: TileProps & { hasFailed: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
 
   return (
     <View style={{ width }}>

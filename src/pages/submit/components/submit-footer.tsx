@@ -7,7 +7,7 @@ import type { Schemas } from '@/shared/api/schemas';
 import { Button } from '@/shared/components/button';
 import { InlineAlert } from '@/shared/components/inline-alert';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { translateError } from '@/shared/i18n/error-message';
 import { UploadStatus } from './upload-status';
 
 type SubmitFooterProps = {
@@ -124,5 +124,5 @@ function getUploadErrorMessage(t: TFunction, { error, progress }: DraftUpload, i
   ) {
     return t('submit.upload.photoRefused', { position: progress.photoIndex + 1 });
   }
-  return getErrorMessage(t, error);
+  return translateError(t, error);
 }

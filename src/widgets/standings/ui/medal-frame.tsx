@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { getMedalColor } from '@/entities/leaderboard';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
-import { createThemedStyles, useTheme } from '@/shared/design/theme';
+import { createThemedStyles, useActiveTheme } from '@/shared/design/theme';
 import { corners } from '@/shared/design/tokens';
 import { RowPhoto } from './row-photo';
 
@@ -14,7 +14,7 @@ type MedalFrameProps = { rank: number; row?: Schemas['LeaderboardRow'] };
 /** A round photo in the ring of its medal, or without `row` a dashed ring. Fills its width. */
 export function MedalFrame({ rank, row }: MedalFrameProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useActiveTheme();
   const medalColor = colors[getMedalColor(rank) ?? 'border'];
 
   return (

@@ -10,7 +10,7 @@ import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { RemotePhoto } from '@/shared/components/remote-photo';
 import { showToast } from '@/shared/components/toast';
 import { corners } from '@/shared/design/tokens';
-import { getErrorMessage } from '@/shared/i18n/error-message';
+import { translateError } from '@/shared/i18n/error-message';
 import { useWriteError } from '@/shared/i18n/use-write-error';
 import { VerificationSheet } from '@/widgets/verification-sheet';
 import { useVoteStatus } from '../hooks/use-vote-status';
@@ -43,7 +43,7 @@ export function VoteSheet({ submission, onClose }: VoteSheetProps) {
       setIsVerifying(true);
     } else if (hasErrorCode(error, 'challenge_closed', 'not_found')) {
       onClose();
-      showToast(getErrorMessage(t, error));
+      showToast(translateError(t, error));
     }
   }
 

@@ -7,18 +7,18 @@ import { queryKeys } from '@/shared/api/query-keys';
 import { useExclusiveMutation } from '@/shared/api/use-exclusive-mutation';
 import { useServices } from '@/shared/services/services-context';
 import { endSession } from '@/shared/session/session-store';
-import { deleteAccount } from '../api/account-api';
+import { deleteOwnAccount } from '../api/account-api';
 import { DELETED_USER_ID_KEY, eraseAccountStorage } from '../model/account-storage';
 
 /** Deletes the account on the server, and leaves the device's data for `useDeletionCleanup`. */
-export function useDeleteAccount() {
+export function useAccountDeletion() {
   const queryClient = useQueryClient();
   const { crashReporter } = useServices();
   const recordDeletion = (userId: string) =>
     AsyncStorage.setItem(DELETED_USER_ID_KEY, userId).catch(crashReporter.reportError);
 
   return useExclusiveMutation({
-    mutationFn: (_userId: string) => deleteAccount(),
+    mutationFn: (_userId: string) => deleteOwnAccount(),
     onSuccess: async (_response, userId) => {
       await recordDeletion(userId);
       endSession();

@@ -11,12 +11,12 @@ import { i18n } from '@/shared/i18n/i18n';
 import { useLocale } from '@/shared/i18n/language-store';
 import { useServices } from '@/shared/services/services-context';
 import { CrashScreen } from './crash-screen';
-import { RootNavigator } from './root-navigator';
+import { SessionNavigator } from './session-navigator';
 import { useStartup } from './use-startup';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function RootLayout() {
+export function AppShell() {
   const { crashReporter } = useServices();
   const [queryClient] = useState(createQueryClient);
   const isReady = useStartup(queryClient);
@@ -40,7 +40,7 @@ export function RootLayout() {
         <QueryClientProvider client={queryClient}>
           <KeyboardProvider>
             <SheetProvider>
-              <RootNavigator />
+              <SessionNavigator />
             </SheetProvider>
             <ToastHost />
           </KeyboardProvider>

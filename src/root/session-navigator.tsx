@@ -2,12 +2,12 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { useTheme } from '@/shared/design/theme';
+import { useActiveTheme } from '@/shared/design/theme';
 import { useSessionStore } from '@/shared/session/session-store';
 
-export function RootNavigator() {
+export function SessionNavigator() {
   const session = useSessionStore((state) => state.session);
-  const { scheme, colors } = useTheme();
+  const { scheme, colors } = useActiveTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   // The native root view shows behind screen transitions and the Android navigation bar.

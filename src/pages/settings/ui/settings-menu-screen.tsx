@@ -8,7 +8,7 @@ import { GeneralSettings } from '../components/general-settings';
 import { NotificationSettings } from '../components/notification-settings';
 import { ProfileCard } from '../components/profile-card';
 
-export function SettingsScreen() {
+export function SettingsMenuScreen() {
   const { t } = useTranslation();
   const { release } = useServices();
 
