@@ -18,6 +18,7 @@ export const safety = {
     noteLabel: 'Was stimmt nicht?',
     notePlaceholder: 'Beschreib der Moderation, was du gesehen hast',
     noteTooLong: 'Verwende höchstens {{maxLength, number}} Zeichen.',
+    changeReason: 'Anderen Grund wählen',
     send: 'Meldung senden',
     thanksTitle: 'Danke',
     thanksBody:

@@ -18,6 +18,7 @@ export const safety = {
     noteLabel: 'What’s wrong?',
     notePlaceholder: 'Tell the moderators what you saw',
     noteTooLong: 'Keep it to {{maxLength, number}} characters.',
+    changeReason: 'Choose another reason',
     send: 'Send report',
     thanksTitle: 'Thank you',
     thanksBody: 'A moderator will take a look. Reports like yours keep Fornada friendly and fair.',

@@ -18,6 +18,7 @@ export const safety = {
     noteLabel: '¿Cuál es el problema?',
     notePlaceholder: 'Cuenta al equipo de moderación qué has visto',
     noteTooLong: 'Usa {{maxLength, number}} caracteres como máximo.',
+    changeReason: 'Elegir otro motivo',
     send: 'Enviar denuncia',
     thanksTitle: 'Gracias',
     thanksBody:

@@ -18,6 +18,7 @@ export const safety = {
     noteLabel: 'Quel est le problème ?',
     notePlaceholder: 'Décris à la modération ce que tu as vu',
     noteTooLong: 'Utilise {{maxLength, number}} caractères au maximum.',
+    changeReason: 'Choisir un autre motif',
     send: 'Envoyer le signalement',
     thanksTitle: 'Merci',
     thanksBody:

@@ -18,6 +18,7 @@ export const safety = {
     noteLabel: 'Cosa c’è che non va?',
     notePlaceholder: 'Racconta a chi modera cosa hai visto',
     noteTooLong: 'Usa al massimo {{maxLength, number}} caratteri.',
+    changeReason: 'Scegli un altro motivo',
     send: 'Invia segnalazione',
     thanksTitle: 'Grazie',
     thanksBody:

@@ -18,6 +18,7 @@ export const safety = {
     noteLabel: 'Qual é o problema?',
     notePlaceholder: 'Conte à moderação o que você viu',
     noteTooLong: 'Use no máximo {{maxLength, number}} caracteres.',
+    changeReason: 'Escolher outro motivo',
     send: 'Enviar denúncia',
     thanksTitle: 'Valeu pelo aviso',
     thanksBody:

@@ -18,6 +18,7 @@ export const safety = {
     noteLabel: 'Qual é o problema?',
     notePlaceholder: 'Conta à moderação o que viste',
     noteTooLong: 'Usa no máximo {{maxLength, number}} caracteres.',
+    changeReason: 'Escolher outro motivo',
     send: 'Enviar denúncia',
     thanksTitle: 'Agradecemos o aviso',
     thanksBody:
