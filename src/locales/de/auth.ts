@@ -2,7 +2,7 @@ export const auth = {
   connectionLost: 'Die Verbindung ist abgebrochen. Versuch es noch mal.',
   suspended: 'Dieses Konto wurde gesperrt. Wenn das ein Irrtum ist, schreib an {{email}}.',
   terms:
-    'Wenn du fortfährst, akzeptierst du\n<rules>Regeln</rules> und <privacy>Datenschutzerklärung</privacy>.',
+    'Wenn du fortfährst, akzeptierst du\ndie <rules>Regeln</rules> und die <privacy>Datenschutzerklärung</privacy>.',
   welcome: {
     tagline: 'Jede Woche Pizza, hausgemacht.\nDeine Stimme entscheidet.',
     apple: 'Mit Apple fortfahren',
@@ -17,7 +17,7 @@ export const auth = {
   },
   signUp: {
     title: 'Setz dich dazu',
-    body: 'Kostenlos, für alle, die zu Hause backen.',
+    body: 'Kostenlos und nur für Hausgemachtes.',
     action: 'Registrieren',
   },
   modeLabel: 'Anmelden oder Konto erstellen',
@@ -70,7 +70,7 @@ export const auth = {
   handle: {
     label: 'Profilname',
     hint: '{{minLength}} bis {{maxLength}} Zeichen: a–z, 0–9 und _',
-    invalid: 'Verwende {{minLength}} bis {{maxLength}} Zeichen aus a–z, 0–9 und _.',
+    invalid: 'Verwende {{minLength}} bis {{maxLength}} Zeichen: nur a–z, 0–9 und Unterstriche.',
     available: '@{{handle}} ist noch frei.',
     taken: '@{{handle}} ist vergeben. Versuch einen anderen.',
     unknown: 'Wir können den Namen gerade nicht prüfen. Das holen wir beim Speichern nach.',

@@ -2,7 +2,6 @@ export const badges = {
   title: 'Abzeichen',
   progress: '{{value, number}} von {{total, number}}',
   nameWithCount: '{{name}} ×{{awardCount, number}}',
-  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
   earnedLabel: '{{name}}, verdient. {{caption}}',
   lockedLabel: '{{name}}, noch offen. {{caption}}',
   earned: 'Verdient',

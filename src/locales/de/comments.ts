@@ -6,7 +6,7 @@ export const comments = {
   empty: 'Noch keine Kommentare. Mach den Anfang und sag was Nettes.',
   loading: 'Kommentare werden geladen',
   loadError: 'Wir konnten die Kommentare nicht laden.',
-  offline: 'Die Kommentare laden, sobald du wieder online bist.',
+  offline: 'Die Kommentare erscheinen, sobald du wieder online bist.',
   options: 'Optionen für den Kommentar von {{handle}}',
   composer: {
     label: 'Kommentar',

@@ -44,6 +44,6 @@ export const common = {
   },
   crash: {
     title: 'Die ist uns angebrannt',
-    body: 'In der App ist etwas schiefgelaufen. Dein Konto und dein Entwurf sind sicher.',
+    body: 'In der App ist etwas schiefgelaufen. Dein Konto und dein Entwurf bleiben erhalten.',
   },
 };

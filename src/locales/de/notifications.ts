@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Neues',
-  markAllRead: 'Alles gelesen',
+  markAllRead: 'Als gelesen markieren',
   allRead: 'Alle Mitteilungen sind als gelesen markiert.',
   emptyTitle: 'Noch nichts.',
   emptyBody: 'Stimmen, Kommentare, neue Challenges und Ergebnisse erscheinen hier.',

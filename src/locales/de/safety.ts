@@ -27,13 +27,13 @@ export const safety = {
   block: {
     action: '{{handle}} blockieren',
     title: 'Profil blockieren?',
-    body: 'Du und {{handle}} seht gegenseitig keine Pizzen, Kommentare und Profile mehr. Wir verraten nichts, und du kannst das in den Einstellungen aufheben.',
+    body: 'Pizzen, Kommentare und Profil von {{handle}} siehst du nicht mehr – und umgekehrt. Die Person wird nicht benachrichtigt. Aufheben kannst du das in den Einstellungen.',
     confirm: 'Blockieren',
     success: '{{handle}} ist blockiert.',
   },
   blockedUsers: {
     title: 'Blockierte Profile',
-    explanation: 'Du und diese Personen seht gegenseitig keine Pizzen, Kommentare und Profile.',
+    explanation: 'Pizzen, Kommentare und Profile dieser Personen siehst du nicht – und umgekehrt.',
     unblock: 'Freigeben',
     unblockLabel: '{{handle}} freigeben',
     success: '{{handle}} ist nicht mehr blockiert.',

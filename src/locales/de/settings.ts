@@ -33,7 +33,7 @@ export const settings = {
     removed: {
       profile: 'Dein Profil, deine Punkte, Abzeichen und Anmeldedaten',
       content: 'Alle deine Fotos, Rezepte und Kommentare',
-      openWeek: 'Dein Beitrag und deine vergebenen Stimmen dieser Woche',
+      openWeek: 'Dein Beitrag und deine Stimmen aus dieser Woche',
     },
     keptTitle: 'Das bleibt',
     kept: 'Plätze und Stimmen beendeter Wochen, angezeigt als „gelöschtes Konto“',

@@ -8,7 +8,7 @@ export const submit = {
     cover: 'Titel',
     coverLabel: 'Foto {{position, number}}, das Titelbild',
     makeCover: 'Foto {{position, number}} als Titelbild verwenden',
-    coverHint: 'Tipp auf ein Foto, um es zum Titelbild zu machen.',
+    coverHint: 'Tippe auf das Foto fürs Titelbild.',
     firstHint: 'Bei Tageslicht und von oben sieht Pizza am besten aus.',
     required: 'Füge mindestens ein Foto hinzu.',
     preparing: 'Foto {{position, number}} wird vorbereitet',
@@ -39,8 +39,7 @@ export const submit = {
     discardTitle: 'Entwurf verwerfen?',
     discardBody: 'Fotos und Text werden auf diesem Handy aus Fornada entfernt.',
     keep: 'Entwurf behalten',
-    earlierWeek:
-      'Die Woche dieses Entwurfs ist beendet, aber er ist noch da. Bei „{{title}}“ einreichen?',
+    earlierWeek: 'Die Woche ist vorbei, aber dein Entwurf ist noch da. Bei „{{title}}“ einreichen?',
     useForWeek: 'Für Woche {{weekNumber}} verwenden',
   },
   upload: {
@@ -48,9 +47,9 @@ export const submit = {
     photo: 'Foto {{position, number}} von {{photoCount, number}} wird hochgeladen',
     posting: 'Pizza wird eingereicht',
     percent: '{{value, number(style: percent)}}',
-    stopped: 'Der Upload wurde unterbrochen. Dein Entwurf ist sicher.',
+    stopped: 'Der Upload wurde unterbrochen. Dein Entwurf ist gespeichert.',
     stoppedOffline:
-      'Der Upload wurde unterbrochen. Dein Entwurf ist sicher. Versuch es, sobald du wieder online bist.',
+      'Der Upload wurde unterbrochen. Dein Entwurf ist gespeichert. Versuch es noch mal, sobald du wieder online bist.',
     photoRefused:
       'Wir konnten Foto {{position, number}} nicht annehmen. Entferne es und versuch ein anderes.',
     offline: 'Du bist offline. Einreichen geht, sobald du wieder online bist.',
@@ -58,7 +57,7 @@ export const submit = {
       'Die Challenge dieser Woche ist beendet. Dein Entwurf bleibt für die nächste gespeichert.',
   },
   edit: {
-    title: 'Beitrag ändern',
+    title: 'Beitrag bearbeiten',
     photosLocked: 'Veröffentlichte Fotos lassen sich nicht ändern.',
     save: 'Änderungen speichern',
     saved: 'Änderungen gespeichert',
@@ -70,8 +69,8 @@ export const submit = {
   },
   camera: {
     guide: {
-      pizza: 'Rück deine Pizza ins Quadrat',
-      avatar: 'Rück dein Gesicht ins Quadrat',
+      pizza: 'Pizza im Rahmen platzieren',
+      avatar: 'Gesicht im Rahmen platzieren',
     },
     review: 'Zufrieden damit?',
     shutter: 'Foto aufnehmen',
@@ -80,7 +79,7 @@ export const submit = {
     preview: 'Dein aufgenommenes Foto',
     retake: 'Noch mal',
     use: 'Verwenden',
-    captureFailed: 'Das Foto hat nicht geklappt. Versuch es noch mal.',
+    captureFailed: 'Die Aufnahme hat nicht geklappt. Versuch es noch mal.',
   },
   source: {
     camera: {
@@ -93,7 +92,7 @@ export const submit = {
       },
       failedTitle: 'Die Kamera startet nicht',
       failedBody:
-        'Vielleicht nutzt sie gerade eine andere App. Versuch es noch mal oder wähle ein vorhandenes Foto.',
+        'Vielleicht wird sie gerade von einer anderen App genutzt. Versuch es noch mal oder wähle ein vorhandenes Foto.',
       alternative: 'Aus Galerie wählen',
     },
     library: {

@@ -69,7 +69,7 @@ export const auth = {
   handle: {
     label: 'Handle',
     hint: '{{minLength}} to {{maxLength}} characters: a–z, 0–9 and _',
-    invalid: 'Use {{minLength}} to {{maxLength}} characters from a–z, 0–9 and _.',
+    invalid: 'Use {{minLength}} to {{maxLength}} characters: only a–z, 0–9 and underscores.',
     available: '@{{handle}} is available.',
     taken: '@{{handle}} is taken. Try another.',
     unknown: 'We can’t check this handle right now. We’ll check it when you save.',

@@ -3,7 +3,6 @@ export const badges = {
   title: 'Badges',
   progress: '{{value, number}} of {{total, number}}',
   nameWithCount: '{{name}} ×{{awardCount, number}}',
-  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
   earnedLabel: '{{name}}, earned. {{caption}}',
   lockedLabel: '{{name}}, locked. {{caption}}',
   earned: 'Earned',

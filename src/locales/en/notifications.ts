@@ -32,7 +32,7 @@ export const notifications = {
     comments: 'Comments',
     challenges: 'New challenges',
     results: 'Results',
-    undetermined: 'Notifications aren’t on yet for this phone.',
+    undetermined: 'Notifications aren’t on yet.',
     denied: 'Notifications are off in your phone’s settings.',
     offline: 'You can change these when you’re back online.',
     loadError: 'We couldn’t load your choices.',

@@ -90,7 +90,7 @@ export const submit = {
       alternative: 'Choose from library',
     },
     library: {
-      deniedTitle: 'Your photos are locked',
+      deniedTitle: 'Photo access is off',
       deniedBody: {
         pizza: 'Allow photo access in Settings to pick a photo of your pizza, or take one now.',
         avatar: 'Allow photo access in Settings to pick your picture, or take one now.',

@@ -7,7 +7,7 @@ export const auth = {
     tagline: 'Una pizza casera por semana.\nTus votos deciden quién gana.',
     apple: 'Continuar con Apple',
     google: 'Continuar con Google',
-    email: 'Continuar con correo',
+    email: 'Continuar con tu correo',
   },
   signIn: {
     title: '¡Hola de nuevo!',
@@ -70,7 +70,7 @@ export const auth = {
   handle: {
     label: 'Nombre de usuario',
     hint: 'De {{minLength}} a {{maxLength}} caracteres: a–z, 0–9 y _',
-    invalid: 'Usa de {{minLength}} a {{maxLength}} caracteres, solo a–z, 0–9 y _.',
+    invalid: 'Usa de {{minLength}} a {{maxLength}} caracteres, solo a–z, 0–9 y guiones bajos.',
     available: '@{{handle}} está disponible.',
     taken: '@{{handle}} ya está en uso. Prueba otro.',
     unknown: 'Ahora no podemos comprobar este nombre. Lo haremos cuando guardes.',

@@ -2,7 +2,6 @@ export const badges = {
   title: 'Insignias',
   progress: '{{value, number}} de {{total, number}}',
   nameWithCount: '{{name}} ×{{awardCount, number}}',
-  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
   earnedLabel: '{{name}}, conseguida. {{caption}}',
   lockedLabel: '{{name}}, bloqueada. {{caption}}',
   earned: 'Conseguida',
@@ -32,13 +31,13 @@ export const badges = {
   weeklyWinner: {
     name: 'Pizza de la semana',
     goal: 'Una victoria',
-    criterion: 'Termina una semana en primera posición. Cada victoria suma otra.',
+    criterion: 'Termina una semana en primera posición. Cada victoria suma otra insignia.',
     praise: 'Tu pizza ha ganado la semana. ¡Un aplauso!',
   },
   podium: {
     name: 'Podio',
     goal: 'Top 3',
-    criterion: 'Termina una semana en el top 3. Cada podio suma otra.',
+    criterion: 'Termina una semana en el top 3. Cada podio suma otra insignia.',
     praise: 'Tu pizza ha quedado entre las tres primeras.',
   },
   crowdFavorite: {

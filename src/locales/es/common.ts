@@ -30,7 +30,7 @@ export const common = {
     banner: 'Sin conexión · última actualización: {{time}}',
     bannerWithDate: 'Sin conexión · última actualización: {{date}}',
     title: 'No tienes conexión',
-    body: 'Esto se cargará solo en cuanto vuelva la conexión.',
+    body: 'Se cargará automáticamente en cuanto vuelva la conexión.',
   },
   loadError: {
     title: 'No se ha podido cargar',

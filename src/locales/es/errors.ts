@@ -17,7 +17,7 @@ export const errors = {
   already_voted: 'Ya has votado por esta pizza.',
   already_submitted: 'Ya has participado esta semana.',
   handle_taken: 'Ese nombre ya está en uso. Prueba otro.',
-  email_taken: 'Este correo ya tiene una cuenta. Entra con ella.',
+  email_taken: 'Ya existe una cuenta con este correo. Entra con ella.',
   payload_too_large: 'Es demasiado grande para enviarlo.',
   unsupported_image: 'No hemos podido leer esa foto. Prueba con otra.',
   rate_limited: 'Demasiados intentos. Espera un poco y vuelve a probar.',

@@ -4,8 +4,8 @@ export const home = {
   draftWaiting: 'Tu borrador está guardado y te espera.',
   countdown: {
     days: '{{days}}d {{hours}}h',
-    hours: '{{hours}}h {{minutes}}m',
-    minutes: '{{minutes}}m {{seconds}}s',
+    hours: '{{hours}}h {{minutes}}min',
+    minutes: '{{minutes}}min {{seconds}}s',
     leftToEnter: 'para participar',
     leftToVote: 'para votar',
     closesAt: 'Esta semana termina el {{weekday}} ({{time}})',

@@ -1,6 +1,6 @@
 export const leaderboard = {
   title: 'Clasificación',
-  live: 'En vivo',
+  live: 'En directo',
   final: 'Final',
   period: { label: 'Semanas que se muestran', current: 'Esta semana', past: 'Anteriores' },
   rowLabel_one: '{{rank}} posición, {{handle}}, {{count, number}} voto',

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Avisos',
-  markAllRead: 'Todo leído',
+  markAllRead: 'Marcar como leídos',
   allRead: 'Todos los avisos están marcados como leídos.',
   emptyTitle: 'Nada por ahora.',
   emptyBody: 'Aquí verás votos, comentarios, nuevos retos y resultados.',

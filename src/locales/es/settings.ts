@@ -28,7 +28,7 @@ export const settings = {
   deleteAccount: {
     action: 'Eliminar cuenta',
     title: '¿Cuelgas el delantal?',
-    body: 'Eliminar tu cuenta no se puede deshacer.',
+    body: 'La eliminación de tu cuenta es definitiva.',
     removedTitle: 'Qué se elimina',
     removed: {
       profile: 'Tu perfil, puntos, insignias y datos de acceso',

@@ -21,13 +21,13 @@ export const submit = {
     removeConfirm: 'Quitar foto',
   },
   fields: {
-    ingredientsPlaceholder: 'Harina, salsa, queso, toppings…',
+    ingredientsPlaceholder: 'Harina, tomate, queso, albahaca…',
     ingredientsRequired: 'Cuéntanos qué lleva tu pizza.',
     ovenRequired: 'Elige el horno que has usado.',
     descriptionPlaceholder: 'La masa, el horneado, su historia…',
     tooLong_one: 'Sobra {{count, number}} carácter.',
     tooLong_other: 'Sobran {{count, number}} caracteres.',
-    incomplete: 'Ya casi. Revisa lo marcado arriba.',
+    incomplete: 'Ya casi está. Revisa lo marcado arriba.',
   },
   draft: {
     saved: 'Borrador guardado',
@@ -38,7 +38,7 @@ export const submit = {
     discardBody: 'Sus fotos y su texto se quitarán de Fornada en este teléfono.',
     keep: 'Conservar borrador',
     earlierWeek:
-      'La semana de este borrador ha terminado, pero sigue a salvo. ¿Lo presentas a «{{title}}»?',
+      'La semana ha terminado, pero tu borrador sigue a salvo. ¿Lo presentas a «{{title}}»?',
     useForWeek: 'Usarlo en la semana {{weekNumber}}',
   },
   upload: {
@@ -67,8 +67,8 @@ export const submit = {
   },
   camera: {
     guide: {
-      pizza: 'Encaja la pizza en el cuadro',
-      avatar: 'Encaja la cara en el cuadro',
+      pizza: 'Centra la pizza en el recuadro',
+      avatar: 'Centra tu cara en el recuadro',
     },
     review: '¿Te gusta esta?',
     shutter: 'Hacer foto',

@@ -58,7 +58,7 @@ export const auth = {
     requestBody: 'Ça arrive. On t’envoie un code par e-mail pour en choisir un nouveau.',
     sendCode: 'Envoyer le code',
     title: 'Regarde tes e-mails',
-    body: 'Si {{email}} a un compte, un code est en route. Il est valable 15 minutes.',
+    body: 'Si un compte existe pour {{email}}, un code est en route. Il est valable 15 minutes.',
     newPassword: 'Nouveau mot de passe',
     submit: 'Valider et se connecter',
   },
@@ -69,7 +69,7 @@ export const auth = {
   handle: {
     label: 'Pseudo',
     hint: '{{minLength}} à {{maxLength}} caractères : a–z, 0–9 et _',
-    invalid: 'Utilise {{minLength}} à {{maxLength}} caractères parmi a–z, 0–9 et _.',
+    invalid: 'Utilise {{minLength}} à {{maxLength}} caractères parmi a–z, 0–9 et le tiret bas.',
     available: '@{{handle}} est disponible.',
     taken: '@{{handle}} est déjà pris. Essaies-en un autre.',
     unknown: 'Impossible de vérifier ce pseudo pour l’instant. On le fera à l’enregistrement.',

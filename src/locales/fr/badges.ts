@@ -2,7 +2,6 @@ export const badges = {
   title: 'Badges',
   progress: '{{value, number}} sur {{total, number}}',
   nameWithCount: '{{name}} ×{{awardCount, number}}',
-  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
   earnedLabel: '{{name}}, obtenu. {{caption}}',
   lockedLabel: '{{name}}, à débloquer. {{caption}}',
   earned: 'Obtenu',
@@ -26,14 +25,14 @@ export const badges = {
   pizzaEnthusiast: {
     name: 'Main à la pâte',
     goal: '5 pizzas',
-    criterion: 'Participe à 5 semaines différentes.',
+    criterion: 'Participe à 5 défis différents.',
     praise: 'Cinq pizzas présentées. Ça devient une habitude.',
   },
   weeklyWinner: {
     name: 'Pizza reine',
     goal: 'Une victoire',
     criterion: 'Termine une semaine à la première place. Chaque victoire compte à nouveau.',
-    praise: 'Ta pizza a gagné la semaine. Chapeau !',
+    praise: 'Ta pizza remporte le défi de la semaine. Chapeau !',
   },
   podium: {
     name: 'Podium',

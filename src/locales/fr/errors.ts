@@ -17,7 +17,7 @@ export const errors = {
   already_voted: 'Tu as déjà voté pour cette pizza.',
   already_submitted: 'Tu as déjà participé cette semaine.',
   handle_taken: 'Ce pseudo est déjà pris. Essaies-en un autre.',
-  email_taken: 'Cet e-mail a déjà un compte. Connecte-toi.',
+  email_taken: 'Un compte existe déjà avec cet e-mail. Connecte-toi.',
   payload_too_large: 'C’est trop lourd pour être envoyé.',
   unsupported_image: 'Impossible de lire cette photo. Essaies-en une autre.',
   rate_limited: 'Ça fait beaucoup d’essais. Patiente un peu, puis réessaie.',

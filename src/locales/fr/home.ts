@@ -19,7 +19,7 @@ export const home = {
     count_one: '{{count, number}} pizza',
     count_other: '{{count, number}} pizzas',
     orderLabel: 'Ordre des pizzas',
-    shuffle: 'Mélange',
+    shuffle: 'Au hasard',
     newest: 'Récentes',
     emptyTitle: 'Pas encore de pizza. Ouvre le bal !',
     emptyBody: 'Le four est chaud et la table est vide.',

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Activité',
-  markAllRead: 'Tout est lu',
+  markAllRead: 'Tout marquer comme lu',
   allRead: 'Toutes les notifications sont marquées comme lues.',
   emptyTitle: 'Rien pour l’instant.',
   emptyBody: 'Votes, commentaires, nouveaux défis et résultats s’afficheront ici.',

@@ -27,14 +27,14 @@ export const safety = {
   block: {
     action: 'Bloquer {{handle}}',
     title: 'Bloquer ce profil ?',
-    body: '{{handle}} et toi ne verrez plus vos pizzas, commentaires et profils respectifs. On ne lui dira rien, et tu peux lever le blocage dans les Réglages.',
+    body: 'Tu ne verras plus les pizzas, les commentaires ni le profil de {{handle}}, et inversement. On ne lui dira rien, et tu peux lever le blocage dans les Réglages.',
     confirm: 'Bloquer',
     success: 'Tu as bloqué {{handle}}.',
   },
   blockedUsers: {
     title: 'Profils bloqués',
     explanation:
-      'Ces personnes et toi ne voyez pas vos pizzas, commentaires et profils respectifs.',
+      'Tu ne vois pas les pizzas, les commentaires ni le profil de ces personnes, et inversement.',
     unblock: 'Débloquer',
     unblockLabel: 'Débloquer {{handle}}',
     success: 'Tu as débloqué {{handle}}.',

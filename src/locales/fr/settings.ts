@@ -5,7 +5,7 @@ export const settings = {
   release: 'Version {{release}}',
   profile: {
     title: 'Modifier le profil',
-    edit: 'Modifier pseudo et photo',
+    edit: 'Modifier le pseudo et la photo',
     saved: 'Profil enregistré',
     discardBody: 'Ton pseudo et ta photo resteront tels quels.',
   },
@@ -14,7 +14,7 @@ export const settings = {
     device: 'Langue du téléphone',
   },
   legal: {
-    title: 'Règles, vie privée et contact',
+    title: 'Règlement, confidentialité, contact',
     contact: 'Contact',
     writeToUs: 'Écris-nous',
     noMailApp: 'Impossible d’ouvrir une appli de messagerie. Écris à {{email}}.',
@@ -32,7 +32,7 @@ export const settings = {
     removedTitle: 'Ce qui disparaît',
     removed: {
       profile: 'Ton profil, tes points, tes badges et tes identifiants',
-      content: 'Toutes tes photos, tes recettes et tes commentaires',
+      content: 'Les photos, recettes et commentaires que tu as publiés',
       openWeek: 'Ta participation et tes votes de cette semaine',
     },
     keptTitle: 'Ce qui reste',

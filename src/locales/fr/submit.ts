@@ -39,7 +39,7 @@ export const submit = {
     discardBody: 'Ses photos et son texte seront retirés de Fornada sur ce téléphone.',
     keep: 'Garder le brouillon',
     earlierWeek:
-      'La semaine de ce brouillon est terminée, mais il est intact. Le présenter au défi « {{title}} » ?',
+      'La semaine est terminée, mais ton brouillon est intact. Le présenter au défi « {{title}} » ?',
     useForWeek: 'L’utiliser en semaine {{weekNumber}}',
   },
   upload: {

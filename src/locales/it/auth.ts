@@ -49,9 +49,9 @@ export const auth = {
   },
   verification: {
     title: 'Conferma la tua email',
-    body: 'Una volta sola, per un voto leale. Inserisci l’ultimo codice che abbiamo inviato a {{email}}.',
+    body: 'Una volta sola, per garantire votazioni corrette. Inserisci l’ultimo codice che abbiamo inviato a {{email}}.',
     bodyNoEmail:
-      'Una volta sola, per un voto leale. Inserisci l’ultimo codice che ti abbiamo inviato per email.',
+      'Una volta sola, per garantire votazioni corrette. Inserisci l’ultimo codice che ti abbiamo inviato per email.',
     confirm: 'Conferma',
   },
   passwordReset: {
@@ -64,20 +64,20 @@ export const auth = {
     submit: 'Salva e accedi',
   },
   profileSetup: {
-    title: 'Chi c’è al forno?',
+    title: 'Chi inforna?',
     body: 'È quello che compare accanto alle tue pizze.',
   },
   handle: {
     label: 'Nome utente',
     hint: 'Da {{minLength}} a {{maxLength}} caratteri: a–z, 0–9 e _',
-    invalid: 'Usa da {{minLength}} a {{maxLength}} caratteri tra a–z, 0–9 e _.',
+    invalid: 'Usa da {{minLength}} a {{maxLength}} caratteri tra a–z, 0–9 e trattino basso.',
     available: '@{{handle}} è disponibile.',
     taken: '@{{handle}} è già in uso. Provane un altro.',
     unknown: 'Ora non riusciamo a verificare questo nome. Lo faremo quando salvi.',
   },
   photo: {
     title: 'Foto del profilo',
-    add: 'Aggiungi foto (facoltativa)',
+    add: 'Aggiungi foto (opzionale)',
     change: 'Cambia foto',
     camera: 'Scatta una foto',
     library: 'Scegli dalla galleria',

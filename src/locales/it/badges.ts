@@ -2,7 +2,6 @@ export const badges = {
   title: 'Medaglie',
   progress: '{{value, number}} di {{total, number}}',
   nameWithCount: '{{name}} ×{{awardCount, number}}',
-  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
   earnedLabel: '{{name}}, conquistata. {{caption}}',
   lockedLabel: '{{name}}, da conquistare. {{caption}}',
   earned: 'Conquistata',
@@ -33,13 +32,13 @@ export const badges = {
   weeklyWinner: {
     name: 'Pizza regina',
     goal: 'Una vittoria',
-    criterion: 'Chiudi una settimana al primo posto. Ogni vittoria ne vale un’altra.',
+    criterion: 'Chiudi una settimana al primo posto. Ogni vittoria vale una nuova medaglia.',
     praise: 'La tua pizza ha vinto la settimana. Applausi!',
   },
   podium: {
     name: 'Podio',
     goal: 'Top 3',
-    criterion: 'Chiudi una settimana nei primi tre posti. Ogni podio ne vale un’altra.',
+    criterion: 'Chiudi una settimana nei primi tre posti. Ogni podio vale una nuova medaglia.',
     praise: 'La tua pizza è tra le prime tre.',
   },
   crowdFavorite: {

@@ -4,8 +4,8 @@ export const home = {
   draftWaiting: 'La tua bozza è salvata e ti aspetta.',
   countdown: {
     days: '{{days}}g {{hours}}h',
-    hours: '{{hours}}h {{minutes}}m',
-    minutes: '{{minutes}}m {{seconds}}s',
+    hours: '{{hours}}h {{minutes}}min',
+    minutes: '{{minutes}}min {{seconds}}s',
     leftToEnter: 'per partecipare',
     leftToVote: 'per votare',
     closesAt: 'Questa settimana si chiude {{weekday}} alle ore {{time}}',

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notifiche',
-  markAllRead: 'Tutte lette',
+  markAllRead: 'Segna come lette',
   allRead: 'Tutte le notifiche sono segnate come lette.',
   emptyTitle: 'Ancora niente.',
   emptyBody: 'Qui compariranno voti, commenti, nuove sfide e risultati.',

@@ -22,18 +22,18 @@ export const safety = {
     send: 'Invia segnalazione',
     thanksTitle: 'Grazie',
     thanksBody:
-      'La moderazione darà un’occhiata. Segnalazioni come la tua mantengono Fornada accogliente e leale.',
+      'La moderazione darà un’occhiata. Segnalazioni come la tua rendono Fornada un posto accogliente e corretto.',
   },
   block: {
     action: 'Blocca {{handle}}',
     title: 'Bloccare questo profilo?',
-    body: 'Tu e {{handle}} non vedrete più le rispettive pizze, i commenti e i profili. Non lo diremo a nessuno, e puoi togliere il blocco nelle Impostazioni.',
+    body: 'Non vedrai più le pizze, i commenti e il profilo di {{handle}}, e viceversa. Non riceverà alcun avviso e puoi togliere il blocco nelle Impostazioni.',
     confirm: 'Blocca',
     success: 'Hai bloccato {{handle}}.',
   },
   blockedUsers: {
     title: 'Profili bloccati',
-    explanation: 'Tu e queste persone non vedete le rispettive pizze, i commenti e i profili.',
+    explanation: 'Non vedi le pizze, i commenti e il profilo di queste persone, e viceversa.',
     unblock: 'Sblocca',
     unblockLabel: 'Sblocca {{handle}}',
     success: 'Hai sbloccato {{handle}}.',

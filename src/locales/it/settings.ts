@@ -14,7 +14,7 @@ export const settings = {
     device: 'Lingua del telefono',
   },
   legal: {
-    title: 'Regole, privacy e contatti',
+    title: 'Regolamento, privacy e contatti',
     contact: 'Contatti',
     writeToUs: 'Scrivici',
     noMailApp: 'Non riusciamo ad aprire un’app di posta. Scrivi a {{email}}.',

@@ -28,7 +28,7 @@ export const submission = {
       available: 'Vota',
       voted: 'Votata',
       own: 'La tua pizza',
-      closed: 'Voto chiuso',
+      closed: 'Votazioni chiuse',
       offline: 'Offline',
     },
     question: 'Il voto è definitivo.\nVuoi votare questa pizza?',

@@ -9,7 +9,7 @@ export const submit = {
     coverLabel: 'Foto {{position, number}}, la copertina',
     makeCover: 'Usa la foto {{position, number}} come copertina',
     coverHint: 'Tocca una foto per usarla come copertina.',
-    firstHint: 'Luce naturale e vista dall’alto le rendono giustizia.',
+    firstHint: 'Luce naturale e vista dall’alto valorizzano la pizza.',
     required: 'Aggiungi almeno una foto.',
     preparing: 'Preparazione della foto {{position, number}}',
     failed: 'Impossibile aggiungere la foto {{position, number}}',
@@ -69,8 +69,8 @@ export const submit = {
   },
   camera: {
     guide: {
-      pizza: 'Inquadra la pizza nel riquadro',
-      avatar: 'Inquadra il viso nel riquadro',
+      pizza: 'Centra la pizza nel riquadro',
+      avatar: 'Centra il viso nel riquadro',
     },
     review: 'Ti piace questa?',
     shutter: 'Scatta foto',
@@ -83,7 +83,7 @@ export const submit = {
   },
   source: {
     camera: {
-      deniedTitle: 'Fotocamera non consentita',
+      deniedTitle: 'Nessun accesso alla fotocamera',
       deniedBody: {
         pizza:
           'Consenti l’accesso alla fotocamera nelle Impostazioni per fotografare la pizza, o scegli una foto che hai già.',

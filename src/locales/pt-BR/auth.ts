@@ -70,7 +70,7 @@ export const auth = {
   handle: {
     label: 'Nome de usuário',
     hint: 'De {{minLength}} a {{maxLength}} caracteres: a–z, 0–9 e _',
-    invalid: 'Use de {{minLength}} a {{maxLength}} caracteres, só a–z, 0–9 e _.',
+    invalid: 'Use de {{minLength}} a {{maxLength}} caracteres, só a–z, 0–9 e underline.',
     available: '@{{handle}} está disponível.',
     taken: '@{{handle}} já está em uso. Tente outro.',
     unknown: 'Não deu para verificar este nome agora. Vamos conferir quando você salvar.',

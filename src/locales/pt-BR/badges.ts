@@ -2,7 +2,6 @@ export const badges = {
   title: 'Medalhas',
   progress: '{{value, number}} de {{total, number}}',
   nameWithCount: '{{name}} ×{{awardCount, number}}',
-  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
   earnedLabel: '{{name}}, conquistada. {{caption}}',
   lockedLabel: '{{name}}, bloqueada. {{caption}}',
   earned: 'Conquistada',
@@ -32,13 +31,13 @@ export const badges = {
   weeklyWinner: {
     name: 'Pizza da Semana',
     goal: 'Uma vitória',
-    criterion: 'Termine uma semana em primeiro lugar. Cada vitória vale mais uma.',
+    criterion: 'Termine uma semana em primeiro lugar. Cada vitória vale mais uma medalha.',
     praise: 'Sua pizza ganhou a semana. Pode comemorar!',
   },
   podium: {
     name: 'Pódio',
     goal: 'Fique no top 3',
-    criterion: 'Termine uma semana no top 3. Cada pódio vale mais uma.',
+    criterion: 'Termine uma semana no top 3. Cada pódio vale mais uma medalha.',
     praise: 'Sua pizza ficou entre as três melhores.',
   },
   crowdFavorite: {

@@ -17,7 +17,7 @@ export const errors = {
   already_voted: 'Você já votou nesta pizza.',
   already_submitted: 'Você já participou esta semana.',
   handle_taken: 'Esse nome já está em uso. Tente outro.',
-  email_taken: 'Este e-mail já tem uma conta. É só entrar.',
+  email_taken: 'Já existe uma conta com este e-mail. É só entrar.',
   payload_too_large: 'Isso é grande demais para enviar.',
   unsupported_image: 'Não deu para ler essa foto. Tente outra.',
   rate_limited: 'Foram muitas tentativas. Espere um pouco e tente de novo.',

@@ -14,7 +14,7 @@ export const settings = {
     device: 'Idioma do celular',
   },
   legal: {
-    title: 'Regras, privacidade e contato',
+    title: 'Regulamento, privacidade e contato',
     contact: 'Contato',
     writeToUs: 'Fale com a gente',
     noMailApp: 'Não deu para abrir um app de e-mail. Escreva para {{email}}.',

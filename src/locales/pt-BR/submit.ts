@@ -25,8 +25,8 @@ export const submit = {
     ingredientsRequired: 'Conte o que vai na sua pizza.',
     ovenRequired: 'Escolha o forno que você usou.',
     descriptionPlaceholder: 'A massa, o preparo, a história por trás…',
-    tooLong_one: 'Passou {{count, number}} caractere do limite.',
-    tooLong_other: 'Passou {{count, number}} caracteres do limite.',
+    tooLong_one: 'Há {{count, number}} caractere a mais.',
+    tooLong_other: 'Há {{count, number}} caracteres a mais.',
     incomplete: 'Quase lá. Confira o que está marcado acima.',
   },
   draft: {
@@ -37,7 +37,7 @@ export const submit = {
     discardTitle: 'Descartar este rascunho?',
     discardBody: 'As fotos e o texto serão removidos do Fornada neste celular.',
     keep: 'Manter rascunho',
-    earlierWeek: 'A semana deste rascunho acabou, mas ele está salvo. Quer usar em “{{title}}”?',
+    earlierWeek: 'A semana acabou, mas seu rascunho está salvo. Quer usá-lo em “{{title}}”?',
     useForWeek: 'Usar na semana {{weekNumber}}',
   },
   upload: {

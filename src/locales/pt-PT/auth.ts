@@ -70,9 +70,9 @@ export const auth = {
   handle: {
     label: 'Nome de utilizador',
     hint: '{{minLength}} a {{maxLength}} caracteres: a–z, 0–9 e _',
-    invalid: 'Usa {{minLength}} a {{maxLength}} caracteres, só a–z, 0–9 e _.',
+    invalid: 'Usa {{minLength}} a {{maxLength}} caracteres, só a–z, 0–9 e underscore.',
     available: '@{{handle}} está disponível.',
-    taken: '@{{handle}} já está ocupado. Tenta outro.',
+    taken: '@{{handle}} já está a ser usado. Tenta outro.',
     unknown: 'Não conseguimos verificar este nome agora. Verificamos quando guardares.',
   },
   photo: {

@@ -2,7 +2,6 @@ export const badges = {
   title: 'Medalhas',
   progress: '{{value, number}} de {{total, number}}',
   nameWithCount: '{{name}} ×{{awardCount, number}}',
-  goalWithProgress: '{{goal}} · {{value, number}}/{{total, number}}',
   earnedLabel: '{{name}}, conquistada. {{caption}}',
   lockedLabel: '{{name}}, por conquistar. {{caption}}',
   earned: 'Conquistada',
@@ -32,13 +31,13 @@ export const badges = {
   weeklyWinner: {
     name: 'Pizza da Semana',
     goal: 'Uma vitória',
-    criterion: 'Termina uma semana em primeiro lugar. Cada vitória vale mais uma.',
+    criterion: 'Termina uma semana em primeiro lugar. Cada vitória vale mais uma medalha.',
     praise: 'A tua pizza ganhou a semana. Palmas para ti.',
   },
   podium: {
     name: 'Pódio',
     goal: 'Fica no top 3',
-    criterion: 'Termina uma semana nos três primeiros lugares. Cada pódio vale mais uma.',
+    criterion: 'Termina uma semana nos três primeiros lugares. Cada pódio vale mais uma medalha.',
     praise: 'A tua pizza ficou entre as três primeiras.',
   },
   crowdFavorite: {

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notificações',
-  markAllRead: 'Tudo lido',
+  markAllRead: 'Marcar como lidas',
   allRead: 'Todas as notificações foram marcadas como lidas.',
   emptyTitle: 'Ainda nada.',
   emptyBody: 'Os votos, comentários, novos desafios e resultados aparecem aqui.',

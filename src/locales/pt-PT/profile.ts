@@ -1,11 +1,11 @@
 export const profile = {
-  bakingSince: 'Ao forno desde {{month}}',
+  bakingSince: 'Faz pizzas desde {{month}}',
   stats: {
     points_one: 'ponto',
     points_other: 'pontos',
     pizzas_one: 'pizza',
     pizzas_other: 'pizzas',
-    bestRank: 'melhor lugar',
+    bestRank: 'melhor posição',
     noRank: '–',
     noRankLabel: 'Ainda sem classificação',
   },

@@ -6,7 +6,7 @@ export const safety = {
       comment: 'Denunciar este comentário',
       user: 'Denunciar este perfil',
     },
-    body: 'Ninguém fica a saber que foste tu, só a moderação.',
+    body: 'Só a moderação fica a saber quem denunciou.',
     reasonLabel: 'Motivo',
     reasons: {
       notHomemade: 'Não é caseira',

@@ -14,7 +14,7 @@ export const settings = {
     device: 'Idioma do telemóvel',
   },
   legal: {
-    title: 'Regras, privacidade e contacto',
+    title: 'Regulamento, privacidade e contacto',
     contact: 'Contacto',
     writeToUs: 'Escreve-nos',
     noMailApp: 'Não conseguimos abrir uma app de e-mail. Escreve para {{email}}.',

@@ -21,7 +21,7 @@ export const submit = {
     removeConfirm: 'Remover foto',
   },
   fields: {
-    ingredientsPlaceholder: 'Farinha, molho, queijo, coberturas…',
+    ingredientsPlaceholder: 'Farinha, tomate, queijo, manjericão…',
     ingredientsRequired: 'Diz-nos o que leva a tua pizza.',
     ovenRequired: 'Escolhe o forno que usaste.',
     descriptionPlaceholder: 'A massa, a cozedura, a história…',
@@ -38,7 +38,7 @@ export const submit = {
     discardBody: 'As fotos e o texto serão removidos da Fornada neste telemóvel.',
     keep: 'Manter rascunho',
     earlierWeek:
-      'A semana deste rascunho terminou, mas ele está a salvo. Queres usá-lo em «{{title}}»?',
+      'A semana terminou, mas o teu rascunho está a salvo. Queres usá-lo em «{{title}}»?',
     useForWeek: 'Usar na semana {{weekNumber}}',
   },
   upload: {
@@ -66,8 +66,8 @@ export const submit = {
   },
   camera: {
     guide: {
-      pizza: 'Enquadra a pizza no quadrado',
-      avatar: 'Enquadra o rosto no quadrado',
+      pizza: 'Centra a pizza no quadrado',
+      avatar: 'Centra o rosto no quadrado',
     },
     review: 'Gostas desta?',
     shutter: 'Tirar foto',
