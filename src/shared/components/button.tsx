@@ -1,11 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-
 import { useActiveTheme } from '@/shared/design/theme';
-import { corners, sizes, spacing, type ColorName } from '@/shared/design/tokens';
+import type { ColorName } from '@/shared/design/tokens';
 
-import { AppText } from './app-text';
+import { ButtonBase, type ButtonBaseProps } from './button-base';
 import { Icon, type IconName } from './icon';
-import { SpringPressable, type SpringPressableProps } from './spring-pressable';
 
 type Palette = { fill: ColorName; content: ColorName };
 
@@ -16,60 +13,26 @@ const palettes = {
   destructive: { fill: 'error', content: 'onError' },
 } satisfies Record<string, Palette>;
 
-const disabledPalette: Palette = { fill: 'border', content: 'textSecondary' };
+const disabledPalettes = {
+  filled: { fill: 'border', content: 'textSecondary' },
+  plain: { fill: 'transparent', content: 'outline' },
+} satisfies Record<string, Palette>;
 
-export type ButtonProps = Omit<SpringPressableProps, 'children' | 'disabled'> & {
-  label: string;
-  variant?: keyof typeof palettes;
-  icon?: IconName;
-  isLoading?: boolean;
-  isDisabled?: boolean;
-};
+export type ButtonProps = ButtonBaseProps & { variant?: keyof typeof palettes; icon?: IconName };
 
-export function Button({
-  label,
-  variant = 'primary',
-  icon,
-  isLoading = false,
-  isDisabled = false,
-  style,
-  ...pressableProps
-}: ButtonProps) {
+export function Button({ variant = 'primary', icon, style, ...props }: ButtonProps) {
   const { colors } = useActiveTheme();
-  const isGreyedOut = isDisabled && !isLoading && variant !== 'plain';
+  const disabledPalette = disabledPalettes[variant === 'plain' ? 'plain' : 'filled'];
+  const isGreyedOut = props.isDisabled && !props.isLoading;
   const { fill, content } = isGreyedOut ? disabledPalette : palettes[variant];
 
   return (
-    <SpringPressable
-      aria-label={label}
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+    <ButtonBase
+      leading={icon && <Icon name={icon} color={content} />}
+      contentColor={colors[content]}
       hasHaptic={variant === 'primary'}
-      style={[styles.button, { backgroundColor: colors[fill] }, style]}
-      {...pressableProps}
-    >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors[content]} />
-      ) : (
-        icon && <Icon name={icon} color={content} />
-      )}
-      <AppText variant="button" color={content} align="center" style={styles.label}>
-        {label}
-      </AppText>
-    </SpringPressable>
+      style={[{ backgroundColor: colors[fill] }, style]}
+      {...props}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    ...corners.lg,
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  label: { flexShrink: 1 },
-});

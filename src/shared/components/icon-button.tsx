@@ -11,7 +11,6 @@ const palettes = {
   background: { fill: 'background', content: 'textPrimary' },
   onPhoto: { fill: 'photoOverlay', content: 'onPhoto' },
   primary: { fill: 'primary', content: 'onPrimary' },
-  tonal: { fill: 'primaryContainer', content: 'primary' },
   plain: { fill: 'transparent', content: 'textSecondary' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
@@ -32,7 +31,6 @@ export function IconButton({
 }: IconButtonProps) {
   const { colors } = useActiveTheme();
   const { fill, content } = palettes[variant];
-  const isFilledWithAccent = variant === 'primary' || variant === 'tonal';
   const disabledContent = variant === 'onPhoto' ? 'onPhotoMuted' : 'outline';
 
   return (
@@ -42,7 +40,7 @@ export function IconButton({
       pressedScale={0.92}
       style={[
         styles.button,
-        { backgroundColor: colors[isDisabled && isFilledWithAccent ? 'surface' : fill] },
+        { backgroundColor: colors[isDisabled && variant === 'primary' ? 'surface' : fill] },
         style,
       ]}
       {...pressableProps}

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useActiveTheme } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
@@ -12,20 +12,15 @@ const tones = {
   info: { fill: 'surface', content: 'textSecondary', defaultIcon: 'information-circle' },
 } as const;
 
-type InlineAlertProps = {
-  message: string;
-  tone?: keyof typeof tones;
-  icon?: IconName;
-  style?: StyleProp<ViewStyle>;
-};
+type InlineAlertProps = { message: string; tone?: keyof typeof tones; icon?: IconName };
 
-export function InlineAlert({ message, tone = 'error', icon, style }: InlineAlertProps) {
+export function InlineAlert({ message, tone = 'error', icon }: InlineAlertProps) {
   const { colors } = useActiveTheme();
   const { fill, content, defaultIcon } = tones[tone];
   useAnnouncement(message);
 
   return (
-    <View accessible role="alert" style={[styles.alert, { backgroundColor: colors[fill] }, style]}>
+    <View accessible role="alert" style={[styles.alert, { backgroundColor: colors[fill] }]}>
       <Icon name={icon ?? defaultIcon} color={content} />
       <AppText variant="small" color={content} style={styles.message}>
         {message}

@@ -1,5 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -9,7 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useActiveTheme } from '@/shared/design/theme';
-import { radius } from '@/shared/design/tokens';
+import { radius, spacing } from '@/shared/design/tokens';
 
 type SkeletonBlockProps = {
   width?: DimensionValue;
@@ -48,13 +55,35 @@ export function SkeletonBlock({
   );
 }
 
-type SkeletonGroupProps = { label: string; style?: StyleProp<ViewStyle>; children: ReactNode };
+type SkeletonGroupProps = { label?: string; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** Presents its skeleton blocks to screen readers as one loading indicator. */
 export function SkeletonGroup({ label, style, children }: SkeletonGroupProps) {
+  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={label} aria-busy style={style}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label ?? t('common.loading')}
+      aria-busy
+      style={style}
+    >
       {children}
     </View>
   );
 }
+
+/** Lays out blocks as one row of a full-width list. */
+export function SkeletonRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+});

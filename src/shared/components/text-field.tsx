@@ -7,8 +7,8 @@ import { corners, sizes, spacing, typography } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
 import { FieldLabel, type FieldLabelProps } from './field-label';
+import { FieldMessage } from './field-message';
 import { IsInsideSheetContext } from './sheet-provider';
-import { useAnnouncement } from './use-announcement';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -40,8 +40,6 @@ export function TextField({
   const { colors } = useActiveTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
-  const message = error || hint;
-  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -54,7 +52,7 @@ export function TextField({
         )}
         <Input
           aria-label={label}
-          accessibilityHint={message}
+          accessibilityHint={error || hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           {...inputProps}
@@ -75,15 +73,7 @@ export function TextField({
         />
         {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {!!message && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="small"
-          color={error ? 'error' : 'textSecondary'}
-        >
-          {message}
-        </AppText>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Avatar, formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
-import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
+import { SkeletonBlock, SkeletonGroup, SkeletonRow } from '@/shared/components/skeleton';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { radius, sizes, spacing } from '@/shared/design/tokens';
@@ -50,17 +50,16 @@ export function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
 }
 
 export function BlockedUsersSkeleton() {
-  const { t } = useTranslation();
   return (
-    <SkeletonGroup label={t('common.loading')}>
+    <SkeletonGroup>
       {SKELETON_WIDTHS.map((width) => (
-        <View key={width} style={styles.row}>
+        <SkeletonRow key={width}>
           <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.full} />
           <View style={styles.content}>
             <SkeletonBlock width={width} height={14} />
           </View>
           <SkeletonBlock width={96} height={sizes.touchTarget} />
-        </View>
+        </SkeletonRow>
       ))}
     </SkeletonGroup>
   );

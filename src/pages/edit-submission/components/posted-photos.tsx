@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/shared/api/schemas';
 import { FieldLabel } from '@/shared/components/field-label';
+import { FieldMessage } from '@/shared/components/field-message';
 import { RemotePhoto } from '@/shared/components/remote-photo';
 import { corners, spacing } from '@/shared/design/tokens';
-import { FieldMessage } from '@/widgets/submission-fields';
 
 export function PostedPhotos({ photos }: { photos: Schemas['Photo'][] }) {
   const { t } = useTranslation();

@@ -85,7 +85,7 @@ function PreferenceRows() {
     );
   }
   return (
-    <SkeletonGroup label={t('common.loading')}>
+    <SkeletonGroup>
       {PREFERENCES.map(({ name }) => (
         <View key={name} style={styles.skeletonRow}>
           <SkeletonBlock width="45%" height={16} on="surface" />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
@@ -19,9 +18,8 @@ export function FormPlaceholder({ title, children }: { title: string; children: 
 }
 
 export function FormSkeleton() {
-  const { t } = useTranslation();
   return (
-    <SkeletonGroup label={t('common.loading')} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       {FIELD_HEIGHTS.map((height, index) => (
         <View key={index} style={styles.field}>
           <SkeletonBlock width={96} height={16} />

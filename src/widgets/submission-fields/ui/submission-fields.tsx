@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { OVEN_TYPES } from '@/entities/submission';
 import { Chip, ChipGroup } from '@/shared/components/chip';
 import { FieldLabel } from '@/shared/components/field-label';
+import { FieldMessage } from '@/shared/components/field-message';
 import { TextField, type TextFieldProps } from '@/shared/components/text-field';
 import { spacing } from '@/shared/design/tokens';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 import { countCodePoints } from '@/shared/lib/text';
 import type { SubmissionForm } from '../hooks/use-submission-form';
-import { FieldMessage } from './field-message';
 
 type SubmissionFieldsProps = { form: SubmissionForm; isDisabled: boolean };
 
