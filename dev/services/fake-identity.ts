@@ -29,6 +29,5 @@ export function createFakeIdentity(
     AppleButton: FakeAppleButton,
     signInWithApple: () => requestCredential<AppleCredential>('apple'),
     signInWithGoogle: () => requestCredential<GoogleCredential>('google'),
-    signOut: async () => undefined,
   };
 }

@@ -35,6 +35,8 @@ async function signInWithGoogle(): Promise<GoogleCredential | null> {
   await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
   const response = await GoogleSignin.signIn();
   if (response.type === 'cancelled') return null;
+  // The token is needed once. While signed in, Android would reuse this account without asking.
+  await GoogleSignin.signOut();
   if (!response.data.idToken) {
     throw new Error('Google returned no idToken; check GOOGLE_WEB_CLIENT_ID');
   }
@@ -52,13 +54,5 @@ export function createIdentityService(settings: BuildSettings): IdentityService 
     availableProviders.push('google');
   }
 
-  return {
-    availableProviders,
-    AppleButton,
-    signInWithApple,
-    signInWithGoogle,
-    async signOut() {
-      if (hasGoogle) await GoogleSignin.signOut();
-    },
-  };
+  return { availableProviders, AppleButton, signInWithApple, signInWithGoogle };
 }

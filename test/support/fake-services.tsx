@@ -102,7 +102,6 @@ export function createFakeServices(apiBaseUrl: string) {
       signInWithApple: () =>
         finishSignIn({ identityToken: 'apple-token', authorizationCode: 'code', nonce: 'nonce' }),
       signInWithGoogle: () => finishSignIn({ identityToken: 'google-token' }),
-      signOut: jest.fn(async () => undefined),
     },
     push: {
       ...createFakePermission(permissions.push),

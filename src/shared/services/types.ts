@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { SignInButtonProps } from '../components/brand-button';
+import type { Unsubscribe } from './common-types';
 import type { Camera, PhotoConverter, PhotoFiles, PhotoLibrary } from './photo-types';
 import type { PushService } from './push-types';
 
@@ -18,7 +19,7 @@ export type SecureStorage = {
 
 export type NetworkMonitor = {
   /** Calls `listener` with the current state as soon as it is known, then on every change. */
-  subscribe: (listener: (isConnected: boolean) => void) => () => void;
+  subscribe: (listener: (isConnected: boolean) => void) => Unsubscribe;
 };
 
 export type CrashReporter = {
@@ -40,8 +41,6 @@ export type IdentityService = {
   AppleButton: ComponentType<SignInButtonProps>;
   signInWithApple: () => Promise<AppleCredential | null>;
   signInWithGoogle: () => Promise<GoogleCredential | null>;
-  /** Forgets the chosen Google account. Safe to call after any kind of sign-in. */
-  signOut: () => Promise<void>;
 };
 
 export type ConfettiViewProps = { style?: StyleProp<ViewStyle> };
