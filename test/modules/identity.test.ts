@@ -7,7 +7,12 @@ import { Platform } from 'react-native';
 import { createIdentityService } from '@/modules/identity';
 
 jest.mock('@react-native-google-signin/google-signin', () => ({
-  GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signIn: jest.fn() },
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(),
+    signIn: jest.fn(),
+    signOut: jest.fn(),
+  },
   isErrorWithCode: (error) => 'code' in error,
 }));
 jest.mock('expo-apple-authentication', () => ({
@@ -73,6 +78,13 @@ describe('Google', () => {
   test('returns the identity token', async () => {
     GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'token' } });
     expect(await identity.signInWithGoogle()).toEqual({ identityToken: 'token' });
+  });
+
+  test('signs out of the SDK, so that the next sign-in offers the account chooser', async () => {
+    GoogleSignin.signOut.mockClear();
+    GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'token' } });
+    await identity.signInWithGoogle();
+    expect(GoogleSignin.signOut).toHaveBeenCalledTimes(1);
   });
 
   test('cancelling is not an error', async () => {

@@ -133,11 +133,6 @@ describe('sign-out', () => {
     expect(api.state.sessions).toEqual({});
   });
 
-  test('the identity provider is signed out once', async () => {
-    await launchAppAs('jonas', '/settings');
-    await signOut();
-  });
-
   test('offline, it succeeds and the session is revoked on reconnection', async () => {
     await launchAppAs('jonas', '/settings');
     await setConnected(false);

@@ -37,14 +37,13 @@ export function useAccountDeletion() {
  * there. `onDeleted` erases what other entities have stored.
  */
 export function useDeletionCleanup(onDeleted: (userId: string) => Promise<void>) {
-  const { identity, crashReporter } = useServices();
+  const { crashReporter } = useServices();
 
   const eraseDeletedUser = useEffectEvent(async () => {
     const userId = await AsyncStorage.getItem(DELETED_USER_ID_KEY);
     if (!userId) return;
     await Promise.all([eraseAccountStorage(userId), onDeleted(userId)]);
     await AsyncStorage.removeItem(DELETED_USER_ID_KEY);
-    await identity.signOut();
   });
 
   useEffect(() => void eraseDeletedUser().catch(crashReporter.reportError), [crashReporter]);

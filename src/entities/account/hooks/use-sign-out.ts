@@ -12,7 +12,7 @@ const UNREVOKED_TOKEN_KEY = 'unrevoked-token';
 
 /** Signs out without the network, and leaves the token for `useSessionRevocation`. */
 export function useSignOut() {
-  const { secureStorage, identity, crashReporter } = useServices();
+  const { secureStorage, crashReporter } = useServices();
   return useExclusiveMutation({
     mutationFn: async () => {
       const token = getSession()?.token;
@@ -21,10 +21,7 @@ export function useSignOut() {
       await AsyncStorage.removeItem(DELETED_USER_ID_KEY);
     },
     onError: (error) => crashReporter.reportError(error),
-    onSettled: () => {
-      endSession();
-      identity.signOut().catch(crashReporter.reportError);
-    },
+    onSettled: endSession,
   });
 }
 
