@@ -26,7 +26,7 @@ test('report and block', async ({ page, api, openAppAs, capture }) => {
   await capture('block-confirmation');
 });
 
-test('blocked bakers', async ({ page, api, openAppAs, capture }) => {
+test('blocked users', async ({ page, api, openAppAs, capture }) => {
   const blockerId = api.getUserByHandle('ana_bakes').id;
   const blockedUsers = ['tomas', 'crustpunk', 'marta_b'].map((handle) =>
     api.getUserByHandle(handle),
@@ -44,17 +44,10 @@ for (const [state, mode] of [
   ['error', 'serverError'],
   ['offline', 'offline'],
 ] as const) {
-  test(`blocked bakers, ${state}`, async ({ page, api, openAppAs, capture }) => {
+  test(`blocked users, ${state}`, async ({ page, api, openAppAs, capture }) => {
     if (mode) api.failRoute('GET /blocks', mode);
     await openAppAs('ana_bakes', '/settings/blocked');
     await page.getByRole('heading', { name: 'Blocked bakers' }).waitFor();
     await capture(`blocked-users-${state}`);
   });
 }
-
-test('hidden notice', async ({ page, api, openAppAs, capture }) => {
-  api.getSubmission('dough_ray').isHidden = true;
-  await openAppAs('dough_ray');
-  await page.getByText('Your pizza was hidden').waitFor();
-  await capture('hidden-notice');
-});

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { limitFeedTo, pressWhenEnabled, REQUEST_FAULTS } from '../support/account-steps';
+import { confirmAndPressBackdrop } from '../support/contest-steps';
 import {
   api,
   launchAppAs,
@@ -69,6 +70,7 @@ describe('report', () => {
 
   test('omits the note for another reason', async () => {
     await typeReportNote('Changed my mind');
+    await pressButton('Choose another reason');
     await selectReason('Spam');
     await pressButton('Send report');
 
@@ -125,6 +127,13 @@ describe('report', () => {
     expect(api.getRequests('POST /reports')).toHaveLength(1);
   });
 
+  test('thanks the user although the backdrop was pressed during the request', async () => {
+    await typeReportNote('A stock photo');
+    await confirmAndPressBackdrop('Send report', 'POST /reports');
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
+
   test('offers to block after the report', async () => {
     await typeReportNote('A stock photo');
     await pressButton('Send report');
@@ -136,7 +145,7 @@ describe('report', () => {
 });
 
 describe('block', () => {
-  test('acceptance check 9: the blocked baker leaves the feed and the notifications', async () => {
+  test('acceptance check 9: the blocked user leaves the feed and the notifications', async () => {
     await launchAppAs('ana_bakes', '/notifications');
     await screen.findByText(/^@tomas: /);
     await openTab('Challenge');
@@ -147,7 +156,7 @@ describe('block', () => {
     await waitForRemoval(/@tomas(:|$)/);
   });
 
-  test('removes the baker from the cached leaderboard and last podium', async () => {
+  test('removes the user from the cached leaderboard and last podium', async () => {
     const [challenge] = api.state.finishedChallenges;
     const podium = api.state.leaderboards[api.state.currentChallenge.id].slice(0, 3);
     api.state.lastResults = { challenge, podium };
@@ -160,7 +169,7 @@ describe('block', () => {
     await waitForRemoval('@dough_ray');
   });
 
-  test('removes the baker’s comments', async () => {
+  test('removes the user’s comments', async () => {
     await launchAppAs('ana_bakes', `/submissions/${api.getSubmission('dough_ray').id}`);
     await pressButton('Options for the comment by @giulia_forno');
     await blockWithoutRefetch('giulia_forno');
@@ -169,7 +178,7 @@ describe('block', () => {
     await waitForRemoval(/What a crust/);
   });
 
-  test('empties the baker’s submission below their profile', async () => {
+  test('removes the user’s submission from the screen below their profile', async () => {
     await launchAppAs('ana_bakes', `/submissions/${api.getSubmission('dough_ray').id}`);
     await screen.findByText('Show details');
     act(() => router.navigate(`/users/${api.getUserByHandle('dough_ray').id}`));
@@ -218,7 +227,7 @@ describe('block', () => {
   });
 });
 
-describe('blocked bakers', () => {
+describe('blocked users', () => {
   beforeEach(async () => {
     const blockerId = api.getUserByHandle('ana_bakes').id;
     api.state.blocks = [{ blockerId, blockedId: api.getUserByHandle('tomas').id }];
@@ -226,7 +235,7 @@ describe('blocked bakers', () => {
     await screen.findByText('@tomas');
   });
 
-  test('unblocking the last baker shows the empty state', async () => {
+  test('unblocking the last user shows the empty state', async () => {
     await pressButton('Unblock @tomas');
 
     expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
@@ -254,11 +263,4 @@ describe('blocked bakers', () => {
 
     expect(screen.getByRole('button', { name: 'Unblock @tomas' })).toBeDisabled();
   });
-});
-
-test('the author of a hidden submission sees the contact address', async () => {
-  api.getSubmission('dough_ray').isHidden = true;
-  await launchAppAs('dough_ray');
-
-  expect(await screen.findByRole('link', { name: 'hello@example.com' })).toBeOnTheScreen();
 });

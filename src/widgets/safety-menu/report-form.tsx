@@ -1,84 +1,77 @@
-import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import {
-  REPORT_REASONS,
-  reportFormSchema,
-  useCreateReport,
-  type ReportValues,
-} from '@/entities/report';
+import { StyleSheet, View } from 'react-native';
+import { REPORT_REASONS, reportFormSchema, type ReportValues } from '@/entities/report';
+import type { Schemas } from '@/shared/api/schemas';
 import { Button } from '@/shared/components/button';
 import { InlineAlert } from '@/shared/components/inline-alert';
-import { SheetHeading } from '@/shared/components/sheet-heading';
 import { TextField } from '@/shared/components/text-field';
+import { useAnnouncement } from '@/shared/components/use-announcement';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { spacing } from '@/shared/design/tokens';
 import { useWriteError } from '@/shared/i18n/use-write-error';
 import { INPUT_LIMITS } from '@/shared/input-limits';
 import { countCodePoints } from '@/shared/lib/text';
 import { ReasonPicker } from './reason-picker';
-import type { SafetyTarget } from './safety-target';
-
-const EMPTY_VALUES: ReportValues = { reason: null, note: '' };
 
 type ReportFormProps = {
-  target: SafetyTarget;
-  draft: ReportValues | undefined;
-  onDraftChange: (values: ReportValues) => void;
-  onSent: () => void;
+  targetType: Schemas['ReportTargetType'];
+  initialValues: ReportValues | undefined;
+  isPending: boolean;
+  error: Error | null;
+  onChange: (values: ReportValues) => void;
+  onSubmit: (values: ReportValues) => void;
 };
 
-export function ReportForm({ target, draft, onDraftChange, onSent }: ReportFormProps) {
+/** Holds its own values: a sheet receives props one render late, which would move the cursor. */
+export function ReportForm(props: ReportFormProps) {
+  const { targetType, initialValues, isPending, error, onChange, onSubmit } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const createReport = useCreateReport();
-  const error = useWriteError(createReport.error);
-  const [defaultValues] = useState(draft ?? EMPTY_VALUES);
-  const form = useForm({
-    defaultValues,
-    listeners: { onChange: ({ formApi }) => onDraftChange(formApi.state.values) },
-    onSubmit: ({ value }) =>
-      createReport.mutate(
-        { targetType: target.type, targetId: target.id, ...reportFormSchema.parse(value) },
-        { onSuccess: onSent },
-      ),
-  });
-  const values = useStore(form.store, (state) => state.values);
+  const errorMessage = useWriteError(error);
+  const [values, setValues] = useState<ReportValues>(initialValues ?? { reason: null, note: '' });
   const isValid = reportFormSchema.safeParse(values).success;
   const hasNote = values.reason === 'other';
-  // Without the reasons, the note and the button fit above the keyboard of a small phone.
-  const areReasonsHidden = hasNote && isKeyboardVisible;
+
+  function changeValues(changes: Partial<ReportValues>) {
+    const nextValues = { ...values, ...changes };
+    setValues(nextValues);
+    onChange(nextValues);
+  }
 
   return (
     <>
-      <SheetHeading
-        title={t(`safety.report.title.${target.type}`)}
-        body={t('safety.report.body')}
-      />
-      <form.Field name="reason">
-        {({ state, handleChange }) =>
-          !areReasonsHidden && (
-            <ReasonPicker
-              reasons={REPORT_REASONS[target.type]}
-              value={state.value}
-              onChange={handleChange}
-            />
-          )
-        }
-      </form.Field>
-      <form.Field name="note">
-        {({ state, handleChange }) =>
-          hasNote && <NoteField note={state.value} isValid={isValid} onChange={handleChange} />
-        }
-      </form.Field>
-      {!!error && <InlineAlert message={error} />}
-      <Button
-        label={t('safety.report.send')}
-        isLoading={createReport.isPending}
-        isDisabled={!isValid || !isOnline}
-        onPress={() => void form.handleSubmit()}
-      />
+      {/* Together they would push the button off a small screen. */}
+      {hasNote ? (
+        <NoteField
+          note={values.note}
+          isValid={isValid}
+          onChange={(note) => changeValues({ note })}
+        />
+      ) : (
+        <ReasonPicker
+          reasons={REPORT_REASONS[targetType]}
+          value={values.reason}
+          onChange={(reason) => changeValues({ reason })}
+        />
+      )}
+      {!!errorMessage && <InlineAlert message={errorMessage} />}
+      <View style={styles.actions}>
+        <Button
+          label={t('safety.report.send')}
+          isLoading={isPending}
+          isDisabled={!isValid || !isOnline}
+          onPress={() => onSubmit(values)}
+        />
+        {hasNote && (
+          <Button
+            variant="plain"
+            label={t('safety.report.changeReason')}
+            isDisabled={isPending}
+            onPress={() => changeValues({ reason: null })}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -88,6 +81,7 @@ type NoteFieldProps = { note: string; isValid: boolean; onChange: (note: string)
 function NoteField({ note, isValid, onChange }: NoteFieldProps) {
   const { t } = useTranslation();
   const maxLength = INPUT_LIMITS.reportNoteLength;
+  useAnnouncement(t('safety.report.noteLabel'));
   return (
     <TextField
       label={t('safety.report.noteLabel')}
@@ -103,3 +97,5 @@ function NoteField({ note, isValid, onChange }: NoteFieldProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: spacing.sm } });

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { ReportValues } from '@/entities/report';
 import { formatHandle } from '@/entities/user';
 import { MenuSheet, type MenuAction } from '@/shared/components/menu-sheet';
-import { Sheet } from '@/shared/components/sheet';
 import { BlockSheet } from './block-sheet';
-import { ReportForm } from './report-form';
+import { ReportSheet } from './report-sheet';
 import { ReportThanksSheet } from './report-thanks-sheet';
 import type { SafetyTarget } from './safety-target';
 
@@ -48,21 +47,16 @@ export function SafetyMenu({ target, onClose, onBlocked }: SafetyMenuProps) {
         actions={target ? listActions(target) : []}
       />
       {step?.name === 'report' && (
-        <Sheet
-          isOpen
+        <ReportSheet
+          target={step.target}
+          draft={reportDrafts.get(step.target.id)}
+          onDraftChange={(values) => reportDrafts.set(step.target.id, values)}
+          onSent={() => {
+            reportDrafts.delete(step.target.id);
+            setStep({ ...step, name: 'thanks' });
+          }}
           onClose={closeStep}
-          accessibilityLabel={t(`safety.report.title.${step.target.type}`)}
-        >
-          <ReportForm
-            target={step.target}
-            draft={reportDrafts.get(step.target.id)}
-            onDraftChange={(values) => reportDrafts.set(step.target.id, values)}
-            onSent={() => {
-              reportDrafts.delete(step.target.id);
-              setStep({ ...step, name: 'thanks' });
-            }}
-          />
-        </Sheet>
+        />
       )}
       {step?.name === 'thanks' && (
         <ReportThanksSheet
