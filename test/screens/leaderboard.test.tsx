@@ -27,6 +27,12 @@ function loadNextPage() {
   fireEvent(screen.getByTestId('standings'), 'endReached');
 }
 
+function scrollRowIntoView(handle) {
+  const item = getLiveRows().find(({ author }) => author.handle === handle);
+  const viewableItems = [{ key: item.submissionId, item }];
+  fireEvent(screen.getByTestId('standings'), 'viewableItemsChanged', { viewableItems });
+}
+
 describe('this week', () => {
   test('lists every submission with its rank and votes', async () => {
     await launchLeaderboard();
@@ -65,10 +71,18 @@ describe('this week', () => {
 
   test('unpins the row of the viewer while the list shows it', async () => {
     await launchLeaderboard('marta_b');
-    const viewableItems = [{ key: api.getSubmission('marta_b').id }];
-    fireEvent(screen.getByTestId('standings'), 'viewableItemsChanged', { viewableItems });
+    scrollRowIntoView('marta_b');
 
     expect(screen.queryByTestId('pinned-row')).toBeNull();
+  });
+
+  test('scrolling re-renders no row', async () => {
+    await launchLeaderboard('marta_b');
+    const propsBefore = queryButton(/^4th place/).props;
+
+    scrollRowIntoView('marta_b');
+
+    expect(queryButton(/^4th place/).props === propsBefore).toBe(true);
   });
 
   test('keeps the true ranks when a block removes the leader', async () => {

@@ -18,7 +18,7 @@ import { StandingRow } from '@/widgets/standings';
 import { EmptyStandings } from '../components/empty-standings';
 import { LeaderboardHeader } from '../components/leaderboard-header';
 import { useStandings } from '../hooks/use-standings';
-import { useVisibleKeys } from '../hooks/use-visible-keys';
+import { useVisibleOwnRow } from '../hooks/use-visible-own-row';
 import { useWeekSelection, type WeekSelection } from '../hooks/use-week-selection';
 
 const PINNED_ROW_HEIGHT = 88;
@@ -34,7 +34,7 @@ export function LeaderboardScreen() {
   const standings = useStandings(selection);
   const { query, finishedQuery, rows, pinnedRow } = standings;
   const refreshControl = useRefreshControl(query);
-  const { visibleKeys, viewabilityProps } = useVisibleKeys();
+  const { visibleOwnId, viewabilityProps } = useVisibleOwnRow();
   const trimPagesAtTop = useTrimPagesAtTop(queryKeys.leaderboard);
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
@@ -70,7 +70,7 @@ export function LeaderboardScreen() {
           { paddingBottom: pinnedRow ? PINNED_ROW_HEIGHT : tabBarInset },
         ]}
       />
-      {pinnedRow && !visibleKeys.includes(pinnedRow.submissionId) && (
+      {pinnedRow && pinnedRow.submissionId !== visibleOwnId && (
         <View testID="pinned-row" style={[styles.pinnedRow, { bottom: tabBarInset }]}>
           <EdgeFade edge="bottom" color="background" style={styles.fade} />
           <StandingRow row={pinnedRow} />

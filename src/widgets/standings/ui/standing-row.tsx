@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatHandle } from '@/entities/user';
@@ -18,7 +19,7 @@ const MAX_FONT_SCALE = 1.4;
  * The links are siblings, because screen readers cannot reach a button inside another.
  * The row includes its own side margins.
  */
-export function StandingRow({ row }: { row: Schemas['LeaderboardRow'] }) {
+export const StandingRow = memo(function StandingRow({ row }: { row: Schemas['LeaderboardRow'] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isViewer = useViewerId() === row.author.id;
@@ -61,7 +62,7 @@ export function StandingRow({ row }: { row: Schemas['LeaderboardRow'] }) {
       </SubmissionLink>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { ...corners.lg, flexDirection: 'row', marginHorizontal: spacing.sm },
