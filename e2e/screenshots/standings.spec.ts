@@ -96,10 +96,21 @@ test('profile with a hidden entry', async ({ api, page, openAppAs, capture }) =>
   await capture('profile-hidden-notice');
 });
 
-test('profile of another baker', async ({ page, openAppAs, capture }) => {
+test('profile of another user', async ({ page, openAppAs, capture }) => {
   await openAppAs('ana_bakes', `/users/${getAuthor('dough_ray').id}`);
   await getButton(page, 'More options').waitFor();
   await capture('profile-other');
+});
+
+test('screens opened from the leaderboard, loading', async ({ api, page, openAppAs, capture }) => {
+  api.failRoute('GET /users/:id', 'paused');
+  api.failRoute('GET /submissions/:id', 'paused');
+  await openAppAs('ana_bakes', '/leaderboard');
+  await getButton(page, 'Profile of @tomas').click();
+  await capture('profile-loading-from-list');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^1st place/).click();
+  await capture('entry-loading-from-list');
 });
 
 test('unavailable profile', async ({ page, openAppAs, capture }) => {

@@ -28,7 +28,7 @@ describe('own profile', () => {
 
   test('a locked badge opens its criterion and progress', async () => {
     await launchAppAs('ana_bakes', '/profile');
-    await pressButton('Streak 4, locked. 4 in a row · 3/4');
+    await pressButton('Streak 4, locked. 4 in a row, 3 of 4');
 
     expect(await screen.findByText('Enter a pizza 4 weeks in a row.')).toBeOnTheScreen();
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 75 });
@@ -120,6 +120,14 @@ describe('another profile', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('heading', { name: '@dough_ray' })).toBeOnTheScreen();
+  });
+
+  test('shows the handle from the leaderboard before the profile is loaded', async () => {
+    api.failRoute('GET /users/:id', 'paused');
+    await launchAppAs('ana_bakes', '/leaderboard');
+    await pressButton('Profile of @tomas');
+
+    expect(await screen.findByRole('heading', { name: '@tomas' })).toBeOnTheScreen();
   });
 
   test('a block leaves the screen', async () => {

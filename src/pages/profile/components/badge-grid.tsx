@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '@/shared/api/schemas';
 import { BadgeArt } from '@/shared/art/badge-art';
 import { AppText } from '@/shared/components/app-text';
+import { Pill } from '@/shared/components/pill';
 import { SpringPressable } from '@/shared/components/spring-pressable';
 import { spacing } from '@/shared/design/tokens';
 import { useViewerId } from '@/shared/session/session-store';
@@ -50,36 +51,42 @@ function hidePrivateProgress(badge: Badge): Badge {
 function BadgeCell({ badge, onPress }: { badge: Badge; onPress: () => void }) {
   const { t } = useTranslation();
   const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
-  const { code, awardCount } = badge;
+  const { code, awardCount, progress, threshold } = badge;
   const isLocked = awardCount === 0;
+  const hasProgress = isLocked && threshold !== null;
   const baseName = t(`badges.${code}.name`);
   const name =
     awardCount > 1 ? t('badges.nameWithCount', { name: baseName, awardCount }) : baseName;
   const caption = formatCaption(t, badge);
+  const progressText = t('badges.progress', { value: progress, total: threshold });
+  const label = t(isLocked ? 'badges.lockedLabel' : 'badges.earnedLabel', { name, caption });
 
   return (
     <SpringPressable
-      aria-label={t(isLocked ? 'badges.lockedLabel' : 'badges.earnedLabel', { name, caption })}
+      aria-label={hasProgress ? `${label}, ${progressText}` : label}
       pressedScale={0.94}
       onPress={onPress}
       style={[styles.cell, hasLargeText && styles.wideCell]}
     >
-      <BadgeArt code={code} size={60} isLocked={isLocked} />
+      <View style={styles.art}>
+        <BadgeArt code={code} size={60} isLocked={isLocked} />
+        {hasProgress && (
+          <Pill isSmall label={`${progress}/${threshold}`} fill="surface" style={styles.progress} />
+        )}
+      </View>
       <AppText variant="captionStrong" align="center" style={styles.name}>
         {name}
       </AppText>
-      <AppText variant="caption" color="textSecondary" align="center" style={styles.caption}>
+      <AppText variant="caption" color="textSecondary" align="center">
         {caption}
       </AppText>
     </SpringPressable>
   );
 }
 
-function formatCaption(t: TFunction, { code, awardCount, weekNumber, progress, threshold }: Badge) {
-  if (awardCount > 0) return weekNumber ? t('common.week', { weekNumber }) : t('badges.earned');
-  const goal = t(`badges.${code}.goal`);
-  if (threshold === null) return goal;
-  return t('badges.goalWithProgress', { goal, value: progress, total: threshold });
+function formatCaption(t: TFunction, { code, awardCount, weekNumber }: Badge): string {
+  if (awardCount === 0) return t(`badges.${code}.goal`);
+  return weekNumber ? t('common.week', { weekNumber }) : t('badges.earned');
 }
 
 const styles = StyleSheet.create({
@@ -98,6 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   wideCell: { width: '50%' },
-  name: { marginTop: 2 },
-  caption: { fontSize: 11, lineHeight: 14 },
+  art: { alignSelf: 'stretch', alignItems: 'center' },
+  progress: { position: 'absolute', bottom: -spacing.xs, paddingVertical: 1 },
+  name: { marginTop: 6 },
 });

@@ -59,7 +59,12 @@ export function ProfileContent({
     <View style={styles.header}>
       <TintedHeader style={[styles.summary, isBelowToolbar && styles.summaryBelowToolbar]}>
         <OfflineBanner savedAt={profileQuery.dataUpdatedAt} />
-        <ProfileSummary profile={profile} isLoading={profileQuery.isLoading} action={action} />
+        <ProfileSummary
+          userId={userId}
+          profile={profile}
+          isLoading={profileQuery.isLoading}
+          action={action}
+        />
       </TintedHeader>
       {profile ? (
         <>

@@ -15,6 +15,16 @@ export function IdentitySkeleton() {
   );
 }
 
+export function StatsSkeleton() {
+  return (
+    <View style={styles.stats}>
+      {Array.from({ length: 3 }, (_, index) => (
+        <SkeletonBlock key={index} on="surface" height={60} style={styles.stat} />
+      ))}
+    </View>
+  );
+}
+
 export function BadgesSkeleton() {
   const { t } = useTranslation();
   return (
@@ -42,6 +52,8 @@ export function HistorySkeleton() {
 
 const styles = StyleSheet.create({
   names: { flex: 1, gap: spacing.sm },
+  stats: { flexDirection: 'row', gap: spacing.sm },
+  stat: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
   badge: { width: '33.33%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   tiles: { flexDirection: 'row' },

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,21 +10,28 @@ import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 import { toLocalTime } from '@/shared/i18n/dates';
 import { formatRank } from '@/shared/i18n/rank';
-import { IdentitySkeleton } from './profile-skeleton';
+import { findCachedUser } from '../model/cached-user';
+import { IdentitySkeleton, StatsSkeleton } from './profile-skeleton';
 
-type ProfileProps = { profile: Schemas['Profile'] };
+type ProfileSummaryProps = {
+  userId: string;
+  profile: Schemas['Profile'] | undefined;
+  isLoading: boolean;
+  action: ReactNode;
+};
 
-type ProfileSummaryProps = Partial<ProfileProps> & { isLoading: boolean; action: ReactNode };
-
-export function ProfileSummary({ profile, isLoading, action }: ProfileSummaryProps) {
+export function ProfileSummary({ userId, profile, isLoading, action }: ProfileSummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const queryClient = useQueryClient();
+  const user = profile ?? findCachedUser(queryClient, userId);
+
   return (
     <>
       <View style={styles.identity}>
-        {profile && <Identity profile={profile} />}
-        {isLoading && <IdentitySkeleton />}
-        {!profile && !isLoading && (
+        {user && <Identity user={user} createdAt={profile?.createdAt} />}
+        {!user && isLoading && <IdentitySkeleton />}
+        {!user && !isLoading && (
           <AppText isHeader variant="display" style={styles.names}>
             {t('common.tabs.profile')}
           </AppText>
@@ -31,23 +39,26 @@ export function ProfileSummary({ profile, isLoading, action }: ProfileSummaryPro
         {action}
       </View>
       {profile && <Stats profile={profile} />}
+      {isLoading && <StatsSkeleton />}
     </>
   );
 }
 
-function Identity({ profile }: ProfileProps) {
+function Identity({ user, createdAt }: { user: Schemas['UserSummary']; createdAt?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <>
-      <Avatar user={profile} size={68} />
+      <Avatar user={user} size={68} />
       <View style={styles.names}>
         <AppText isHeader variant="title" numberOfLines={2} adjustsFontSizeToFit>
-          {formatHandle(t, profile)}
+          {formatHandle(t, user)}
         </AppText>
-        <AppText variant="small" color="textSecondary">
-          {t('profile.bakingSince', { month: formatMonth(profile.createdAt) })}
-        </AppText>
+        {!!createdAt && (
+          <AppText variant="small" color="textSecondary">
+            {t('profile.bakingSince', { month: formatMonth(createdAt) })}
+          </AppText>
+        )}
       </View>
     </>
   );
@@ -60,7 +71,8 @@ function formatMonth(isoTime: string): string {
   return time.toLocaleString({ month: 'long', year: isRecent ? undefined : 'numeric' });
 }
 
-function Stats({ profile: { totalPoints, submissionCount, bestRank } }: ProfileProps) {
+function Stats({ profile }: { profile: Schemas['Profile'] }) {
+  const { totalPoints, submissionCount, bestRank } = profile;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
