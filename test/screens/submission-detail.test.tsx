@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { openSubmission } from '@/shared/lib/navigation';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
@@ -6,6 +6,7 @@ import {
   confirmAndPressBackdrop,
   findButton,
   keepFeedSubmissionsOf,
+  listPhotoUrls,
   pressAfterReconnect,
   WRITE_FAULTS,
 } from '../support/contest-steps';
@@ -42,6 +43,16 @@ describe('a submission', () => {
     await pressButton(PHOTO_LABEL);
 
     expect(await findButton('Vote')).toBeEnabled();
+  });
+
+  test('opens from the leaderboard with its cover photo before the response', async () => {
+    const { key } = api.getSubmission('dough_ray').photos[0];
+    api.failRoute('GET /submissions/:id', 'paused');
+    await launchAppAs('ana_bakes', '/leaderboard');
+    await pressButton(/^1st place/);
+
+    await screen.findByRole('progressbar', { name: 'Loading' });
+    expect(listPhotoUrls()).toContainEqual(expect.stringContaining(`/${key}/feed`));
   });
 
   test('is no longer available after a 404, despite its cached copy', async () => {
@@ -99,11 +110,7 @@ describe('a submission', () => {
     await launchAppAs('ana_bakes', `/submissions/${getSubmissionId(31, 1)}`);
     await user.press(await screen.findByRole('link', { name: /@giulia_forno/ }));
 
-    await waitFor(() =>
-      expect(api.requests.map(({ path }) => path)).toContain(
-        `/users/${api.getUserByHandle('giulia_forno').id}`,
-      ),
-    );
+    expect(await screen.findByRole('heading', { name: '@giulia_forno' })).toBeOnTheScreen();
   });
 
   test('closes when its author is blocked', async () => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, formatHandle } from '@/entities/user';
@@ -17,7 +18,7 @@ type CommentRowProps = {
   onOpenMenu: (comment: Schemas['Comment']) => void;
 };
 
-export function CommentRow({ comment, onOpenMenu }: CommentRowProps) {
+export const CommentRow = memo(function CommentRow({ comment, onOpenMenu }: CommentRowProps) {
   const { t } = useTranslation();
   const handle = formatHandle(t, comment.author);
 
@@ -54,7 +55,7 @@ export function CommentRow({ comment, onOpenMenu }: CommentRowProps) {
       />
     </View>
   );
-}
+});
 
 // The link is a full touch target, so the body moves up over its bottom padding.
 const AUTHOR_PADDING_BOTTOM = spacing.lg;

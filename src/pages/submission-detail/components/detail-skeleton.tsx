@@ -1,16 +1,26 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RemotePhoto } from '@/shared/components/remote-photo';
 import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, sizes, spacing } from '@/shared/design/tokens';
-import { PANEL_OVERLAP, usePhotoHeight } from '../hooks/use-photo-height';
+import { usePhotoHeight } from '../hooks/use-photo-height';
+import { findCachedPhoto } from '../model/cached-photo';
+import { Panel } from './panel';
 
-export function DetailSkeleton() {
+/** Shows the cover photo when a list has it, which also starts its download before the response. */
+export function DetailSkeleton({ submissionId }: { submissionId: string }) {
   const { t } = useTranslation();
-  const photoHeight = usePhotoHeight();
+  const height = usePhotoHeight();
+  const photo = findCachedPhoto(useQueryClient(), submissionId);
   return (
     <SkeletonGroup label={t('common.loading')}>
-      <SkeletonBlock height={photoHeight - PANEL_OVERLAP} borderRadius={0} on="surface" />
-      <View style={styles.panel}>
+      {photo ? (
+        <RemotePhoto photo={photo} size="feed" style={{ height }} />
+      ) : (
+        <SkeletonBlock height={height} borderRadius={0} on="surface" />
+      )}
+      <Panel>
         <AvatarRowSkeleton avatarSize={sizes.touchTarget} />
         <View style={styles.row}>
           <SkeletonBlock height={sizes.control} style={styles.column} />
@@ -19,7 +29,7 @@ export function DetailSkeleton() {
         <SkeletonBlock width={110} height={18} />
         <AvatarRowSkeleton />
         <AvatarRowSkeleton />
-      </View>
+      </Panel>
     </SkeletonGroup>
   );
 }
@@ -37,7 +47,6 @@ export function AvatarRowSkeleton({ avatarSize = 32 }: { avatarSize?: number }) 
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.lg, padding: spacing.screen },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { flex: 1, gap: spacing.sm },
 });

@@ -1,24 +1,23 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SubmissionAuthor } from '@/entities/submission';
 import type { Schemas } from '@/shared/api/schemas';
 import { Button } from '@/shared/components/button';
 import { OfflineBanner } from '@/shared/components/offline-banner';
-import { createThemedStyles } from '@/shared/design/theme';
-import { radius, spacing } from '@/shared/design/tokens';
+import { spacing } from '@/shared/design/tokens';
 import { PhotoCarousel } from '@/widgets/photo-carousel';
 import { SubmissionSheets, VoteButton, type SubmissionSheet } from '@/widgets/submission-sheets';
 import { PANEL_OVERLAP, usePhotoHeight } from '../hooks/use-photo-height';
 import { FinalRank } from './final-rank';
+import { Panel } from './panel';
 import { VoteCount } from './vote-count';
 
 type SubmissionSummaryProps = { submission: Schemas['Submission']; savedAt: number };
 
 export function SubmissionSummary({ submission, savedAt }: SubmissionSummaryProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const photoHeight = usePhotoHeight();
   const [sheet, setSheet] = useState<SubmissionSheet | null>(null);
 
@@ -32,7 +31,7 @@ export function SubmissionSummary({ submission, savedAt }: SubmissionSummaryProp
           router.navigate(`/submissions/${submission.id}/photos?photoIndex=${photoIndex}`)
         }
       />
-      <View style={styles.panel}>
+      <Panel>
         <OfflineBanner savedAt={savedAt} />
         <View style={styles.authorRow}>
           <SubmissionAuthor submission={submission} />
@@ -54,23 +53,13 @@ export function SubmissionSummary({ submission, savedAt }: SubmissionSummaryProp
             style={styles.action}
           />
         </View>
-      </View>
+      </Panel>
       <SubmissionSheets submission={submission} sheet={sheet} onSheetChange={setSheet} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  panel: {
-    gap: spacing.lg,
-    marginTop: -PANEL_OVERLAP,
-    paddingTop: spacing.xl,
-    paddingHorizontal: spacing.screen,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-    borderCurve: 'continuous',
-    backgroundColor: colors.background,
-  },
+const styles = StyleSheet.create({
   authorRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,4 +69,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The buttons stack when their labels do not fit side by side.
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
-}));
+});

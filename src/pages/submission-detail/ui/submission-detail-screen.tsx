@@ -32,7 +32,7 @@ export function SubmissionDetailScreen() {
   if (!query.data) {
     return (
       <FallbackLayout>
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton submissionId={id} />} />
       </FallbackLayout>
     );
   }
