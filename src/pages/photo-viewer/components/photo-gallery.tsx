@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { formatHandle } from '@/entities/user';
 import type { Schemas } from '@/shared/api/schemas';
-import { PhotoPager } from './photo-pager';
+import { PagerControls } from './pager-controls';
 import { ZoomablePhotos } from './zoomable-photos';
 
 type PhotoGalleryProps = { submission: Schemas['Submission']; initialIndex: number };
@@ -35,7 +35,7 @@ export function PhotoGallery({ submission: { photos, author }, initialIndex }: P
         />
       </View>
       {photos.length > 1 && (
-        <PhotoPager
+        <PagerControls
           activeIndex={activeIndex}
           photoCount={photos.length}
           onIndexChange={(index) => galleryRef.current?.setIndex(index)}

@@ -7,14 +7,14 @@ import { useAnnouncement } from '@/shared/components/use-announcement';
 import { createThemedStyles } from '@/shared/design/theme';
 import { corners, spacing } from '@/shared/design/tokens';
 
-type PhotoPagerProps = {
+type PagerControlsProps = {
   activeIndex: number;
   photoCount: number;
   onIndexChange: (index: number) => void;
 };
 
 /** Pages without a swipe, for screen readers, switch control and zoomed photos. */
-export function PhotoPager({ activeIndex, photoCount, onIndexChange }: PhotoPagerProps) {
+export function PagerControls({ activeIndex, photoCount, onIndexChange }: PagerControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
