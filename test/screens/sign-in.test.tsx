@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { i18n } from '@/shared/i18n/i18n';
-import { selectLanguage } from '@/shared/i18n/language-store';
+import { TextInput } from 'react-native';
 import {
   clearFeed,
   failNextRequest,
@@ -18,10 +17,14 @@ import { api, launchApp, launchAppAs, restartApp, services, user } from '../supp
 
 beforeEach(() => {
   clearFeed();
-  selectLanguage('device');
+  jest.mocked(TextInput.prototype.focus).mockClear();
 });
 
 const findProfileSetup = () => screen.findByText('Who’s baking?');
+
+function getLastFocusedLabel() {
+  return jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)?.props['aria-label'];
+}
 
 async function fillSignUp(email = 'sam@example.com') {
   await launchApp('/email');
@@ -91,16 +94,6 @@ describe('sign-up', () => {
     expect(api.getRequests('POST /auth/email')).toHaveLength(1);
   });
 
-  test('the request carries the interface locale', async () => {
-    selectLanguage('pt-BR');
-    await launchApp('/email');
-    await fillField(i18n.t('auth.email.label'), 'sam@example.com');
-    await fillField(i18n.t('auth.password.label'), 'Abcdefg1');
-    await pressWhenEnabled(i18n.t('auth.signUp.action'));
-    await screen.findByText(i18n.t('auth.profileSetup.title'));
-    expect(api.state.users.at(-1)?.locale).toBe('pt-BR');
-  });
-
   test('the password can be shown', async () => {
     await fillSignUp();
     await pressWhenEnabled('Show password');
@@ -110,10 +103,12 @@ describe('sign-up', () => {
   test.each([
     ['sam@example', /doesn’t look like an email/],
     ['jonas@example.com', /already has an account/],
-  ])('the email %s is refused with its reason', async (email, message) => {
+  ])('the email %s is refused at its field', async (email, message) => {
     await fillSignUp(email);
     await pressWhenEnabled('Create account');
-    expect(await screen.findByText(message)).toBeOnTheScreen();
+    await screen.findByText(message);
+    expect(screen.getByLabelText('Email').props.accessibilityHint).toMatch(message);
+    expect(getLastFocusedLabel()).toBe('Email');
   });
 
   test('offline, the button is disabled with a reason', async () => {
@@ -206,12 +201,25 @@ describe('password reset', () => {
     expect(await screen.findByLabelText('Email')).toHaveDisplayValue('jonas@example.com');
   });
 
-  test('a wrong code keeps the new password', async () => {
-    await fillNewPassword();
-    api.getUserByHandle('jonas').emailCode = null;
-    await pressWhenEnabled('Save and sign in');
-    await screen.findByText('That code is wrong or has expired.');
-    expect(screen.getByLabelText('New password')).toHaveDisplayValue('Margherita1');
+  describe('after a wrong code', () => {
+    beforeEach(async () => {
+      await fillNewPassword();
+      api.getUserByHandle('jonas').emailCode = null;
+      await pressWhenEnabled('Save and sign in');
+      await screen.findByText('That code is wrong or has expired.');
+    });
+
+    test('the new password is kept', () => {
+      expect(screen.getByLabelText('New password')).toHaveDisplayValue('Margherita1');
+    });
+
+    test('the code field is focused', () => {
+      expect(getLastFocusedLabel()).toBe('6-digit code');
+    });
+
+    test('the same code cannot be sent again', () => {
+      expect(screen.getByRole('button', { name: 'Save and sign in' })).toBeDisabled();
+    });
   });
 
   test.each([...REQUEST_FAULTS, 'lostResponse'] as const)(

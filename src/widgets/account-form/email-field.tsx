@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '@/shared/components/text-field';
 
-type EmailFieldProps = Omit<TextFieldProps, 'label' | 'error'> & { isInvalid: boolean };
+type EmailFieldProps = Omit<TextFieldProps, 'label'> & { isInvalid: boolean };
 
-export function EmailField({ isInvalid, ...fieldProps }: EmailFieldProps) {
+export function EmailField({ isInvalid, error, ...fieldProps }: EmailFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
       label={t('auth.email.label')}
-      error={isInvalid ? t('auth.email.invalid') : undefined}
+      error={isInvalid ? t('auth.email.invalid') : error}
       inputMode="email"
       autoComplete="email"
       // iOS pairs a saved password with the field that is marked as the user name.

@@ -7,6 +7,7 @@ import {
   isValidNewPassword,
   useEmailAuth,
 } from '@/entities/account';
+import { hasErrorCode } from '@/shared/api/api-error';
 import type { Schemas } from '@/shared/api/schemas';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 
@@ -14,7 +15,8 @@ export type AuthMode = Schemas['EmailAuthRequest']['authMode'];
 
 const credentialsSchema = z.object({ email: emailSchema, password: z.string() });
 
-export function useEmailAuthForm() {
+/** Calls `onEmailRefused` when a submit fails because the address is malformed or taken. */
+export function useEmailAuthForm(onEmailRefused: () => void) {
   const isOnline = useIsOnline();
   const authentication = useEmailAuth();
   const [authMode, setAuthMode] = useState<AuthMode>('signUp');
@@ -23,7 +25,12 @@ export function useEmailAuthForm() {
     validationLogic: revalidateLogic(),
     validators: { onDynamic: credentialsSchema },
     listeners: { onChange: clearError },
-    onSubmit: ({ value }) => authentication.mutate({ authMode, ...credentialsSchema.parse(value) }),
+    onSubmitInvalid: onEmailRefused,
+    onSubmit: ({ value }) =>
+      authentication.mutate(
+        { authMode, ...credentialsSchema.parse(value) },
+        { onError: (error) => hasErrorCode(error, 'email_taken') && onEmailRefused() },
+      ),
   });
   const password = useStore(form.store, (state) => state.values.password);
   const isPasswordAccepted =

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { hasErrorCode } from '@/shared/api/api-error';
 import { Button } from '@/shared/components/button';
 import { FormScreen } from '@/shared/components/form-screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
@@ -22,8 +23,13 @@ const AUTH_MODES: AuthMode[] = ['signIn', 'signUp'];
 
 export function EmailAuthScreen() {
   const { t } = useTranslation();
-  const { form, authMode, authentication, canSubmit, changeMode, submitForm } = useEmailAuthForm();
+  const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
+  // Focus scrolls the field and its error into view: the keyboard may have pushed them off screen.
+  const { form, authMode, authentication, canSubmit, changeMode, submitForm } = useEmailAuthForm(
+    () => emailRef.current?.focus(),
+  );
+  const isEmailTaken = hasErrorCode(authentication.error, 'email_taken');
   const isSignUp = authMode === 'signUp';
 
   function openPasswordReset() {
@@ -36,7 +42,7 @@ export function EmailAuthScreen() {
       focusClearance={isSignUp ? CHECKLIST_CLEARANCE : undefined}
       footer={
         <>
-          <FormAlert error={authentication.error} />
+          <FormAlert error={isEmailTaken ? null : authentication.error} />
           <Button
             label={t(`auth.${authMode}.action`)}
             isLoading={authentication.isPending}
@@ -56,6 +62,8 @@ export function EmailAuthScreen() {
       <form.Field name="email">
         {(field) => (
           <EmailField
+            ref={emailRef}
+            error={isEmailTaken ? t('errors.email_taken') : undefined}
             value={field.state.value}
             isInvalid={!field.state.meta.isValid}
             onChangeText={field.handleChange}

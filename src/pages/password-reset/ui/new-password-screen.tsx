@@ -1,8 +1,8 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import {
   isCompleteCode,
   isValidNewPassword,
@@ -29,16 +29,25 @@ export function NewPasswordScreen() {
   const { t } = useTranslation();
   const { email } = useLocalSearchParams<{ email: string }>();
   const [codeSentAt, setCodeSentAt] = useState(Date.now);
+  const codeRef = useRef<TextInput>(null);
   const isOnline = useIsOnline();
   const passwordReset = useResetPassword();
   const codeRequest = useSendPasswordResetCode();
   const form = useForm({
     defaultValues: { code: '', password: '' },
-    onSubmit: ({ value }) => passwordReset.mutate({ email, ...value }),
+    onSubmit: ({ value }) =>
+      passwordReset.mutate({ email, ...value }, { onError: focusRefusedCode }),
   });
   const { code, password } = useStore(form.store, (state) => state.values);
-  const canSubmit = isCompleteCode(code) && isValidNewPassword(password) && isOnline;
   const isCodeRefused = hasErrorCode(passwordReset.error, 'code_invalid');
+  // Sending a refused code again would use up another of its five attempts.
+  const canSubmit =
+    isCompleteCode(code) && !isCodeRefused && isValidNewPassword(password) && isOnline;
+
+  /** Focus scrolls the field and its error into view: the keyboard may have pushed them off screen. */
+  function focusRefusedCode(error: Error) {
+    if (hasErrorCode(error, 'code_invalid')) codeRef.current?.focus();
+  }
 
   function changeCode(nextCode: string) {
     form.setFieldValue('code', nextCode);
@@ -76,6 +85,7 @@ export function NewPasswordScreen() {
       />
       <View>
         <CodeField
+          ref={codeRef}
           autoFocus
           value={code}
           onChangeText={changeCode}
