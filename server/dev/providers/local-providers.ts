@@ -12,13 +12,12 @@ import { startSmtpSink } from './smtp-sink.js';
 
 export type LocalProviders = Awaited<ReturnType<typeof startLocalProviders>>;
 
+// RSA key generation is slow, so a process has one issuer.
+const issuer = await createLocalIssuer();
+
 /** Points the real mail and sign-in clients at loopback servers, and records pushes. */
 export async function startLocalProviders(onMail?: (message: MailMessage) => void) {
-  const [smtpSink, issuer, appleMock] = await Promise.all([
-    startSmtpSink(onMail),
-    createLocalIssuer(),
-    startAppleTokenMock(),
-  ]);
+  const [smtpSink, appleMock] = await Promise.all([startSmtpSink(onMail), startAppleTokenMock()]);
   const pushSender = createFakePushSender();
   const providers: Providers = {
     mailSender: createSmtpMailSender({ url: smtpSink.url, from: 'Fornada <codes@example.com>' }),

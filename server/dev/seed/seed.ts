@@ -1,8 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { hash } from '@node-rs/argon2';
 import { findOpenChallenge } from '../../src/features/challenges/challenges.js';
 import { getWeekStart } from '../../src/features/challenges/schedule.js';
-import { processPhoto, type ProcessedPhoto } from '../../src/features/media/photo-processing.js';
 import { storePhoto } from '../../src/features/media/photos.js';
 import { createSubmission } from '../../src/features/submissions/submission-writes.js';
 import { createUser, updateAccount } from '../../src/features/users/accounts.js';
@@ -20,26 +18,16 @@ import {
   type StoredSubmission,
 } from './activity.js';
 import { COMMENTS } from './comments.js';
+import { loadSeedPhoto } from './photos.js';
 import { PIZZAS, type PizzaName } from './pizzas.js';
 import { seedSafety } from './safety.js';
 import { AVATARS, getSeedEmail, HANDLES, SEED_PASSWORD, type Handle } from './users.js';
 import { WEEKS, type SeedSubmission } from './weeks.js';
 
-const processedPhotos = new Map<string, Promise<ProcessedPhoto>>();
-
-/** Returns a function that stores a copy of a seed photo, and processes each file only once. */
-function createPhotoUploader(services: Services) {
-  return async function uploadPhoto(userId: string, pizza: PizzaName, photoNumber: number) {
-    const url = new URL(`photos/${pizza}-${photoNumber}.jpg`, import.meta.url);
-    const photo = processedPhotos.get(url.href) ?? readFile(url).then(processPhoto);
-    processedPhotos.set(url.href, photo);
-    return (await storePhoto(services, userId, await photo)).key;
-  };
-}
-
 type SeedContext = {
   services: Services;
-  uploadPhoto: ReturnType<typeof createPhotoUploader>;
+  /** Stores a copy of a seed photo and returns its key. */
+  uploadPhoto: (userId: string, pizza: PizzaName, photoNumber: number) => Promise<string>;
   setTime: (time: Date) => void;
 };
 
@@ -112,7 +100,7 @@ async function seedWeek(
 }
 
 /** Replays six weeks, up to the present of `baseServices.clock`, through the server's own code. */
-export async function seedDatabase(baseServices: Services) {
+export async function seedDatabase(baseServices: Services, loadPhoto = loadSeedPhoto) {
   const present = baseServices.clock.now();
   const firstOpensAt = addMilliseconds(getWeekStart(present), -(WEEKS.length - 1) * WEEK_MS);
   let time = firstOpensAt;
@@ -120,7 +108,8 @@ export async function seedDatabase(baseServices: Services) {
   const services = { ...baseServices, logger, clock: { now: () => time } };
   const context: SeedContext = {
     services,
-    uploadPhoto: createPhotoUploader(services),
+    uploadPhoto: async (userId, pizza, photoNumber) =>
+      (await storePhoto(services, userId, await loadPhoto(pizza, photoNumber))).key,
     setTime: (newTime) => (time = newTime),
   };
 

@@ -10,6 +10,7 @@ import {
   getCurrentChallenge,
   getLeaderboard,
 } from '../support/contest.js';
+import { getProcessedPhoto } from '../support/photos.js';
 import { createClient, listenOnLoopback, useTestServer } from '../support/test-server.js';
 import { createUser, getProfile, signIn, signUp, toSignedInUser } from '../support/users.js';
 
@@ -34,7 +35,7 @@ test.each(['2026-03-03T00:00:00.000Z', '2026-03-09T23:59:59.999Z'])(
     await server.clear();
     server.clock.setTime(time);
 
-    await seedDatabase(server.services);
+    await seedDatabase(server.services, getProcessedPhoto);
 
     const ana = await signInAs('ana_bakes');
     expect(await getCurrentChallenge(ana)).toMatchObject({

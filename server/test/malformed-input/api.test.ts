@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import openApi from '../../openapi.json' with { type: 'json' };
 import { createComment } from '../support/activity.js';
 import { createSubmission } from '../support/contest.js';
-import { createImage, uploadPhoto } from '../support/photos.js';
+import { createImage, insertPhoto } from '../support/photos.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUsers, PASSWORD } from '../support/users.js';
-import { createVariants, expectSafeHandling } from './check-requests.js';
+import { createVariants, expectSafeReads, expectSafeWrites } from './check-requests.js';
 import {
   encodeParameters,
   listBoundaryValues,
@@ -42,7 +42,7 @@ async function createFixture({ operationId, path }) {
   const author = OWN_SUBMISSION_OPERATIONS.includes(operationId) ? user : other;
   const submission = await createSubmission(author);
   const comment = await createComment(user, submission);
-  const { key } = await uploadPhoto(user);
+  const { key } = await insertPhoto(server, user);
   const provider = path.endsWith('google') ? 'google' : 'apple';
   const idsByResource = { submissions: submission.id, comments: comment.id, users: other.id };
   const validValues = {
@@ -94,6 +94,7 @@ test.each(operations)('$operationId handles malformed and boundary values', asyn
     Object.fromEntries(fields.map(({ id, candidates }) => [id, candidates])),
   );
 
+  const expectSafeHandling = operation.method === 'get' ? expectSafeReads : expectSafeWrites;
   await expectSafeHandling(server, variants, (variant) =>
     createRequest(fixture.user, operation, variant),
   );
@@ -105,7 +106,7 @@ test('every operation with a body handles a malformed one', async () => {
     .filter(({ bodyProperties }) => Object.keys(bodyProperties).length > 0)
     .flatMap(({ method, path }) => MALFORMED_BODIES.map((body) => ({ method, path, body })));
 
-  await expectSafeHandling(server, variants, ({ method, path, body }) =>
+  await expectSafeWrites(server, variants, ({ method, path, body }) =>
     user.api[method](path.replace('{id}', pathId)).type('json').send(body),
   );
 });
@@ -126,7 +127,7 @@ test('an upload refuses a malformed multipart body', async () => {
     `${createPart('photo', jpeg).repeat(2)}--b--`,
   ];
 
-  await expectSafeHandling(server, bodies, async (body) => {
+  await expectSafeWrites(server, bodies, async (body) => {
     const request = user.api.post('/media').type('multipart/form-data; boundary=b');
     const response = await request.send(Buffer.from(body, 'latin1'));
     expect(response.ok).toBe(false);

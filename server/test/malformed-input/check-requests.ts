@@ -34,17 +34,31 @@ async function createStateReader(server) {
   });
 }
 
+async function sendVariant(server, variant, sendRequest) {
+  const { status } = await sendRequest(variant);
+  const description = inspect(variant, { maxStringLength: 60, maxArrayLength: 5 });
+  expect(status, `${description}\n${server.logLines.at(-1)}`).toBeLessThan(500);
+  return { isRefused: status >= 400, description };
+}
+
+/** No variant may answer 5xx or change a table or a file. */
+export async function expectSafeReads(server, variants, sendRequest) {
+  const readState = await createStateReader(server);
+  const initialState = await readState();
+  await Promise.all(variants.map((variant) => sendVariant(server, variant, sendRequest)));
+
+  expect(await readState()).toEqual(initialState);
+}
+
 /** No variant may answer 5xx, and a refused one may change no table and no file. */
-export async function expectSafeHandling(server, variants, sendRequest) {
+export async function expectSafeWrites(server, variants, sendRequest) {
   const readState = await createStateReader(server);
   let previousState = await readState();
   for (const variant of variants) {
-    const { status } = await sendRequest(variant);
+    const { isRefused, description } = await sendVariant(server, variant, sendRequest);
     const state = await readState();
 
-    const description = inspect(variant, { maxStringLength: 60, maxArrayLength: 5 });
-    expect(status, `${description}\n${server.logLines.at(-1)}`).toBeLessThan(500);
-    if (status >= 400) expect(state, description).toEqual(previousState);
+    if (isRefused) expect(state, description).toEqual(previousState);
     previousState = state;
   }
 }

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { stringify } from 'node:querystring';
+import { hash } from '@node-rs/argon2';
 import { expect } from 'vitest';
-import { saveModerator } from '../../src/features/moderation/moderators.js';
 import { createClient } from './test-server.js';
 
 export const MODERATOR = { email: 'moderator@example.com', password: 'correct horse battery' };
@@ -9,9 +10,19 @@ export function postSignIn(server, credentials = MODERATOR) {
   return server.guest.post('/console/sign-in').type('form').send(credentials);
 }
 
+/** Uses the lowest argon2 cost. The hash records it, so the verification is as fast. */
+async function insertModerator(server, { email, password }) {
+  const passwordHash = await hash(password, { memoryCost: 8, timeCost: 1 });
+  await server.database
+    .insertInto('moderators')
+    .values({ id: randomUUID(), email, passwordHash, createdAt: server.clock.now() })
+    .onDuplicateKeyUpdate({ passwordHash })
+    .execute();
+}
+
 /** A signed-in moderator. Paths are relative to /console. */
 export async function createModerator(server, credentials = MODERATOR) {
-  await saveModerator(server.database, credentials, server.clock.now());
+  await insertModerator(server, credentials);
   const { headers } = await postSignIn(server, credentials).expect(303);
   const [cookie] = headers['set-cookie'][0].split(';');
   const client = createClient(server.url).set('Cookie', cookie);
@@ -26,6 +37,7 @@ export async function createModerator(server, credentials = MODERATOR) {
 
   return {
     client,
+    csrfToken,
     getPage,
     postForm,
     /** The text of a page's main element, without markup. */

@@ -1,17 +1,17 @@
 import { expect } from 'vitest';
 import { listCounterMismatches } from '../../dev/counter-mismatches.js';
-import { insertPhoto, uploadPhoto } from './photos.js';
+import { insertPhoto } from './photos.js';
 import { createUser, createUsers } from './users.js';
 
 export async function getCurrentChallenge(user) {
   return (await user.api.get('/challenges/current').expect(200)).body;
 }
 
-/** Uploads a photo and posts a valid submission, with `fields` replacing its defaults. */
+/** Stores a photo and posts a valid submission, with `fields` replacing its defaults. */
 export async function postSubmission(user, fields = {}) {
   return user.api.post('/submissions').send({
-    challengeId: fields.challengeId ?? (await getCurrentChallenge(user)).challenge.id,
-    photoKeys: fields.photoKeys ?? [(await uploadPhoto(user)).key],
+    challengeId: fields.challengeId ?? (await getOpenChallengeRow(user.server)).id,
+    photoKeys: fields.photoKeys ?? [(await insertPhoto(user.server, user)).key],
     ingredients: 'Tomato, mozzarella, basil',
     ovenType: 'homeOven',
     ...fields,
@@ -35,12 +35,10 @@ export async function addVotes(server, submission, count) {
 
 /** One submission per element, a second apart, each by a new user who is its `user` property. */
 export async function createSubmissionsWithVotes(server, voteCounts) {
-  const { id: challengeId } = await getOpenChallengeRow(server);
   const submissions = [];
   for (const voteCount of voteCounts) {
     const user = await createUser(server);
-    const { key } = await insertPhoto(server, user);
-    const submission = await createSubmission(user, { challengeId, photoKeys: [key] });
+    const submission = await createSubmission(user);
     await addVotes(server, submission, voteCount);
     submissions.push({ ...submission, user });
     server.clock.advance(1000);

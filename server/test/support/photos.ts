@@ -17,10 +17,15 @@ export async function uploadPhoto(user, image = createImage()) {
 
 let processedPhoto;
 
-/** Has the effect of uploadPhoto without the request, and encodes the image only once. */
-export async function insertPhoto(server, user) {
+/** Encodes the image once per process. */
+export function getProcessedPhoto() {
   processedPhoto ??= createImage().jpeg().toBuffer().then(processPhoto);
-  return storePhoto(server.services, user.id, await processedPhoto);
+  return processedPhoto;
+}
+
+/** Has the effect of uploadPhoto without the request. */
+export async function insertPhoto(server, user) {
+  return storePhoto(server.services, user.id, await getProcessedPhoto());
 }
 
 /** The server blocks the WebP decoder for the whole process, so it is enabled for this call only. */

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { sql } from 'kysely';
+import { createConnection } from 'mysql2/promise';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { EXAMPLE_OPERATOR } from '../../dev/environment.js';
 import { startLocalProviders } from '../../dev/providers/local-providers.js';
 import { createApp } from '../../src/app.js';
 import { configSchema, parseConfig } from '../../src/config.js';
+import { getConnectionOptions } from '../../src/infrastructure/database/database.js';
 import { migrateDatabase } from '../../src/infrastructure/database/migrator.js';
 import { createLogger } from '../../src/infrastructure/logger.js';
 import { drainQueue } from '../../src/jobs/outbox-worker.js';
@@ -41,14 +42,18 @@ export async function listenOnLoopback(app) {
   };
 }
 
-async function deleteAllRows(database) {
-  await database.transaction().execute(async (transaction) => {
-    const { rows } = await sql`SHOW TABLES`.execute(transaction);
-    const tableNames = rows.flatMap(Object.values).filter((name) => !name.startsWith('kysely_'));
-    await sql`SET foreign_key_checks = 0`.execute(transaction);
-    for (const name of tableNames) await transaction.deleteFrom(name).execute();
-    await sql`SET foreign_key_checks = 1`.execute(transaction);
-  });
+/** Has a connection of its own, so that emptying all tables takes one round trip. */
+async function connectCleaner(databaseUrl) {
+  const options = { ...getConnectionOptions(databaseUrl), multipleStatements: true };
+  const connection = await createConnection(options);
+  await connection.query('SET foreign_key_checks = 0');
+  const [rows] = await connection.query('SHOW TABLES');
+  const tableNames = rows.flatMap(Object.values).filter((name) => !name.startsWith('kysely_'));
+  const script = `BEGIN; ${'DELETE FROM ??; '.repeat(tableNames.length)} COMMIT`;
+  return {
+    deleteAllRows: () => connection.query(script, tableNames),
+    close: () => connection.end(),
+  };
 }
 
 /**
@@ -56,7 +61,7 @@ async function deleteAllRows(database) {
  * week 1 open and no users. No background job runs: call runScheduler or runJobs.
  */
 export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } = {}) {
-  let listener;
+  let listener, cleaner;
 
   const server = {
     clock: createFakeClock(),
@@ -79,7 +84,7 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
 
     /** Empties the database and the storage. */
     async clear() {
-      await deleteAllRows(server.database);
+      await cleaner.deleteAllRows();
       await rm(server.services.config.MEDIA_DIRECTORY, { recursive: true, force: true });
       server.services.rankingCache.clear();
       server.logLines.length = 0;
@@ -114,6 +119,7 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
     });
     server.database = server.services.database;
     await migrateDatabase(server.database);
+    cleaner = await connectCleaner(config.DATABASE_URL);
     listener = await listenOnLoopback(createApp(server.services));
     server.url = listener.url;
     server.guest = createClient(server.url);
@@ -124,6 +130,7 @@ export function useTestServer({ rateLimitMultiplier = 1000, environment = {} } =
   afterAll(async () => {
     if (!server.services) return;
     listener?.close();
+    await cleaner?.close();
     await server.local.stop();
     await server.database.destroy();
   });

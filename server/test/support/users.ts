@@ -1,15 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { startSession } from '../../src/features/auth/sessions.js';
 import { createUser as insertUser } from '../../src/features/users/accounts.js';
+import { runTransaction } from '../../src/infrastructure/database/database.js';
 import { createClient } from './test-server.js';
 
 export const PASSWORD = 'Abcdefg1';
 
-/** A signed-in, verified user with a handle. `user.api` sends requests with their token. */
-export async function createUser(server, columns = {}) {
+async function insertSignedInUser(server, transaction, columns) {
   const name = `user_${randomBytes(5).toString('hex')}`;
   const email = `${name}@example.com`;
-  const id = await insertUser(server.database, {
+  const id = await insertUser(transaction, {
     authProvider: 'email',
     authSubject: email,
     email,
@@ -19,12 +19,23 @@ export async function createUser(server, columns = {}) {
     createdAt: server.clock.now(),
     ...columns,
   });
-  const { token, user } = await startSession(server.services, id);
-  return { ...user, token, api: createClient(server.url, token) };
+  const body = await startSession({ ...server.services, database: transaction }, id);
+  return toSignedInUser(server, { body });
 }
 
-export function createUsers(server, count) {
-  return Promise.all(Array.from({ length: count }, () => createUser(server)));
+/** Uses one transaction, because a commit costs more than all the statements of a user. */
+export function createUsers(server, count, columns = {}) {
+  return runTransaction(server.database, (transaction) =>
+    Promise.all(
+      Array.from({ length: count }, () => insertSignedInUser(server, transaction, columns)),
+    ),
+  );
+}
+
+/** A signed-in, verified user with a handle. `user.api` sends requests with their token. */
+export async function createUser(server, columns = {}) {
+  const [user] = await createUsers(server, 1, columns);
+  return user;
 }
 
 export function signUp(server, email, password = PASSWORD) {
@@ -42,7 +53,7 @@ export async function signInWithProvider(server, identity, claimOverrides?) {
 
 /** Turns the response of a sign-in into a user like that of createUser. */
 export function toSignedInUser(server, { body }) {
-  return { ...body.user, token: body.token, api: createClient(server.url, body.token) };
+  return { ...body.user, token: body.token, server, api: createClient(server.url, body.token) };
 }
 
 export async function getProfile(user) {
