@@ -2,6 +2,7 @@ export const leaderboard = {
   title: 'Rangliste',
   live: 'Live',
   final: 'Endstand',
+  notShown: 'Ausgeblendet',
   period: { label: 'Angezeigte Wochen', current: 'Diese Woche', past: 'Frühere' },
   rowLabel_one: '{{rank}} Platz, {{handle}}, {{count, number}} Stimme',
   rowLabel_other: '{{rank}} Platz, {{handle}}, {{count, number}} Stimmen',

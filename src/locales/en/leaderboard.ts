@@ -2,6 +2,7 @@ export const leaderboard = {
   title: 'Leaderboard',
   live: 'Live',
   final: 'Final',
+  notShown: 'Not shown',
   period: { label: 'Weeks to show', current: 'This week', past: 'Past weeks' },
   rowLabel_one: '{{rank}} place, {{handle}}, {{count, number}} vote',
   rowLabel_other: '{{rank}} place, {{handle}}, {{count, number}} votes',

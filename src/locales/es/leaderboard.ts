@@ -2,6 +2,7 @@ export const leaderboard = {
   title: 'Clasificación',
   live: 'En directo',
   final: 'Final',
+  notShown: 'No visible',
   period: { label: 'Semanas que se muestran', current: 'Esta semana', past: 'Anteriores' },
   rowLabel_one: '{{rank}} posición, {{handle}}, {{count, number}} voto',
   rowLabel_other: '{{rank}} posición, {{handle}}, {{count, number}} votos',

@@ -2,6 +2,7 @@ export const leaderboard = {
   title: 'Classement',
   live: 'En direct',
   final: 'Définitif',
+  notShown: 'Non affichée',
   period: { label: 'Semaines affichées', current: 'Cette semaine', past: 'Précédentes' },
   rowLabel_one: '{{rank}} place, {{handle}}, {{count, number}} vote',
   rowLabel_other: '{{rank}} place, {{handle}}, {{count, number}} votes',

@@ -2,6 +2,7 @@ export const leaderboard = {
   title: 'Classifica',
   live: 'Live',
   final: 'Finale',
+  notShown: 'Non visibile',
   period: { label: 'Settimane da mostrare', current: 'In corso', past: 'Precedenti' },
   rowLabel_one: '{{rank}} posto, {{handle}}, {{count, number}} voto',
   rowLabel_other: '{{rank}} posto, {{handle}}, {{count, number}} voti',

@@ -2,6 +2,7 @@ export const leaderboard = {
   title: 'Ranking',
   live: 'Ao vivo',
   final: 'Final',
+  notShown: 'Não exibida',
   period: { label: 'Semanas exibidas', current: 'Esta semana', past: 'Anteriores' },
   rowLabel_one: '{{rank}} lugar, {{handle}}, {{count, number}} voto',
   rowLabel_other: '{{rank}} lugar, {{handle}}, {{count, number}} votos',

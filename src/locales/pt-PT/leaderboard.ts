@@ -2,6 +2,7 @@ export const leaderboard = {
   title: 'Classificação',
   live: 'Em direto',
   final: 'Final',
+  notShown: 'Não visível',
   period: { label: 'Semanas a mostrar', current: 'Esta semana', past: 'Anteriores' },
   rowLabel_one: '{{rank}} lugar, {{handle}}, {{count, number}} voto',
   rowLabel_other: '{{rank}} lugar, {{handle}}, {{count, number}} votos',
