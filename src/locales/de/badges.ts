@@ -54,13 +54,13 @@ export const badges = {
   },
   commentCrust: {
     name: 'Senf dazu',
-    goal: 'Mitreden',
+    goal: '20 Kommentare',
     criterion: 'Schreib 20 Kommentare.',
     praise: '20 Kommentare. Mit dir wird es am Tisch nie still.',
   },
   tasteTester: {
     name: 'Feiner Gaumen',
-    goal: 'Abstimmen',
+    goal: '50× abstimmen',
     criterion: 'Stimm für 50 Pizzen.',
     praise: '50 Stimmen vergeben. Du erkennst gute Pizza auf einen Blick.',
   },

@@ -32,7 +32,7 @@ export const submission = {
       offline: 'Offline',
     },
     question: 'Stimmen sind endgültig.\nFür diese Pizza stimmen?',
-    confirm: 'Für {{handle}} stimmen',
+    confirm: 'Stimme für {{handle}}',
     cancel: 'Noch nicht',
     counted_one: 'Deine Stimme zählt. Diese Pizza hat {{count, number}} Stimme.',
     counted_other: 'Deine Stimme zählt. Diese Pizza hat {{count, number}} Stimmen.',

@@ -36,8 +36,7 @@ export const submit = {
     discardTitle: 'Discard this draft?',
     discardBody: 'Its photos and text will be removed from Fornada on this phone.',
     keep: 'Keep draft',
-    earlierWeek:
-      'The week of this draft has closed, but your draft is safe. Enter it in “{{title}}”?',
+    earlierWeek: 'That week has closed, but your draft is safe. Enter it in “{{title}}”?',
     useForWeek: 'Use it for week {{weekNumber}}',
   },
   upload: {

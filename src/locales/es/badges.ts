@@ -54,13 +54,13 @@ export const badges = {
   },
   commentCrust: {
     name: 'Sobremesa',
-    goal: 'Comentar',
+    goal: '20 comentarios',
     criterion: 'Escribe 20 comentarios.',
     praise: '20 comentarios. Contigo la sobremesa no termina.',
   },
   tasteTester: {
     name: 'Buen paladar',
-    goal: 'Votar',
+    goal: 'Vota 50 veces',
     criterion: 'Vota por 50 pizzas.',
     praise: '50 votos. Reconoces una buena pizza a simple vista.',
   },

@@ -54,13 +54,13 @@ export const badges = {
   },
   commentCrust: {
     name: 'Grain de sel',
-    goal: 'Commenter',
+    goal: '20 commentaires',
     criterion: 'Écris 20 commentaires.',
     praise: '20 commentaires. Avec toi, on ne s’ennuie pas à table.',
   },
   tasteTester: {
     name: 'Fin palais',
-    goal: 'Voter',
+    goal: 'Vote 50 fois',
     criterion: 'Vote pour 50 pizzas.',
     praise: '50 votes. Tu repères une bonne pizza au premier coup d’œil.',
   },

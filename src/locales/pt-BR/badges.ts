@@ -54,13 +54,13 @@ export const badges = {
   },
   commentCrust: {
     name: 'Papo Recheado',
-    goal: 'Comentar',
+    goal: '20 comentários',
     criterion: 'Escreva 20 comentários.',
     praise: '20 comentários. Com você, não falta assunto na mesa.',
   },
   tasteTester: {
     name: 'Paladar Fino',
-    goal: 'Votar',
+    goal: 'Vote 50 vezes',
     criterion: 'Vote em 50 pizzas.',
     praise: '50 votos dados. Você reconhece uma boa pizza de longe.',
   },

@@ -5,7 +5,7 @@ export const profile = {
     points_other: 'pontos',
     pizzas_one: 'pizza',
     pizzas_other: 'pizzas',
-    bestRank: 'melhor posição',
+    bestRank: 'melhor lugar',
     noRank: '–',
     noRankLabel: 'Ainda sem colocação',
   },

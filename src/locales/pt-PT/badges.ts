@@ -54,13 +54,13 @@ export const badges = {
   },
   commentCrust: {
     name: 'Conversa à Mesa',
-    goal: 'Comentar',
+    goal: '20 comentários',
     criterion: 'Escreve 20 comentários.',
     praise: '20 comentários. Contigo, a mesa nunca fica calada.',
   },
   tasteTester: {
     name: 'Bom Garfo',
-    goal: 'Votar',
+    goal: 'Vota 50 vezes',
     criterion: 'Vota em 50 pizzas.',
     praise: '50 votos dados. Conheces uma boa pizza à légua.',
   },
