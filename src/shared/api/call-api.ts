@@ -40,11 +40,7 @@ export async function callApi<M extends Method, Route extends keyof paths>(
       url: fillPathParameters(route, path ?? {}),
       params: query,
       data: formData ?? body,
-      headers: {
-        Authorization: token && `Bearer ${token}`,
-        // Without this, axios labels FormData as URL-encoded on React Native.
-        ...(formData && { 'Content-Type': 'multipart/form-data' }),
-      },
+      headers: { Authorization: token && `Bearer ${token}` },
     });
     return response.data;
   } catch (error) {
