@@ -21,3 +21,8 @@ export function toApiError({ response }: AxiosError<Partial<Schemas['Problem']> 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** For the `catch` of a deletion: a 404 is the response to a retry after a lost response. */
+export function ignoreNotFound(error: unknown) {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}

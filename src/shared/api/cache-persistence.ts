@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { keepFirstPage } from './pagination';
 
 /** Raise this when a persisted response changes shape: a cache of another version is dropped. */
 const CACHE_VERSION = '1';
@@ -13,14 +14,8 @@ const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
  */
 export const persistedQuery = { meta: { isPersisted: true }, gcTime: Infinity };
 
-export type CachePersistence = {
-  restored: Promise<void>;
-  stop: () => void;
-  erase: () => Promise<void>;
-};
-
 /** Restores the stored cache of `userId` into `queryClient`, then stores each change. */
-export function startCachePersistence(queryClient: QueryClient, userId: string): CachePersistence {
+export function startCachePersistence(queryClient: QueryClient, userId: string) {
   const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: `cache:${userId}` });
   const [stop, restored] = persistQueryClient({
     queryClient,
@@ -30,14 +25,9 @@ export function startCachePersistence(queryClient: QueryClient, userId: string):
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && !!state.data,
       shouldDehydrateMutation: () => false,
-      serializeData: keepFirstPage,
+      serializeData: (data) => (data.pages ? keepFirstPage(data) : data),
     },
     hydrateOptions: { defaultOptions: { queries: { gcTime: persistedQuery.gcTime } } },
   });
   return { restored, stop, erase: async () => persister.removeClient() };
-}
-
-function keepFirstPage(data: { pages?: unknown[]; pageParams?: unknown[] }) {
-  if (!data.pages || !data.pageParams) return data;
-  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }

@@ -12,6 +12,10 @@ export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): 
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+export function keepFirstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
 /** Returns cached pages with each page's items replaced by `transform(items)`. */
 export function transformPages<P extends Page<unknown>>(
   data: InfiniteData<P> | undefined,

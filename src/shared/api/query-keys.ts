@@ -8,6 +8,7 @@ export const queryKeys = {
   legal: ['legal'],
   currentChallenge: ['current-challenge'],
   finishedChallenges: ['finished-challenges'],
+  draft: ['draft'],
   feed: ['feed'],
   submission: ['submission'],
   comments: ['comments'],

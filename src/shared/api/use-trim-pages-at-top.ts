@@ -1,5 +1,6 @@
 import { useQueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { keepFirstPage } from './pagination';
 
 /**
  * Returns a list's `onScroll`, which discards the later pages of the lists under `queryKey` at the
@@ -12,11 +13,8 @@ export function useTrimPagesAtTop(queryKey: QueryKey) {
     if (nativeEvent.contentOffset.y > 0) return;
     for (const [key, data] of queryClient.getQueriesData<InfiniteData<unknown>>({ queryKey })) {
       if (!data || data.pages.length === 1) continue;
-      queryClient.setQueryData(
-        key,
-        { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-        { updatedAt: queryClient.getQueryState(key)?.dataUpdatedAt },
-      );
+      const updatedAt = queryClient.getQueryState(key)?.dataUpdatedAt;
+      queryClient.setQueryData(key, keepFirstPage(data), { updatedAt });
     }
   };
 }

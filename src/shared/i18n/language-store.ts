@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { resolveLocale, type Locale } from './locales';
 
-export type LanguagePreference = Locale | 'device';
+type LanguagePreference = Locale | 'device';
 
 export const useLanguageStore = create<{ preference: LanguagePreference }>()(
   persist((): { preference: LanguagePreference } => ({ preference: 'device' }), {

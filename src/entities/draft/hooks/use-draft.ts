@@ -1,4 +1,5 @@
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/shared/api/query-keys';
 import { useServices } from '@/shared/services/services-context';
 import type { AppServices } from '@/shared/services/types';
 import { useViewerId } from '@/shared/session/session-store';
@@ -8,7 +9,7 @@ import { hasContent } from '../model/draft';
 /** Reads the device once per session. From then on the cached draft is the source of truth. */
 export function createDraftQuery(services: AppServices, userId: string | undefined) {
   return queryOptions({
-    queryKey: ['draft', userId],
+    queryKey: [...queryKeys.draft, userId],
     queryFn: userId ? () => loadDraft(services, userId) : skipToken,
     networkMode: 'always',
     staleTime: 'static',

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@/shared/api/api-error';
+import { hasErrorCode, ignoreNotFound } from '@/shared/api/api-error';
 import { callApi } from '@/shared/api/call-api';
 import type { Schemas } from '@/shared/api/schemas';
 
@@ -16,13 +16,8 @@ export function updateSubmission(id: string, body: Schemas['SubmissionUpdate']) 
   return callApi('patch', '/submissions/{id}', { path: { id }, body });
 }
 
-/** A 404 counts as success: it is the response to a retry after a lost response. */
-export async function deleteSubmission(id: string) {
-  try {
-    await callApi('delete', '/submissions/{id}', { path: { id } });
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) throw error;
-  }
+export function deleteSubmission(id: string) {
+  return callApi('delete', '/submissions/{id}', { path: { id } }).catch(ignoreNotFound);
 }
 
 /** A vote that the server already holds counts as success, and resolves to the current count. */
