@@ -1,5 +1,1 @@
-import { ChallengeHomeScreen } from '@/pages/home/ui/challenge-home-screen';
-
-export default function HomeRoute() {
-  return <ChallengeHomeScreen />;
-}
+export { ChallengeHomeScreen as default } from '@/pages/home/ui/challenge-home-screen';

@@ -1,5 +1,1 @@
-import { LeaderboardScreen } from '@/pages/leaderboard/ui/leaderboard-screen';
-
-export default function LeaderboardRoute() {
-  return <LeaderboardScreen />;
-}
+export { LeaderboardScreen as default } from '@/pages/leaderboard/ui/leaderboard-screen';

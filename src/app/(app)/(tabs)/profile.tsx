@@ -1,5 +1,1 @@
-import { OwnProfileScreen } from '@/pages/profile/ui/own-profile-screen';
-
-export default function ProfileRoute() {
-  return <OwnProfileScreen />;
-}
+export { OwnProfileScreen as default } from '@/pages/profile/ui/own-profile-screen';
