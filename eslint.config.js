@@ -12,6 +12,7 @@ const importZones = [
     from: LAYERS.slice(0, index + 1),
     message: 'A layer imports only from the layers below it.',
   })),
+  { target: 'src', from: 'src/register-app.tsx', message: 'Only an entry point starts the app.' },
   { target: UI_LAYERS, from: 'src/modules', message: 'Get device services from useServices().' },
   {
     target: ['src', 'index.ts'],
@@ -21,8 +22,8 @@ const importZones = [
 ];
 
 const publicSurfacePattern = {
-  group: ['@/entities/*/*', '@/widgets/*/*'],
-  message: 'Import an entity or a widget through its index.ts.',
+  group: ['@/entities/*/*', '@/widgets/*/*', '../../*'],
+  message: 'Import an entity or a widget through its index.ts, with the @/ alias.',
 };
 
 const zodPaths = ['zod', 'zod/mini', 'zod/v4'].map((name) => ({
