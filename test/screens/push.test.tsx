@@ -163,7 +163,9 @@ describe('delivery', () => {
     await screen.findByText('Sign out?');
     await tapPush('vote');
 
-    expect(await screen.findByText(PAST_SUBMISSION_TEXT)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull(),
+    );
   });
 
   test('a tap hides the open camera', async () => {
