@@ -4,8 +4,16 @@ import type { MediaLocation } from './infrastructure/media-storage.js';
 export const requiredString = z.string({ error: 'is required' });
 
 export function splitList(list: string) {
-  return list.split(',').map((item) => item.trim());
+  return list
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean);
 }
+
+const proxySchema = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address, a CIDR range or loopback',
+);
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: requiredString.refine(
@@ -24,7 +32,7 @@ const variablesSchema = databaseConfigSchema.extend({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
-  TRUSTED_PROXIES: z.string().transform(splitList).default([]),
+  TRUSTED_PROXIES: z.string().transform(splitList).pipe(z.array(proxySchema)).default([]),
   CONSOLE_COOKIE_SECURE: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   OPERATOR_NAME: requiredString,
@@ -65,6 +73,6 @@ export function parseConfig<Output>(schema: z.ZodType<Output>, environment: Node
   const result = schema.safeParse(Object.fromEntries(variables));
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  const problems = result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
   throw new ConfigError(`Invalid configuration. ${problems.join('; ')}`);
 }

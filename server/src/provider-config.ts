@@ -17,7 +17,10 @@ const privateKeySchema = requiredString
   .refine(isPrivateKey, 'must be the content of a PEM private key');
 
 const mailSchema = z.object({
-  SMTP_URL: requiredString.regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
+  SMTP_URL: requiredString.refine(
+    (url) => URL.canParse(url) && /^smtps?:\/\/./.test(url),
+    'must be an smtp:// or smtps:// URL, with its password percent-encoded',
+  ),
   MAIL_FROM: requiredString.includes('@', { error: 'must contain an email address' }),
 });
 

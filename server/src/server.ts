@@ -1,10 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { promisify } from 'node:util';
+import type { Express } from 'express';
 import { ConfigError, type Config } from './config.js';
 import { HOUR_MS, SECOND_MS } from './infrastructure/clock.js';
 import { getErrorCode } from './infrastructure/database/errors.js';
-import { listPendingMigrations } from './infrastructure/database/pending-migrations.js';
+import { listPendingMigrations } from './infrastructure/database/migrator.js';
+import { createExpressServer } from './infrastructure/http/express-server.js';
 import { startPolling } from './infrastructure/polling.js';
 import { drainQueue } from './jobs/outbox-worker.js';
 import { pruneRows } from './jobs/pruning.js';
@@ -50,17 +52,21 @@ async function listen(server: Server, { HOST, PORT }: Config) {
   try {
     await once(server.listen(PORT, HOST), 'listening');
   } catch (error) {
-    if (getErrorCode(error) !== 'EADDRINUSE') throw error;
-    throw new ConfigError(`Port ${PORT} is in use. Stop the process on it, or set PORT.`);
+    const code = getErrorCode(error);
+    throw new ConfigError(
+      code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Stop the process on it, or set PORT.`
+        : `Cannot listen on port ${PORT} (${code}). Check HOST and PORT.`,
+    );
   }
 }
 
 /** Opens the current challenge, then starts HTTP and the background jobs. */
-export async function startServer(services: Services, app: RequestListener) {
+export async function startServer(services: Services, app: Express) {
   await requireCurrentSchema(services);
   await runScheduler(services);
 
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = createExpressServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   await listen(server, services.config);
   const jobStoppers = startJobs(services);
 

@@ -30,10 +30,16 @@ test('no proxy is trusted by default', () => {
 test('TRUSTED_PROXIES is a comma-separated list', () => {
   const config = parseConfig(configSchema, {
     ...REQUIRED,
-    TRUSTED_PROXIES: 'loopback, 10.0.0.0/8',
+    TRUSTED_PROXIES: 'loopback, 10.0.0.0/8, ::1,',
   });
 
-  expect(config.TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8']);
+  expect(config.TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8', '::1']);
+});
+
+test.each(['proxy.internal', '1'])('TRUSTED_PROXIES=%s is refused by name', (value) => {
+  expect(() => parseConfig(configSchema, { ...REQUIRED, TRUSTED_PROXIES: value })).toThrow(
+    'TRUSTED_PROXIES: must be an IP address',
+  );
 });
 
 describe('providers', () => {
@@ -57,6 +63,12 @@ describe('providers', () => {
 
   test.each(Object.keys(MAIL))('a missing %s is named', (name) => {
     expect(() => parseProviderConfig({ ...MAIL, [name]: '' })).toThrow(`${name}: is required`);
+  });
+
+  test('an SMTP_URL with an unencoded password is refused by name', () => {
+    expect(() => parseProviderConfig({ ...MAIL, SMTP_URL: 'smtp://app:a#b@127.0.0.1' })).toThrow(
+      /SMTP_URL: .* percent-encoded/,
+    );
   });
 
   test('an incomplete group names its missing variables', () => {

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, Server } from 'node:net';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/database-admin.js';
@@ -75,6 +75,15 @@ describe('start', () => {
     await expect(startServer(services, createApp(services))).rejects.toThrow(
       `Port ${port} is in use`,
     );
+  });
+
+  test('names HOST when its address is not available', async () => {
+    const services = createServicesFrom({});
+    vi.spyOn(Server.prototype, 'listen').mockImplementationOnce(() => {
+      throw Object.assign(new Error('Address not available'), { code: 'EADDRNOTAVAIL' });
+    });
+
+    await expect(startServer(services, createApp(services))).rejects.toThrow('Check HOST');
   });
 });
 
