@@ -75,6 +75,15 @@ describe('email sign-up', () => {
     },
   );
 
+  test.each(['a\u200bna@example.com', '\u202aana@example.com\u202c'])(
+    'drops the invisible characters of the pasted address %j',
+    async (email) => {
+      const { body } = await signUp(server, email).expect(200);
+
+      expect(body.user.email).toBe('ana@example.com');
+    },
+  );
+
   test('keeps an internationalized domain readable', async () => {
     const { body } = await signUp(server, 'ana@müller.example').expect(200);
 

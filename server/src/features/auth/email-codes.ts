@@ -47,9 +47,8 @@ async function invalidateCodes(transaction: Transaction, scope: CodeScope, now: 
 
 /** Replaces the user's code for this purpose and queues its mail, or throws rate_limited. */
 export async function issueCode(transaction: Transaction, scope: CodeScope, now: Date) {
-  const limitingCode = (await lockRecentCodes(transaction, scope.userId, now))[
-    MAX_CODES_PER_HOUR - 1
-  ];
+  const recentCodes = await lockRecentCodes(transaction, scope.userId, now);
+  const limitingCode = recentCodes[MAX_CODES_PER_HOUR - 1];
   const waitMs = limitingCode ? limitingCode.createdAt.getTime() + HOUR_MS - now.getTime() : 0;
   if (waitMs > 0) throw createRateLimitError(waitMs);
 

@@ -17,6 +17,11 @@ function isStrongPassword(password: string) {
   );
 }
 
+/** A pasted address can carry zero-width and direction marks, which no mailbox has. */
+function removeInvisibleCharacters(email: string) {
+  return email.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+}
+
 /** Applies the IDNA mapping that mail delivery applies, under which `gmaⓘl.com` is `gmail.com`. */
 function normalizeDomain(email: string) {
   return email.replace(/(?<=@)[^@/?#\\]+$/, (domain) => domainToUnicode(domain));
@@ -29,7 +34,7 @@ function isUnquotedEmail(email: string) {
 
 export const emailSchema = createTextSchema(
   { maxLength: 254 },
-  z.string().trim().toLowerCase().overwrite(normalizeDomain),
+  z.string().overwrite(removeInvisibleCharacters).trim().toLowerCase().overwrite(normalizeDomain),
 ).refine(isUnquotedEmail, 'Must be an email address');
 
 const passwordSchema = createTextSchema({ maxLength: 128 }, z.string());
