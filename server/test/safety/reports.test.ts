@@ -41,6 +41,27 @@ test('concurrent repeats of a report store one', async () => {
   expect(await listReportRows(server)).toHaveLength(1);
 });
 
+test("a repeat replaces the open report's reason and note", async () => {
+  await createReport(reporter, 'user', author, { reason: 'spam' });
+
+  await createReport(reporter, 'user', author, { reason: 'other', note: 'Runs a pizzeria' });
+
+  expect(await listReportRows(server)).toMatchObject([
+    { reason: 'other', note: 'Runs a pizzeria' },
+  ]);
+});
+
+test('a repeat without a note keeps the earlier note and copy of the text', async () => {
+  await createReport(reporter, 'user', author, { reason: 'other', note: 'Rude handle' });
+  await author.api.patch('/me').send({ handle: 'ray' }).expect(200);
+
+  await createReport(reporter, 'user', author);
+
+  expect(await listReportRows(server)).toMatchObject([
+    { note: 'Rude handle', reportedText: '@dough_ray' },
+  ]);
+});
+
 test('a target can be reported again after a dismissal', async () => {
   await createReport(reporter, 'submission', submission);
   await (await createModerator(server)).runAction(`/reports/submission/${submission.id}/dismiss`);

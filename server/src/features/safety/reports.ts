@@ -33,7 +33,10 @@ function findReportableTarget(database: Database, { targetType, targetId }: Repo
   }
 }
 
-/** Stores nothing while the reporter has an open report on the same target. */
+/**
+ * Updates the reporter's open report on the same target, if there is one. That report keeps its
+ * first copy of the text, and its note unless `report` has one.
+ */
 export async function createReport(
   { database, clock }: Services,
   reporterId: string,
@@ -59,7 +62,7 @@ export async function createReport(
         note: report.note || null,
         createdAt: clock.now(),
       })
-      .onDuplicateKeyUpdate({ reporterId })
+      .onDuplicateKeyUpdate({ reason: report.reason, note: report.note || undefined })
       .execute();
   });
 }

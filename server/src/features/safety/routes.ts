@@ -15,7 +15,7 @@ export const safetyRoutes = [
     method: 'post',
     path: '/reports',
     operationId: 'createReport',
-    summary: 'Report a submission, comment or user; repeating an open report stores nothing',
+    summary: 'Report a submission, comment or user; repeating an open report updates it',
     access: 'profile',
     rateLimit: 'reportPerUser',
     body: reportCreateSchema,
