@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createComment, registerPushToken } from '../support/activity.js';
-import { countRows, expectProblem } from '../support/assertions.js';
+import { countRows, expectProblem, repeatRequest } from '../support/assertions.js';
 import { createModerator } from '../support/console.js';
 import {
   closeWeek,
@@ -51,14 +51,18 @@ describe('hiding', () => {
     expect(await listReportRows(server)).toMatchObject([{ status: 'actioned' }]);
   });
 
-  test('twice at once counts and is logged once', async () => {
-    const { id } = await createSubmission(baker);
+  test.each(['entries', 'comments'])(
+    '%s several times at once counts and is logged once',
+    async (section) => {
+      const submission = await createSubmission(baker);
+      const { id } = section === 'entries' ? submission : await createComment(other, submission);
 
-    await Promise.all([1, 2].map(() => moderator.runAction(`/entries/${id}/hide`)));
+      await repeatRequest(4, () => moderator.runAction(`/${section}/${id}/hide`));
 
-    await expectCountersToMatchRows(server);
-    expect(await countRows(server, 'audit_events')).toBe(1);
-  });
+      await expectCountersToMatchRows(server);
+      expect(await countRows(server, 'audit_events')).toBe(1);
+    },
+  );
 
   test('a comment is undone by restoring it', async () => {
     const submission = await createSubmission(baker);
@@ -208,13 +212,22 @@ test('a reset avatar leaves the profile and its URL answers 404', async () => {
   await server.guest.get(`/media/${key}/thumbnail`).expect(404);
 });
 
-test("deleting an account requires that account's handle", async () => {
-  const path = `/bakers/${baker.id}/delete`;
+describe('deleting an account', () => {
+  test("is refused with another account's handle", async () => {
+    await moderator
+      .postForm(`/bakers/${baker.id}/delete`, { confirmation: other.handle })
+      .expect(400);
 
-  await moderator.postForm(path, { confirmation: other.handle }).expect(400);
-  await baker.api.get('/me').expect(200);
-  await moderator.runAction(path, { confirmation: ` @${baker.handle.toUpperCase()} ` });
-  await baker.api.get('/me').expect(401);
+    await baker.api.get('/me').expect(200);
+  });
+
+  test('accepts its handle as people type it', async () => {
+    const confirmation = ` @${baker.handle.toUpperCase()} `;
+
+    await moderator.runAction(`/bakers/${baker.id}/delete`, { confirmation });
+
+    await baker.api.get('/me').expect(401);
+  });
 });
 
 describe('editing a week', () => {

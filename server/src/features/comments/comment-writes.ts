@@ -104,8 +104,10 @@ export async function deleteComment({ database }: Services, userId: string, id: 
 /** Hides or restores a comment and adjusts its submission's commentCount. Idempotent. */
 export async function setCommentHidden(transaction: Transaction, id: string, hidden: boolean) {
   const comment = await lockComment(transaction, id);
-  if (Boolean(comment.hidden) === hidden) return;
-
-  await addToCommentCount(transaction, comment.submissionId, hidden ? -1 : 1);
-  await transaction.updateTable('comments').set({ hidden }).where('id', '=', id).execute();
+  const isChanged = Boolean(comment.hidden) !== hidden;
+  if (isChanged) {
+    await addToCommentCount(transaction, comment.submissionId, hidden ? -1 : 1);
+    await transaction.updateTable('comments').set({ hidden }).where('id', '=', id).execute();
+  }
+  return { authorId: comment.authorId, isChanged };
 }

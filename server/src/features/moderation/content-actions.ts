@@ -55,20 +55,10 @@ export async function moderateSubmission(context: ModerationContext, id: string,
 
 /** Hides or restores. Idempotent. */
 export async function moderateComment(context: ModerationContext, id: string, hidden: boolean) {
-  const comment = await context.transaction
-    .selectFrom('comments')
-    .select(['authorId', 'hidden'])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Comment', id));
-  if (Boolean(comment.hidden) === hidden) return;
+  const { authorId, isChanged } = await setCommentHidden(context.transaction, id, hidden);
+  if (!isChanged) return;
 
-  await setCommentHidden(context.transaction, id, hidden);
-  await recordVisibilityChange(
-    context,
-    { targetType: 'comment', targetId: id },
-    comment.authorId,
-    hidden,
-  );
+  await recordVisibilityChange(context, { targetType: 'comment', targetId: id }, authorId, hidden);
 }
 
 export async function dismissReports(
