@@ -20,7 +20,7 @@ import type { Services } from '../services.js';
 import type { NoticeName } from './notices.js';
 import { VOTER_PAGE_SIZE } from './pages/entry.js';
 import { requireSession } from './session.js';
-import { CONSOLE_PATH, formatPath, parsePath } from './urls.js';
+import { formatPath, getReturnPath, parsePath } from './urls.js';
 
 type ActionDefinition<Input> = {
   path: string;
@@ -32,21 +32,13 @@ type ActionDefinition<Input> = {
   redirectPath?: string;
 };
 
-/** Admits console paths only, so that a form cannot redirect to another site. */
-const returnPathSchema = z
-  .string()
-  .regex(/^\/console[\w/-]*(\?|$)/)
-  .catch(CONSOLE_PATH);
-const formSchema = z.looseObject({ returnTo: returnPathSchema });
-
 function defineAction<Input>(definition: ActionDefinition<Input>) {
   async function serve(request: Request, response: Response, services: Services) {
     const { moderator } = await requireSession(request, services);
-    const form = parseInput(formSchema, request.body, 'body');
-    const input = parseInput(definition.input, { ...form, ...request.params }, 'body');
+    const input = parseInput(definition.input, { ...request.body, ...request.params }, 'body');
     await runModeration(services, moderator.id, (context) => definition.run(context, input));
 
-    const url = parsePath(definition.redirectPath ?? form.returnTo);
+    const url = parsePath(definition.redirectPath ?? getReturnPath(request));
     response.redirect(303, formatPath(url, { notice: definition.notice }));
   }
 

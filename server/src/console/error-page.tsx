@@ -5,7 +5,7 @@ import { toApiError } from '../infrastructure/http/error-handler.js';
 import type { Logger } from '../infrastructure/logger.js';
 import { MessageLayout } from './components/layout.js';
 import { CsrfError, SessionMissingError } from './session.js';
-import { CONSOLE_PATH, SIGN_IN_PATH } from './urls.js';
+import { getReturnPath, SIGN_IN_PATH } from './urls.js';
 
 type ErrorDescription = { status: number; title: string; text: string };
 
@@ -14,7 +14,7 @@ function describeError(error: unknown): ErrorDescription {
     return {
       status: 403,
       title: 'This form has expired',
-      text: 'Nothing changed. Reload the page and try again.',
+      text: 'Nothing changed. Go back and try again.',
     };
   }
   const { status, fields, message } = toApiError(error);
@@ -27,11 +27,7 @@ function describeError(error: unknown): ErrorDescription {
   }
 
   const reason = fields?.map((field) => field.message).join('. ') ?? message;
-  return {
-    status,
-    title: 'Nothing changed',
-    text: `${reason}. Go back to the form to correct it.`,
-  };
+  return { status, title: 'Nothing changed', text: `${reason}.` };
 }
 
 export function createErrorPageHandler(logger: Logger): ErrorRequestHandler {
@@ -55,8 +51,8 @@ export function createErrorPageHandler(logger: Logger): ErrorRequestHandler {
       response.status(status),
       <MessageLayout title={title} mood="worried">
         <p>{text}</p>
-        <a class="button primary" href={CONSOLE_PATH}>
-          Open the reports
+        <a class="button primary" href={getReturnPath(request)}>
+          {request.method === 'POST' ? 'Go back' : 'Open the reports'}
         </a>
       </MessageLayout>,
     );

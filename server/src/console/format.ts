@@ -15,8 +15,8 @@ export function formatDateRange(start: Date, end: Date) {
   return dateFormat.formatRange(start, end);
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`) {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string) {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatDuration(start: Date, end: Date) {

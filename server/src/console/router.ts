@@ -1,7 +1,6 @@
 import express, { Router, type Request, type Response } from 'express';
-import { z } from 'zod';
 import { getContentType, readPhotoFile } from '../features/media/photo-files.js';
-import { PHOTO_SIZES, photoKeySchema } from '../features/media/schemas.js';
+import { photoFileParamsSchema } from '../features/media/schemas.js';
 import { createNotFoundError } from '../infrastructure/http/api-error.js';
 import { parseInput } from '../infrastructure/http/validation.js';
 import type { Services } from '../services.js';
@@ -18,12 +17,10 @@ import { weeksPage } from './pages/weeks.js';
 import { rejectCrossOriginPost, requireSession } from './session.js';
 import { createSignInRouter } from './sign-in.js';
 
-const photoParamsSchema = z.object({ key: photoKeySchema, size: z.enum(PHOTO_SIZES) });
-
 /** Unlike GET /media, also serves the photos of hidden submissions. */
 async function servePhoto(request: Request, response: Response, services: Services) {
   await requireSession(request, services);
-  const { key, size } = parseInput(photoParamsSchema, request.params, 'path');
+  const { key, size } = parseInput(photoFileParamsSchema, request.params, 'path');
   await services.database
     .selectFrom('photos')
     .select('key')

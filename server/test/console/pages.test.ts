@@ -58,6 +58,38 @@ describe('the queue', () => {
   });
 });
 
+describe('open reports', () => {
+  beforeEach(async () => {
+    await createReport(reporter, 'user', author, { note: 'About the profile' });
+    await createReport(reporter, 'submission', submission, { note: 'About the entry' });
+    await createReport(author, 'user', reporter, { note: 'About another baker' });
+  });
+
+  const listNotes = async (path) =>
+    (await moderator.getText(path)).match(/About \w+ \w+(?= (Hide )?Dismiss)/g).sort();
+
+  test("on a baker and their content can be dismissed on the baker's page", async () => {
+    expect(await listNotes(`/bakers/${author.id}`)).toEqual([
+      'About the entry',
+      'About the profile',
+    ]);
+  });
+
+  test("on an entry can be dismissed on the entry's page", async () => {
+    expect(await listNotes(`/entries/${submission.id}`)).toEqual(['About the entry']);
+  });
+});
+
+test('a refused form links back to its page', async () => {
+  const returnTo = `/console/bakers/${author.id}`;
+
+  const { text } = await moderator
+    .postForm(`/bakers/${author.id}/delete`, { confirmation: 'no', returnTo })
+    .expect(400);
+
+  expect(text).toContain(`href="${returnTo}">Go back`);
+});
+
 test('markup in any field is shown as text', async () => {
   const markup = `"'></textarea><script>{{name}}%_</script>`;
   const [, nextWeek] = await listChallengeRows(server);

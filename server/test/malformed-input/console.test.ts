@@ -9,7 +9,16 @@ import { createUser } from '../support/users.js';
 import { createVariants, expectSafeReads, expectSafeWrites } from './check-requests.js';
 import { encodeParameters, MALFORMED_VALUES, toText } from './values.js';
 
-const QUERY_NAMES = ['page', 'commentPage', 'historyPage', 'week', 'search', 'suspended', 'notice'];
+const QUERY_NAMES = [
+  'page',
+  'commentPage',
+  'historyPage',
+  'reportPage',
+  'week',
+  'search',
+  'suspended',
+  'notice',
+];
 const FORM_FIELDS_BY_PATH = {
   '/sign-in': ['email', 'password'],
   '/bakers/:id/suspend': ['isVoteFraud', 'csrfToken', 'returnTo'],

@@ -6,7 +6,11 @@ import { ActionButton } from './forms.js';
 import { Avatar, getPhotoUrl, TimeAgo, UserLink } from './labels.js';
 
 /** What the queue adds to a card: its reports, and further buttons. */
-type CardSlots = { children?: ComponentChildren; actions?: ComponentChildren };
+type CardSlots = {
+  children?: ComponentChildren;
+  actions?: ComponentChildren;
+  isReported?: boolean;
+};
 
 type CardProps = CardSlots & {
   user: UserRow;
@@ -46,15 +50,19 @@ export function Card({ user, caption, photoKeys = [], isHidden, children, action
   );
 }
 
-function VisibilityButton({ path, isHidden }: { path: string; isHidden: boolean }) {
+type VisibilityButtonProps = { path: string; isHidden: boolean; isReported?: boolean };
+
+function VisibilityButton({ path, isHidden, isReported }: VisibilityButtonProps) {
   if (isHidden) return <ActionButton action={`${path}/restore`} label="Restore" />;
-  return <ActionButton action={`${path}/hide`} label="Hide" variant="primary" />;
+  const variant = isReported ? 'primary' : 'destructive';
+  return <ActionButton action={`${path}/hide`} label="Hide" variant={variant} />;
 }
 
 export function SubmissionCard({
   submission,
   children,
   actions,
+  isReported,
 }: CardSlots & { submission: SubmissionRow }) {
   const { id, weekNumber, voteCount, finalRank } = submission;
   const path = `/console/entries/${id}`;
@@ -72,7 +80,7 @@ export function SubmissionCard({
       }
       actions={
         <>
-          <VisibilityButton path={path} isHidden={isHidden} />
+          <VisibilityButton path={path} isHidden={isHidden} isReported={isReported} />
           {actions}
         </>
       }
@@ -86,7 +94,12 @@ export function SubmissionCard({
   );
 }
 
-export function CommentCard({ comment, children, actions }: CardSlots & { comment: CommentRow }) {
+export function CommentCard({
+  comment,
+  children,
+  actions,
+  isReported,
+}: CardSlots & { comment: CommentRow }) {
   const isHidden = Boolean(comment.hidden);
   return (
     <Card
@@ -100,7 +113,11 @@ export function CommentCard({ comment, children, actions }: CardSlots & { commen
       }
       actions={
         <>
-          <VisibilityButton path={`/console/comments/${comment.id}`} isHidden={isHidden} />
+          <VisibilityButton
+            path={`/console/comments/${comment.id}`}
+            isHidden={isHidden}
+            isReported={isReported}
+          />
           {actions}
         </>
       }

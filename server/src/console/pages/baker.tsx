@@ -7,11 +7,13 @@ import { CommentSection, SubmissionSection } from '../components/content-section
 import { TimeAgo } from '../components/labels.js';
 import { Layout } from '../components/layout.js';
 import { PagedList } from '../components/lists.js';
+import { QueueCard } from '../components/queue-card.js';
 import { definePage } from '../define-page.js';
 import { formatCount, formatUserName } from '../format.js';
 import { selectAuditEvents } from '../queries/audit.js';
 import { selectComments, selectSubmissions, selectUsers } from '../queries/content.js';
 import { pageNumberSchema, readPage } from '../queries/paging.js';
+import { readQueuePage } from '../queries/queue.js';
 
 const SECTION_PAGE_SIZE = 5;
 const PROVIDER_LABELS = { apple: 'Apple', google: 'Google', email: 'email' };
@@ -20,6 +22,7 @@ const inputSchema = idParamsSchema.extend({
   page: pageNumberSchema,
   commentPage: pageNumberSchema,
   historyPage: pageNumberSchema,
+  reportPage: pageNumberSchema,
 });
 
 export const bakerPage = definePage('/bakers/:id', inputSchema, async (input, { database }) => {
@@ -36,10 +39,11 @@ export const bakerPage = definePage('/bakers/:id', inputSchema, async (input, { 
     .where('authorId', '=', id)
     .orderBy('comments.sequenceNumber', 'desc');
   const historyQuery = selectAuditEvents(database).where('targetUserId', '=', id);
-  const [submissions, comments, history] = await Promise.all([
+  const [submissions, comments, history, queue] = await Promise.all([
     readPage(submissionQuery, input.page, SECTION_PAGE_SIZE),
     readPage(commentQuery, input.commentPage, SECTION_PAGE_SIZE),
     readPage(historyQuery, input.historyPage, SECTION_PAGE_SIZE),
+    readQueuePage(database, input.reportPage, { targetUserId: id }),
   ]);
 
   return (
@@ -59,6 +63,12 @@ export const bakerPage = definePage('/bakers/:id', inputSchema, async (input, { 
           {user.email && `: ${user.email}`}
         </p>
       </Card>
+      <h2>Open reports</h2>
+      <PagedList page={queue} emptyText="No open reports." parameterName="reportPage" isCompact>
+        {queue.rows.map((item) => (
+          <QueueCard item={item} isOnBakerPage />
+        ))}
+      </PagedList>
       <h2>History</h2>
       <PagedList
         page={history}

@@ -8,10 +8,12 @@ import { ActionForm } from '../components/forms.js';
 import { UserLink } from '../components/labels.js';
 import { Layout } from '../components/layout.js';
 import { PagedList, Table } from '../components/lists.js';
+import { QueueCard } from '../components/queue-card.js';
 import { definePage } from '../define-page.js';
 import { formatCount, formatDuration, formatTime, formatUserName } from '../format.js';
 import { selectComments, selectSubmissions } from '../queries/content.js';
 import { pageNumberSchema, readPage } from '../queries/paging.js';
+import { readQueuePage } from '../queries/queue.js';
 import { countNewAccountVotes, selectVoters } from '../queries/votes.js';
 
 export const VOTER_PAGE_SIZE = 100;
@@ -86,7 +88,7 @@ export const entryPage = definePage(
       .select('status')
       .where('submissions.id', '=', id)
       .executeTakeFirstOrThrow(() => createNotFoundError('Submission', id));
-    const [voters, newAccountVoteCounts, comments] = await Promise.all([
+    const [voters, newAccountVoteCounts, comments, queue] = await Promise.all([
       readPage(selectVoters(database, id), page, VOTER_PAGE_SIZE),
       countNewAccountVotes(database, [id]),
       readPage(
@@ -95,11 +97,13 @@ export const entryPage = definePage(
           .orderBy('comments.sequenceNumber', 'desc'),
         commentPage,
       ),
+      readQueuePage(database, 1, { targetType: 'submission', targetId: id }),
     ]);
+    const [queueItem] = queue.rows;
 
     return (
       <Layout title={`Entry by ${formatUserName(submission)}`} section="Entries">
-        <SubmissionCard submission={submission} />
+        {queueItem ? <QueueCard item={queueItem} /> : <SubmissionCard submission={submission} />}
         <h2>Voters</h2>
         <PagedList page={voters} emptyText="Nobody has voted for this entry." isCompact>
           <p>

@@ -1,13 +1,17 @@
+import type { ReportTarget } from '../../features/safety/schemas.js';
 import type { Database } from '../../infrastructure/database/database.js';
 import { selectComments, selectSubmissions, USER_COLUMNS } from './content.js';
 import { readPage } from './paging.js';
+
+type QueueFilter = Partial<ReportTarget & { targetUserId: string }>;
 
 function selectOpenReports(database: Database) {
   return database.selectFrom('reports').where('status', '=', 'open');
 }
 
-function selectTargets(database: Database) {
+function selectTargets(database: Database, filter: QueueFilter) {
   const targets = selectOpenReports(database)
+    .where((eb) => eb.and(filter))
     .select(['targetType', 'targetId', 'targetUserId'])
     .select((eb) => [
       eb.fn.countAll<number>().as('reportCount'),
@@ -17,7 +21,7 @@ function selectTargets(database: Database) {
   return database
     .selectFrom(targets.as('targets'))
     .innerJoin('users', 'users.id', 'targets.targetUserId')
-    .select(['targetType', 'targetId', 'firstReportedAt', ...USER_COLUMNS])
+    .select(['targetType', 'targetId', ...USER_COLUMNS])
     .orderBy('reportCount', 'desc')
     .orderBy('firstReportedAt')
     .orderBy('targetId');
@@ -33,8 +37,12 @@ function listReports(database: Database, targetIds: string[]) {
 }
 
 /** One row per reported target: the most reported first, then the longest waiting. */
-export async function readQueuePage(database: Database, pageNumber: number) {
-  const page = await readPage(selectTargets(database), pageNumber);
+export async function readQueuePage(
+  database: Database,
+  pageNumber: number,
+  filter: QueueFilter = {},
+) {
+  const page = await readPage(selectTargets(database, filter), pageNumber);
   const ids = page.rows.map((row) => row.targetId);
   if (ids.length === 0) return { ...page, rows: [] };
 

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineRoute } from '../../api/define-route.js';
 import { createNotFoundError } from '../../infrastructure/http/api-error.js';
 import { createUploadProcessor } from '../../infrastructure/http/upload.js';
@@ -7,8 +6,7 @@ import { processPhoto } from './photo-processing.js';
 import { isPhotoPublic, storePhoto } from './photos.js';
 import {
   MAX_PHOTO_BYTES,
-  PHOTO_SIZES,
-  photoKeySchema,
+  photoFileParamsSchema,
   photoSchema,
   photoUploadSchema,
 } from './schemas.js';
@@ -40,7 +38,7 @@ export const mediaRoutes = [
     operationId: 'getPhotoFile',
     summary: 'Get a photo: thumbnail (320 px) and feed (1080 px) as WebP, full as JPEG',
     access: 'public',
-    params: z.object({ key: photoKeySchema, size: z.enum(PHOTO_SIZES) }),
+    params: photoFileParamsSchema,
     openApi: {
       responses: { 200: { description: 'Image', content: { 'image/webp': {}, 'image/jpeg': {} } } },
     },

@@ -6,6 +6,8 @@ export const PHOTO_SIZES = ['thumbnail', 'feed', 'full'] as const;
 
 export const photoKeySchema = z.string().regex(/^[0-9a-f]{32}$/, 'Must be a key from POST /media');
 
+export const photoFileParamsSchema = z.object({ key: photoKeySchema, size: z.enum(PHOTO_SIZES) });
+
 export const photoSchema = z
   .object({
     key: z.string(),

@@ -115,7 +115,7 @@ export async function deleteUser(context: ModerationContext, userId: string, con
     throw createFieldError(
       'validation_failed',
       'confirmation',
-      'Must be the handle or the email address of the account',
+      'That is not the handle or the email address of this account',
     );
   }
   await removeAccount(context.transaction, userId, context.clock);

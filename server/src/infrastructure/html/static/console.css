@@ -2,6 +2,10 @@ main.container {
   padding-block: 24px 64px;
 }
 
+h1 + .secondary {
+  margin-top: 4px;
+}
+
 main > h2 {
   margin-top: 12px;
 }
@@ -234,7 +238,7 @@ blockquote {
 
 .rank {
   flex: none;
-  min-width: 24px;
+  min-width: 28px;
   font: 1.25rem var(--display-font);
   text-align: center;
 }
