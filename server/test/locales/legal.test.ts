@@ -28,6 +28,15 @@ test('the deletion page links to the contact address', async () => {
   await server.guest.get('/delete-account').expect(200, /href="mailto:contact@example.com"/);
 });
 
+test('a page links to the other two in its language', async () => {
+  const { text } = await server.guest.get('/rules?locale=de').expect(200);
+
+  expect(text.match(/(?<=<a href=")\/[^"]+/g)).toEqual([
+    '/privacy?locale=de',
+    '/delete-account?locale=de',
+  ]);
+});
+
 test("a page escapes the operator's name", async () => {
   expect((await server.guest.get('/privacy')).text).not.toContain('<Ray>');
 });

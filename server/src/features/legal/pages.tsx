@@ -3,7 +3,7 @@ import type { Config } from '../../config.js';
 import { Document, sendPage, Wordmark } from '../../infrastructure/html/document.js';
 import { getCatalogue } from '../../locales/catalogue.js';
 import type { Locale } from '../../locales/locale.js';
-import type { LegalDocument, Operator } from '../../locales/texts.js';
+import type { Operator } from '../../locales/texts.js';
 import { getOperator, getRequestLocale } from './routes.js';
 
 const PAGES = [
@@ -12,9 +12,12 @@ const PAGES = [
   ['/delete-account', 'deleteAccount'],
 ] as const;
 
-type LegalPageProps = { document: LegalDocument; operator: Operator; locale: Locale };
+type LegalPageProps = { name: (typeof PAGES)[number][1]; operator: Operator; locale: Locale };
 
-function LegalPage({ document, operator, locale }: LegalPageProps) {
+function LegalPage({ name, operator, locale }: LegalPageProps) {
+  const { legal } = getCatalogue(locale);
+  const document = legal[name](operator);
+  const otherPages = PAGES.filter(([, otherName]) => otherName !== name);
   return (
     <Document title={document.title} language={locale}>
       <header class="site-header">
@@ -37,6 +40,11 @@ function LegalPage({ document, operator, locale }: LegalPageProps) {
             {operator.contactEmail}
           </a>
         </p>
+        <nav>
+          {otherPages.map(([path, otherName]) => (
+            <a href={`${path}?locale=${locale}`}>{legal[otherName](operator).title}</a>
+          ))}
+        </nav>
       </main>
     </Document>
   );
@@ -49,9 +57,8 @@ export function createLegalRouter(config: Config) {
   for (const [path, name] of PAGES) {
     router.get(path, (request, response) => {
       const locale = getRequestLocale(request);
-      const document = getCatalogue(locale).legal[name](operator);
       response.vary('Accept-Language');
-      sendPage(response, <LegalPage document={document} operator={operator} locale={locale} />);
+      sendPage(response, <LegalPage name={name} operator={operator} locale={locale} />);
     });
   }
   return router;

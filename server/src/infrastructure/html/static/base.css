@@ -105,6 +105,19 @@ a {
   white-space: pre-line;
 }
 
+.prose nav {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 24px;
+  margin-top: 40px;
+  padding-top: 8px;
+  border-top: 1px solid var(--border);
+}
+
+.prose nav a {
+  padding-block: 10px;
+}
+
 .secondary {
   color: var(--text-secondary);
   font-size: 0.875rem;
