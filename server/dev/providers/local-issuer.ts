@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { SignJWT, createLocalJWKSet, exportJWK, generateKeyPair } from 'jose';
 import type { JSONWebKeySet, JWTPayload } from 'jose';
+import { hashSha256 } from '../../src/infrastructure/hash.js';
 import {
   APPLE_ISSUER,
   GOOGLE_ISSUER,
-  hashNonce,
 } from '../../src/infrastructure/identity/identity-verifier.js';
 import type { IdentityVerifierOptions } from '../../src/infrastructure/identity/identity-verifier.js';
 
@@ -62,7 +62,7 @@ export async function createLocalIssuer(): Promise<LocalIssuer> {
         return { identityToken: await signToken(identity, claims) };
       }
       const nonce = randomUUID();
-      const claims = { iss: APPLE_ISSUER, aud: APPLE_BUNDLE_ID, nonce: hashNonce(nonce) };
+      const claims = { iss: APPLE_ISSUER, aud: APPLE_BUNDLE_ID, nonce: hashSha256(nonce) };
       const identityToken = await signToken(identity, { ...claims, ...claimOverrides });
       return { identityToken, authorizationCode: randomUUID(), nonce };
     },

@@ -83,8 +83,8 @@ test('the Apple token is revoked through the outbox, after an outage too', async
   server.clock.advance(60_000);
   await server.runJobs();
 
-  expect([...appleMock.revokedTokens]).toEqual([...appleMock.refreshTokensByCode.values()]);
-  expect([...appleMock.revokedTokens]).toHaveLength(1);
+  expect(appleMock.revokedTokens).toEqual([...appleMock.refreshTokensByCode.values()]);
+  expect(appleMock.revokedTokens).toHaveLength(1);
 });
 
 describe('a user with an avatar, a past entry, a current entry and an unattached upload', () => {

@@ -1,10 +1,11 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createComment } from '../../src/features/comments/comment-writes.js';
 import { blockUser } from '../../src/features/safety/blocks.js';
 import { createReport } from '../../src/features/safety/reports.js';
 import { createSubmission as storeSubmission } from '../../src/features/submissions/submission-writes.js';
 import { updateAccount } from '../../src/features/users/accounts.js';
 import { castVote } from '../../src/features/votes/votes.js';
+import { DAY_MS } from '../../src/infrastructure/clock.js';
 import { postComment } from '../support/activity.js';
 import { countRows } from '../support/assertions.js';
 import { createModerator } from '../support/console.js';
@@ -14,7 +15,7 @@ import {
   expectCountersToMatchRows,
   postVote,
 } from '../support/contest.js';
-import { insertPhoto } from '../support/photos.js';
+import { insertPhoto, listStoredFiles, uploadPhoto } from '../support/photos.js';
 import { useTestServer } from '../support/test-server.js';
 import { createUsers } from '../support/users.js';
 
@@ -60,6 +61,35 @@ describe.each([
     await endAccount();
 
     await expect(write()).rejects.toMatchObject({ code: 'session_invalid' });
+  });
+});
+
+describe('an upload whose files are written after the deletion and its jobs', () => {
+  let key;
+
+  beforeEach(async () => {
+    const { mediaStorage } = server.services;
+    const putFile = mediaStorage.put.bind(mediaStorage);
+    let deletion;
+    vi.spyOn(mediaStorage, 'put').mockImplementation(async (...parameters) => {
+      await (deletion ??= user.api.delete('/me').expect(204).then(server.runJobs));
+      await putFile(...parameters);
+    });
+    ({ key } = await uploadPhoto(user));
+  });
+
+  test('is not served', async () => {
+    await server.guest.get(`/media/${key}/full`).expect(404);
+  });
+
+  test('loses its files when it expires', async () => {
+    const listUploadFiles = () => listStoredFiles(server).filter((name) => name.startsWith(key));
+    expect(listUploadFiles()).toHaveLength(3);
+
+    server.clock.advance(DAY_MS);
+    await server.runJobs();
+
+    expect(listUploadFiles()).toEqual([]);
   });
 });
 

@@ -42,7 +42,7 @@ export function createIdentityVerifier(options: IdentityVerifierOptions): Identi
       verifyToken(identityToken, options.keySets.apple, {
         issuer: APPLE_ISSUER,
         audience: options.appleBundleId ?? [],
-        nonce: hashNonce(rawNonce),
+        nonce: hashSha256(rawNonce),
       }),
     // The Google sign-in library accepts no nonce, and its iOS tokens can carry an unrelated one.
     verifyGoogleToken: (identityToken) =>
@@ -51,10 +51,6 @@ export function createIdentityVerifier(options: IdentityVerifierOptions): Identi
         audience: options.googleClientIds,
       }),
   };
-}
-
-export function hashNonce(rawNonce: string): string {
-  return hashSha256(rawNonce);
 }
 
 type ExpectedClaims = Required<Pick<JWTVerifyOptions, 'issuer' | 'audience'>> & { nonce?: string };
