@@ -1,3 +1,4 @@
+import express from 'express';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createApp } from '../../src/app.js';
@@ -167,7 +168,10 @@ test('a request whose database connection is lost answers 503, and the next one 
 
 test('shutdown lets a request in progress finish', async () => {
   const handleRequest = vi.fn();
-  const { port, stop } = await startServer(createServicesWith({ PORT: 0 }), handleRequest);
+  const { port, stop } = await startServer(
+    createServicesWith({ PORT: 0 }),
+    express().use(handleRequest),
+  );
   const request = fetch(`http://127.0.0.1:${port}`);
   await vi.waitFor(() => expect(handleRequest).toHaveBeenCalled(), { timeout: 10_000 });
 

@@ -9,6 +9,7 @@ import { createApp } from '../../src/app.js';
 import { configSchema, parseConfig } from '../../src/config.js';
 import { getConnectionOptions } from '../../src/infrastructure/database/database.js';
 import { migrateDatabase } from '../../src/infrastructure/database/migrator.js';
+import { createExpressServer } from '../../src/infrastructure/http/express-server.js';
 import { createLogger } from '../../src/infrastructure/logger.js';
 import { drainQueue } from '../../src/jobs/outbox-worker.js';
 import { runScheduler } from '../../src/jobs/scheduler.js';
@@ -34,7 +35,7 @@ export function createClient(url, token?) {
 }
 
 export async function listenOnLoopback(app) {
-  const httpServer = app.listen(0, '127.0.0.1');
+  const httpServer = createExpressServer(app).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   return {
     url: `http://127.0.0.1:${httpServer.address().port}`,
