@@ -1,7 +1,6 @@
 import type { Selectable } from 'kysely';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../infrastructure/clock.js';
 import { runTransaction, type Tables } from '../infrastructure/database/database.js';
-import { prepareQuery, type Bind } from '../infrastructure/database/prepared-query.js';
 import type { JobQueue } from '../infrastructure/database/tables/infrastructure.js';
 import type { Services } from '../services.js';
 import { jobHandlers } from './handlers.js';
@@ -56,16 +55,13 @@ function callHandler<Kind extends JobKind>(
   return jobHandlers[kind](services, payload);
 }
 
-const deleteJob = prepareQuery((database, bind: Bind<{ id: number }>) =>
-  database.deleteFrom('outbox_jobs').where('id', '=', bind('id')),
-);
-
+/** Returns whether the job succeeded. A failed job is rescheduled. */
 async function runJob(services: Services, { id, kind, payload, attemptCount }: Job) {
   const { database, clock, logger } = services;
   try {
     if (!isJobKind(kind)) throw new Error(`No handler for job kind ${kind}`);
     await callHandler(services, kind, JOB_KINDS[kind].payloadSchema.parse(JSON.parse(payload)));
-    await deleteJob(database, { id });
+    return true;
   } catch (error) {
     const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** attemptCount, MAX_BACKOFF_MS);
     const delayMs = error instanceof RetryJobError ? error.delayMs : backoffMs;
@@ -75,6 +71,7 @@ async function runJob(services: Services, { id, kind, payload, attemptCount }: J
       .set({ runAt: addMilliseconds(clock.now(), delayMs) })
       .where('id', '=', id)
       .execute();
+    return false;
   }
 }
 
@@ -83,6 +80,10 @@ export async function drainQueue(services: Services, queue: JobQueue, signal?: A
   while (!signal?.aborted) {
     const jobs = await leaseJobs(services, queue);
     if (jobs.length === 0) return;
-    await Promise.all(jobs.map((job) => runJob(services, job)));
+
+    const outcomes = await Promise.all(jobs.map((job) => runJob(services, job)));
+    const finishedIds = jobs.filter((_job, index) => outcomes[index]).map((job) => job.id);
+    if (finishedIds.length === 0) continue;
+    await services.database.deleteFrom('outbox_jobs').where('id', 'in', finishedIds).execute();
   }
 }

@@ -66,6 +66,18 @@ test('a failing job is retried with a doubling delay of at most ten minutes', as
   expect(delaysInSeconds).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 512, 600, 600]);
 });
 
+test('a failed job stays while the others of its batch are deleted', async () => {
+  mockHandler().mockImplementation(async (_services, { key }) => {
+    if (key === 'failing') throw new Error('Unavailable');
+  });
+  for (const key of ['first', 'failing', 'last']) await enqueue(key);
+
+  await server.runJobs();
+
+  const jobs = await server.database.selectFrom('outbox_jobs').select('payload').execute();
+  expect(jobs).toEqual([{ payload: '{"key":"failing"}' }]);
+});
+
 test('a handler can set its retry delay', async () => {
   mockHandler().mockRejectedValue(new RetryJobError(90_000));
   await enqueue();

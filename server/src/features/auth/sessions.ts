@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.js';
+import { batchQuery } from '../../infrastructure/database/batched-query.js';
 import {
   runTransaction,
   type Database,
   type Transaction,
 } from '../../infrastructure/database/database.js';
-import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { hashSha256 } from '../../infrastructure/hash.js';
 import { ApiError } from '../../infrastructure/http/api-error.js';
 import type { Locale } from '../../locales/locale.js';
@@ -45,13 +45,16 @@ export async function startSession({ database, clock }: Services, userId: string
   return { token, user: await getAccount(database, userId) };
 }
 
-const selectSession = prepareQuery((database, bind: Bind<{ tokenHash: string }>) =>
-  database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'handle', 'locale', 'totalPoints', 'emailVerifiedAt'])
-    .select(['expiresAt', 'suspendedAt', 'deletedAt'])
-    .where('tokenHash', '=', bind('tokenHash')),
+const loadSessions = batchQuery(
+  (database, tokenHashes: string[]) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['tokenHash', 'expiresAt', 'id', 'handle', 'locale', 'totalPoints'])
+      .select(['emailVerifiedAt', 'suspendedAt', 'deletedAt'])
+      .where('tokenHash', 'in', tokenHashes)
+      .execute(),
+  (session, tokenHash) => session.tokenHash === tokenHash,
 );
 
 /** Extends the session at most once a day, so that a read request rarely writes. */
@@ -61,7 +64,7 @@ export async function findViewer(
 ): Promise<Viewer | undefined> {
   const now = clock.now();
   const tokenHash = hashSha256(token);
-  const [session] = (await selectSession(database, { tokenHash })).rows;
+  const [session] = await loadSessions(database, tokenHash);
   if (!session || session.expiresAt <= now || session.suspendedAt || session.deletedAt) return;
 
   const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);

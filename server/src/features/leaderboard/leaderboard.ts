@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { batchQuery } from '../../infrastructure/database/batched-query.js';
 import type { Database } from '../../infrastructure/database/database.js';
 import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { createNotFoundError } from '../../infrastructure/http/api-error.js';
@@ -7,13 +7,13 @@ import type { Services } from '../../services.js';
 import type { Viewer } from '../auth/sessions.js';
 import { toChallenge } from '../challenges/challenges.js';
 import { PODIUM_REASONS } from '../points/points.js';
-import { isContentVisible, selectBlockedUserIds } from '../safety/visibility.js';
+import { isContentVisible, listBlockedUserIds } from '../safety/visibility.js';
 import type { RankingCache } from './ranking-cache.js';
 import { PAGE_SIZE } from './ranking-snapshot.js';
 import {
   countKeysBefore,
   selectLeaderboardRows,
-  selectRankedSubmissions,
+  selectTopRows,
   toLeaderboardRow,
   type RankingKey,
 } from './ranking.js';
@@ -21,20 +21,16 @@ import type { Leaderboard } from './schemas.js';
 
 type ViewerInChallenge = { viewerId: string; challengeId: string };
 
-/** The users across a block, and the viewer if they have a ranked submission. Mostly no rows. */
-const selectRelevantUserIds = prepareQuery((database, bind: Bind<ViewerInChallenge>) => {
-  const viewerIfRanked = selectRankedSubmissions(database, bind('challengeId'))
-    .clearOrderBy()
-    .select('userId')
-    .where('userId', '=', bind('viewerId'));
-  return sql<{ userId: string }>`
-    ${selectBlockedUserIds(bind('viewerId'))} UNION ALL ${viewerIfRanked}`;
-});
-
-const selectOwnRow = prepareQuery((database, bind: Bind<ViewerInChallenge>) =>
-  selectLeaderboardRows(database, bind('challengeId'))
-    .clearOrderBy()
-    .where('userId', '=', bind('viewerId')),
+const loadOwnRows = batchQuery(
+  (database, keys: ViewerInChallenge[]) => {
+    const viewerIds = keys.map((key) => key.viewerId);
+    const challengeIds = keys.map((key) => key.challengeId);
+    return selectLeaderboardRows(database)
+      .where('userId', 'in', viewerIds)
+      .where('challengeId', 'in', challengeIds)
+      .execute();
+  },
+  (row, key) => row.userId === key.viewerId && row.challengeId === key.challengeId,
 );
 
 /** A rank within the first page comes from that page's keys, so that the two agree. */
@@ -65,14 +61,13 @@ export async function getLeaderboard(
   const page =
     offset === 0 ? head.page : await (await rankingCache.getOrder(challengeId)).getPage(offset);
 
-  const values = { viewerId: viewer.id, challengeId };
-  const { rows } = await selectRelevantUserIds(database, values);
-  const blockedIds = new Set(rows.map((row) => row.userId));
-  const isViewerRanked = blockedIds.delete(viewer.id);
-  const [ownRow] = isViewerRanked ? (await selectOwnRow(database, values)).rows : [];
+  const [blockedIds, [ownRow]] = await Promise.all([
+    listBlockedUserIds(database, viewer.id),
+    loadOwnRows(database, { viewerId: viewer.id, challengeId }),
+  ]);
 
   return {
-    items: page.items.filter((row) => !blockedIds.has(row.author.id)),
+    items: page.items.filter((row) => !blockedIds.includes(row.author.id)),
     nextCursor: page.hasNextPage ? encodeCursor(offset + PAGE_SIZE) : null,
     challenge: toChallenge(head.challenge, viewer.locale),
     viewerRow: ownRow
@@ -82,9 +77,9 @@ export async function getLeaderboard(
 }
 
 const selectPodium = prepareQuery((database, bind: Bind<ViewerInChallenge>) =>
-  selectLeaderboardRows(database, bind('challengeId'))
-    .select(isContentVisible(bind('viewerId'), 'submissions').as('isVisible'))
-    .limit(sql.lit(PODIUM_REASONS.length)),
+  selectTopRows(database, bind('challengeId'), PODIUM_REASONS.length).select(
+    isContentVisible(bind('viewerId'), 'submissions').as('isVisible'),
+  ),
 );
 
 export async function listPodium(database: Database, viewerId: string, challengeId: string) {

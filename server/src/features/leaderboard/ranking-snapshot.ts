@@ -1,11 +1,16 @@
 import type { Database } from '../../infrastructure/database/database.js';
 import { selectChallenges } from '../challenges/challenges.js';
-import { selectLeaderboardRows, selectRankedSubmissions, toLeaderboardRow } from './ranking.js';
+import {
+  selectLeaderboardRows,
+  selectRankedSubmissions,
+  selectTopRows,
+  toLeaderboardRow,
+} from './ranking.js';
 import type { LeaderboardRow } from './schemas.js';
 
 export const PAGE_SIZE = 50;
 
-export type RankingPage = { items: LeaderboardRow[]; hasNextPage: boolean };
+type RankingPage = { items: LeaderboardRow[]; hasNextPage: boolean };
 
 /** The challenge and its first page, at a cost that does not depend on the number of entries. */
 export async function loadRankingHead(database: Database, challengeId: string) {
@@ -14,9 +19,7 @@ export async function loadRankingHead(database: Database, challengeId: string) {
       .where('id', '=', challengeId)
       .where('status', '!=', 'scheduled')
       .executeTakeFirst(),
-    selectLeaderboardRows(database, challengeId)
-      .limit(PAGE_SIZE + 1)
-      .execute(),
+    selectTopRows(database, challengeId, PAGE_SIZE + 1).execute(),
   ]);
   if (!challenge) return;
 
@@ -40,10 +43,7 @@ export async function loadRankingOrder(database: Database, challengeId: string) 
     if (pageKeys.length === 0) return { items: [], hasNextPage: false };
 
     const ids = pageKeys.map((key) => key.id);
-    const rows = await selectLeaderboardRows(database, challengeId)
-      .clearOrderBy()
-      .where('submissions.id', 'in', ids)
-      .execute();
+    const rows = await selectLeaderboardRows(database).where('submissions.id', 'in', ids).execute();
     const items = pageKeys.flatMap(({ id, voteCount }, index) => {
       const row = rows.find((candidate) => candidate.id === id);
       return row ? [toLeaderboardRow({ ...row, voteCount }, offset + index + 1)] : [];

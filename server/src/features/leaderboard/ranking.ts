@@ -3,8 +3,6 @@ import type { Database } from '../../infrastructure/database/database.js';
 import { parseCoverPhoto } from '../media/schemas.js';
 import type { LeaderboardRow } from './schemas.js';
 
-type ChallengeId = string | Expression<string>;
-
 export type RankingKey = { id: string; voteCount: number; createdAt: Date };
 
 /** The order of the index by_ranking. ranksBefore is the same order in memory. */
@@ -29,19 +27,32 @@ export function countKeysBefore(keys: RankingKey[], key: RankingKey) {
   return low;
 }
 
-export function selectRankedSubmissions(database: Database, challengeId: ChallengeId) {
-  return database
-    .selectFrom('submissions')
-    .where('submissions.challengeId', '=', challengeId)
-    .where('submissions.hidden', '=', false)
+function selectUnhiddenSubmissions(database: Database) {
+  return database.selectFrom('submissions').where('submissions.hidden', '=', false);
+}
+
+export function selectRankedSubmissions(database: Database, challengeId: string) {
+  return selectUnhiddenSubmissions(database)
+    .where('challengeId', '=', challengeId)
     .orderBy(RANKING_ORDER);
 }
 
-export function selectLeaderboardRows(database: Database, challengeId: ChallengeId) {
-  return selectRankedSubmissions(database, challengeId)
+export function selectLeaderboardRows(database: Database) {
+  return selectUnhiddenSubmissions(database)
     .innerJoin('users', 'users.id', 'submissions.userId')
-    .select(['submissions.id', 'submissions.createdAt', 'voteCount', 'photosJson'])
+    .select(['submissions.id', 'submissions.createdAt', 'challengeId', 'voteCount', 'photosJson'])
     .select(['userId', 'handle', 'avatarKey', 'deletedAt']);
+}
+
+export function selectTopRows(
+  database: Database,
+  challengeId: string | Expression<string>,
+  rowCount: number,
+) {
+  return selectLeaderboardRows(database)
+    .where('challengeId', '=', challengeId)
+    .orderBy(RANKING_ORDER)
+    .limit(sql.lit(rowCount));
 }
 
 export function toLeaderboardRow(

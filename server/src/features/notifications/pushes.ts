@@ -1,6 +1,5 @@
 import { addMilliseconds, WEEK_MS } from '../../infrastructure/clock.js';
-import type { Database } from '../../infrastructure/database/database.js';
-import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
+import { batchQuery } from '../../infrastructure/database/batched-query.js';
 import type { PushMessage } from '../../infrastructure/push/push-sender.js';
 import { RetryJobError } from '../../jobs/outbox.js';
 import type { Services } from '../../services.js';
@@ -19,38 +18,29 @@ const PREF_BY_TYPE = {
 const MAX_DELIVERY_DELAY_MS = WEEK_MS;
 
 /** Reads visibility, preferences and the device token as they are at the time of sending. */
-function selectPushRows(database: Database) {
-  return (
+const loadPushRows = batchQuery(
+  (database, ids: string[]) =>
     selectNotificationRows(database)
       .innerJoin('users as recipient', 'recipient.id', 'notifications.userId')
       .innerJoin('notification_prefs as prefs', 'prefs.userId', 'notifications.userId')
       .innerJoin('sessions', 'sessions.tokenHash', 'prefs.pushSessionTokenHash')
       .select(['recipient.locale', 'pushToken', 'pushPlatform', 'sessions.expiresAt'])
       .select(['prefs.votes', 'prefs.comments', 'prefs.challenges', 'prefs.results'])
+      .where('notifications.id', 'in', ids)
       .where('isRead', '=', false)
       .where((eb) => eb('pushedAt', 'is', null).or('unpushedVoteCount', '>', 0))
       // A hidden or deleted submission joins neither table.
       .where((eb) => eb('target.id', 'is not', null).or('challenges.id', 'is not', null))
-  );
-}
-
-/** A vote or comment pushes one notification; only announcements come in batches. */
-const selectPushRow = prepareQuery((database, bind: Bind<{ id: string }>) =>
-  selectPushRows(database).where('notifications.id', '=', bind('id')),
+      .execute(),
+  (row, id) => row.id === id,
 );
-
-async function loadPushRows(database: Database, ids: string[]) {
-  const [id, ...otherIds] = ids;
-  if (id && otherIds.length === 0) return (await selectPushRow(database, { id })).rows;
-  return selectPushRows(database).where('notifications.id', 'in', ids).execute();
-}
 
 async function loadMessages({ database, clock }: Services, notificationIds: string[]) {
   const now = clock.now();
   const minCreatedAt = addMilliseconds(now, -MAX_DELIVERY_DELAY_MS);
-  const rows = await loadPushRows(database, notificationIds);
+  const rows = await Promise.all(notificationIds.map((id) => loadPushRows(database, id)));
 
-  return rows.flatMap((row) => {
+  return rows.flat().flatMap((row) => {
     if (row.createdAt <= minCreatedAt || row.expiresAt <= now) return [];
     const { pushToken: token, pushPlatform: platform, userId, locale } = row;
     if (!token || !platform || !row[PREF_BY_TYPE[row.type]]) return [];

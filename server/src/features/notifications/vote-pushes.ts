@@ -1,5 +1,6 @@
 import { addMilliseconds, SECOND_MS } from '../../infrastructure/clock.js';
-import { runTransaction, type Database } from '../../infrastructure/database/database.js';
+import { batchQuery } from '../../infrastructure/database/batched-query.js';
+import { runTransaction } from '../../infrastructure/database/database.js';
 import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { enqueueJob } from '../../jobs/outbox.js';
 import type { Services } from '../../services.js';
@@ -8,27 +9,27 @@ import { sendPushes } from './pushes.js';
 const PUSH_INTERVAL_MS = 30 * SECOND_MS;
 
 /** `lastPushedAt` covers the submission's read groups too, so reading does not reset the interval. */
-const selectUnpushedGroup = prepareQuery((database, bind: Bind<{ id: string }>) =>
-  database
-    .selectFrom('notifications')
-    .select((eb) => [
-      'voteCount',
-      eb
-        .selectFrom('notifications as sibling')
-        .select(({ fn }) => fn.max('sibling.pushedAt').as('pushedAt'))
-        .whereRef('sibling.userId', '=', 'notifications.userId')
-        .whereRef('sibling.type', '=', 'notifications.type')
-        .whereRef('sibling.targetId', '=', 'notifications.targetId')
-        .as('lastPushedAt'),
-    ])
-    .where('id', '=', bind('id'))
-    .where('isRead', '=', false)
-    .where('unpushedVoteCount', '>', 0),
+const loadUnpushedGroups = batchQuery(
+  (database, ids: string[]) =>
+    database
+      .selectFrom('notifications')
+      .select((eb) => [
+        'id',
+        'voteCount',
+        eb
+          .selectFrom('notifications as sibling')
+          .select(({ fn }) => fn.max('sibling.pushedAt').as('pushedAt'))
+          .whereRef('sibling.userId', '=', 'notifications.userId')
+          .whereRef('sibling.type', '=', 'notifications.type')
+          .whereRef('sibling.targetId', '=', 'notifications.targetId')
+          .as('lastPushedAt'),
+      ])
+      .where('id', 'in', ids)
+      .where('isRead', '=', false)
+      .where('unpushedVoteCount', '>', 0)
+      .execute(),
+  (group, id) => group.id === id,
 );
-
-async function findUnpushedGroup(database: Database, id: string) {
-  return (await selectUnpushedGroup(database, { id })).rows[0];
-}
 
 const clearUnpushedCount = prepareQuery(
   (database, bind: Bind<{ id: string; pushedVoteCount: number }>) =>
@@ -50,16 +51,15 @@ async function markVotesPushed({ database, clock }: Services, id: string, pushed
       .set((eb) => ({ unpushedVoteCount: eb('voteCount', '-', pushedVoteCount) }))
       .where('id', '=', id)
       .execute();
-    if (await findUnpushedGroup(transaction, id)) {
-      await enqueueJob(transaction, 'pushVotes', { notificationId: id }, clock.now());
-    }
+    const [group] = await loadUnpushedGroups(transaction, id);
+    if (group) await enqueueJob(transaction, 'pushVotes', { notificationId: id }, clock.now());
   });
 }
 
 /** Pushes a vote group, or reschedules itself when the submission's last push is too recent. */
 export async function pushVotes(services: Services, notificationId: string) {
   const { database, clock } = services;
-  const group = await findUnpushedGroup(database, notificationId);
+  const [group] = await loadUnpushedGroups(database, notificationId);
   if (!group) return;
 
   const dueAt = group.lastPushedAt && addMilliseconds(group.lastPushedAt, PUSH_INTERVAL_MS);

@@ -1,21 +1,35 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { batchQuery } from '../../infrastructure/database/batched-query.js';
+import type { Database } from '../../infrastructure/database/database.js';
 
 /** A user id, or a column or placeholder that holds one. */
 export type UserId = string | Expression<string>;
 
 const AUTHOR_COLUMNS = { submissions: 'submissions.userId', comments: 'comments.authorId' };
 
-/** The users for whom isUserVisible is false. */
-export function selectBlockedUserIds(viewerId: UserId) {
-  return sql<{ userId: string }>`
-    SELECT blockedId AS userId FROM blocks WHERE blockerId = ${viewerId}
-    UNION ALL
-    SELECT blockerId FROM blocks WHERE blockedId = ${viewerId}`;
+const loadBlocks = batchQuery(
+  (database, viewerIds: string[]) => {
+    const blocks = database.selectFrom('blocks').select(['blockerId', 'blockedId']);
+    return blocks
+      .where('blockerId', 'in', viewerIds)
+      .unionAll(blocks.where('blockedId', 'in', viewerIds))
+      .execute();
+  },
+  (block, viewerId) => block.blockerId === viewerId || block.blockedId === viewerId,
+);
+
+/** The users for whom isUserVisible is false, to filter rows that are shared between viewers. */
+export async function listBlockedUserIds(database: Database, viewerId: string) {
+  const blocks = await loadBlocks(database, viewerId);
+  return blocks.map(({ blockerId, blockedId }) => (blockerId === viewerId ? blockedId : blockerId));
 }
 
 /** True unless either user blocks the other. NOT EXISTS runs once, and spares a lookup per row. */
 export function isUserVisible(viewerId: UserId, userId: UserId) {
-  const blockedIds = selectBlockedUserIds(viewerId);
+  const blockedIds = sql`
+    SELECT blockedId FROM blocks WHERE blockerId = ${viewerId}
+    UNION ALL
+    SELECT blockerId FROM blocks WHERE blockedId = ${viewerId}`;
   return sql<SqlBool>`(NOT EXISTS (${blockedIds}) OR ${userId} NOT IN (${blockedIds}))`;
 }
 
