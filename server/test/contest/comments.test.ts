@@ -71,6 +71,7 @@ test('the first page holds the latest comments, and each page is oldest first', 
 
 test.each([
   ['300 pizza emoji', '🍕'.repeat(300)],
+  ['emoji with a joiner and a variation selector', '👩‍🍳❤️'],
   ['markup and wildcards', `<script>alert(1)</script> % _ ' {{name}} ?`],
 ])('a comment of %s is stored intact', async (_name, body) => {
   await createComment(commenter, submission, body);
@@ -81,6 +82,7 @@ test.each([
 test.each([
   ['301 pizza emoji', '🍕'.repeat(301)],
   ['whitespace', ' \n '],
+  ['invisible characters', '\u200b \u2060\u3164\u0085'],
 ])('a comment of %s is refused', async (_name, body) => {
   expectProblem(
     await postComment(commenter, submission, { body }),

@@ -2,6 +2,12 @@ import { z } from 'zod';
 import { ApiError } from './api-error.js';
 
 const NUL_OR_LONE_SURROGATE = /[\0\p{Surrogate}]/u;
+const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}]/u;
+
+/** trim() keeps invisible characters such as U+200B, which alone would pass as a non-empty text. */
+const trimmedTextSchema = z
+  .string()
+  .overwrite((text) => (VISIBLE_CHARACTER.test(text) ? text.trim() : ''));
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -19,7 +25,7 @@ export function countCodePoints(text: string) {
 /** Normalizes the output of `base` to NFC, then limits its length in Unicode code points. */
 export function createTextSchema(
   { minLength = 0, maxLength }: { minLength?: number; maxLength: number },
-  base = z.string().trim(),
+  base = trimmedTextSchema,
 ) {
   return base
     .normalize('NFC')
