@@ -13,6 +13,7 @@ import { leaderboardRowSchema } from '../leaderboard/schemas.js';
 import { countUnreadNotifications } from '../notifications/notifications.js';
 import { findUserSubmission } from '../submissions/submissions.js';
 import { isOpenAt, selectChallenges, toChallenge, type ChallengeRow } from './challenges.js';
+import { SCHEDULED_CHALLENGE_COUNT } from './schedule.js';
 import { challengeSchema } from './schemas.js';
 
 const LAST_RESULTS_WINDOW_MS = 48 * HOUR_MS;
@@ -37,9 +38,11 @@ export const currentChallengeSchema = z
   })
   .meta({ id: 'CurrentChallenge' });
 
-/** Newest first: four scheduled challenges, the latest started one and its predecessor. */
+/** Newest first: the scheduled challenges, the latest started one and its predecessor. */
 const selectLatestChallenges = prepareQuery((database) =>
-  selectChallenges(database).orderBy('weekNumber', 'desc').limit(sql.lit(6)),
+  selectChallenges(database)
+    .orderBy('weekNumber', 'desc')
+    .limit(sql.lit(SCHEDULED_CHALLENGE_COUNT + 2)),
 );
 
 /** Returns the open challenge, and its neighbours during the hours in which they are shown. */

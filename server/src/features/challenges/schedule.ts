@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { addMilliseconds, WEEK_MS } from '../../infrastructure/clock.js';
-import { acquireLock, type Transaction } from '../../infrastructure/database/database.js';
+import type { Transaction } from '../../infrastructure/database/database.js';
+import { acquireLock } from '../../infrastructure/database/locks.js';
 import { THEME_CODES } from '../../locales/theme-codes.js';
 import { findLatestStartedChallenge } from './challenges.js';
 
-const SCHEDULED_CHALLENGE_COUNT = 4;
+export const SCHEDULED_CHALLENGE_COUNT = 4;
 const FIRST_TUESDAY_MS = Date.UTC(1970, 0, 6);
 
 /** Returns the latest Tuesday 00:00:00.000 UTC at or before `time`. */

@@ -1,8 +1,5 @@
-import {
-  acquireLock,
-  runTransaction,
-  type Database,
-} from '../../infrastructure/database/database.js';
+import { runTransaction, type Database } from '../../infrastructure/database/database.js';
+import { acquireLock } from '../../infrastructure/database/locks.js';
 import { hashSha256 } from '../../infrastructure/hash.js';
 import { lockActiveUser } from '../safety/user-locks.js';
 import type { NotificationPrefs, PushTokenRequest } from './schemas.js';

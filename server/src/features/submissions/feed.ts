@@ -18,6 +18,7 @@ const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
 const KEY_SPACE_END = 2 ** 32;
 
 type Feed = { viewerId: string; challengeId: string };
+/** `minKey` is inclusive and `endKey` exclusive. */
 type FeedRange = Feed & { minKey: number; endKey: number };
 
 function selectFeedRows(database: Database, bind: Bind<Feed>, index: SubmissionIndex) {
@@ -48,25 +49,36 @@ function selectOthersInRange(database: Database, bind: Bind<FeedRange>) {
 
 const selectRange = prepareQuery(selectOthersInRange);
 
+/** The UNION saves the first page, which is the most requested, a round trip. */
 const selectOwnRowAndRange = prepareQuery((database, bind: Bind<FeedRange>) => {
   const ownRow = selectFeedRows(database, bind, 'by_user').where('userId', '=', bind('viewerId'));
   return sql<SubmissionRow>`${ownRow} UNION ALL ${selectOthersInRange(database, bind)}`;
 });
 
-/** Reads the viewer's row, others' upward from the viewer's starting key, then from 0 up to it. */
-async function readShuffledRows(database: Database, feed: Feed, cursor: number | undefined) {
-  const start = getShuffleStart(feed.viewerId, feed.challengeId);
-  const readWrappedRows = async (minKey: number) =>
-    (await selectRange(database, { ...feed, minKey, endKey: start })).rows;
-  if (cursor !== undefined && cursor < start) return readWrappedRows(cursor + 1);
-
-  const { rows } = await (cursor === undefined
-    ? selectOwnRowAndRange(database, { ...feed, minKey: start, endKey: KEY_SPACE_END })
-    : selectRange(database, { ...feed, minKey: cursor + 1, endKey: KEY_SPACE_END }));
+async function readOwnRowAndRange(database: Database, range: FeedRange) {
+  const { rows } = await selectOwnRowAndRange(database, range);
   // A UNION guarantees no order, and an ORDER BY on it would cost a temporary table.
-  const getSortKey = (row: SubmissionRow) => (row.userId === feed.viewerId ? -1 : row.shuffleKey);
-  rows.sort((left, right) => getSortKey(left) - getSortKey(right));
-  return rows.length > PAGE_SIZE ? rows : [...rows, ...(await readWrappedRows(0))];
+  const getSortKey = (row: SubmissionRow) => (row.userId === range.viewerId ? -1 : row.shuffleKey);
+  return rows.sort((left, right) => getSortKey(left) - getSortKey(right));
+}
+
+/**
+ * The order is the viewer's own submission, the keys from `startKey` upward, then the keys from 0 up
+ * to `startKey`. `cursor` is the last key of the previous page.
+ */
+async function readShuffledRows(database: Database, feed: Feed, cursor: number | undefined) {
+  const startKey = getShuffleStart(feed.viewerId, feed.challengeId);
+  const readRange = async (minKey: number, endKey: number) =>
+    (await selectRange(database, { ...feed, minKey, endKey })).rows;
+
+  const hasWrapped = cursor !== undefined && cursor < startKey;
+  if (hasWrapped) return readRange(cursor + 1, startKey);
+
+  const rows =
+    cursor === undefined
+      ? await readOwnRowAndRange(database, { ...feed, minKey: startKey, endKey: KEY_SPACE_END })
+      : await readRange(cursor + 1, KEY_SPACE_END);
+  return rows.length > PAGE_SIZE ? rows : [...rows, ...(await readRange(0, startKey))];
 }
 
 export async function listFeed(

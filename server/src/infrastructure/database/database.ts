@@ -91,8 +91,3 @@ export async function runTransaction<Result>(
     }
   }
 }
-
-/** Excludes every other holder of `name`, in any process, until the transaction ends. */
-export async function acquireLock(transaction: Transaction, name: string) {
-  await transaction.insertInto('locks').values({ name }).onDuplicateKeyUpdate({ name }).execute();
-}
