@@ -9,6 +9,7 @@ export default defineConfig({
     // Workers mostly wait for the database, and each may hold 16 of its connections.
     maxWorkers: 3,
     restoreMocks: true,
+    unstubEnvs: true,
     testTimeout: 180_000,
     hookTimeout: 60_000,
   },

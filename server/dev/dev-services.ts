@@ -9,6 +9,7 @@ import type { Providers } from '../src/providers.js';
 import { createServices, type Services } from '../src/services.js';
 import { createDatabaseIfMissing, dropDatabase } from './database-admin.js';
 import { createDevClock, type DevClock } from './dev-clock.js';
+import type { DevConfig } from './environment.js';
 import { seedDatabase } from './seed/seed.js';
 
 export type DevServices = Services & { clock: DevClock };
@@ -38,11 +39,12 @@ async function seedIfEmpty(services: DevServices) {
 
 /** Creates, migrates and seeds the database as needed. */
 export async function prepareDevServices(
-  config: Config,
+  config: DevConfig,
   providers: Providers,
 ): Promise<DevServices> {
   await createDatabaseIfMissing(config.DATABASE_URL);
   const clock = createDevClock();
+  if (config.CLOCK_START) clock.setTime(new Date(config.CLOCK_START));
   const stream = createPrettyStream({ ignore: 'pid,hostname', singleLine: true, sync: true });
   const logger = createLogger(config.LOG_LEVEL, stream);
   const services = {

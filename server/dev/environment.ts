@@ -1,11 +1,20 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
 import { ConfigError, configSchema, databaseConfigSchema, parseConfig } from '../src/config.js';
 import { getDatabaseName } from '../src/infrastructure/database/database.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/fornada_dev';
+
+const clockConfigSchema = z.object({
+  CLOCK_START: z.iso
+    .datetime({ offset: true, error: 'must be an ISO time such as 2030-01-04T12:00:00Z' })
+    .optional(),
+});
+
+export type DevConfig = ReturnType<typeof loadDevConfig>;
 
 export const EXAMPLE_OPERATOR = {
   OPERATOR_NAME: 'Example Operator',
@@ -27,7 +36,7 @@ export function loadDevConfig() {
   if (!databaseName.endsWith('_dev')) {
     throw new ConfigError(`The database name in DATABASE_URL must end in _dev: ${databaseName}`);
   }
-  return parseConfig(configSchema, {
+  const config = parseConfig(configSchema, {
     ...EXAMPLE_OPERATOR,
     // Safari refuses a Secure cookie on http://localhost.
     CONSOLE_COOKIE_SECURE: 'false',
@@ -38,4 +47,5 @@ export function loadDevConfig() {
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY || join(SERVER_DIRECTORY, '.media', databaseName),
   });
+  return { ...config, ...parseConfig(clockConfigSchema, process.env) };
 }

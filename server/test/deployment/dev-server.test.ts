@@ -1,5 +1,6 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createDevApp } from '../../dev/dev-app.js';
+import { loadDevConfig } from '../../dev/environment.js';
 import { seedDatabase } from '../../dev/seed/seed.js';
 import { getSeedEmail, SEED_PASSWORD } from '../../dev/seed/users.js';
 import { createComment, registerPushToken } from '../support/activity.js';
@@ -49,6 +50,13 @@ test.each(['2026-03-03T00:00:00.000Z', '2026-03-09T23:59:59.999Z'])(
     expect(await pendingJobs.where('kind', '!=', 'expireUpload').execute()).toEqual([]);
   },
 );
+
+test('an invalid CLOCK_START is refused by name', () => {
+  vi.stubEnv('DATABASE_URL', 'mysql://root@127.0.0.1/fornada_dev');
+  vi.stubEnv('CLOCK_START', 'Friday');
+
+  expect(loadDevConfig).toThrow('CLOCK_START: must be an ISO time');
+});
 
 describe('dev routes', () => {
   test('are absent from the production app', async () => {
