@@ -203,6 +203,15 @@ test('a reset handle is neutral and leaves the baker able to enter', async () =>
   expect((await createSubmission(baker)).author.handle).toMatch(/^baker_[0-9a-f]{10}$/);
 });
 
+test('a baker cannot take a reset handle again', async () => {
+  const { handle } = baker;
+
+  await moderator.runAction(`/bakers/${baker.id}/reset-handle`);
+
+  await baker.api.get('/handles/check').query({ h: handle }).expect(200, { status: 'taken' });
+  expectProblem(await baker.api.patch('/me').send({ handle }), 409, 'handle_taken');
+});
+
 test('a reset avatar leaves the profile and its URL answers 404', async () => {
   const { key } = await setAvatar(baker, await uploadPhoto(baker));
 

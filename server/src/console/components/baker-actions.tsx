@@ -39,7 +39,7 @@ export function BakerActions({ user }: { user: UserRow }) {
           label="Reset handle"
           confirmLabel="Confirm reset"
         >
-          <p>Replaces @{user.handle} with a neutral handle. The baker can then choose a new one.</p>
+          <p>Replaces @{user.handle} with a neutral handle. The baker can then choose any other.</p>
         </ConfirmedAction>
       )}
       {user.avatarKey && (

@@ -11,6 +11,7 @@ import { resolveReports } from '../safety/reports.js';
 import { lockUser } from '../safety/user-locks.js';
 import { findUserSubmission } from '../submissions/submissions.js';
 import { removeVotesOfUser } from '../submissions/vote-removal.js';
+import { formatResetDetail } from '../users/handles.js';
 import { moderateSubmission } from './content-actions.js';
 import type { ModerationContext } from './moderation.js';
 
@@ -91,7 +92,7 @@ export async function resetHandle(context: ModerationContext, userId: string) {
   const handle = `baker_${randomBytes(5).toString('hex')}`;
   await updateUser(context, userId, { handle });
   await resolveUserReports(context, userId);
-  await recordUserEvent(context, userId, 'resetHandle', `Was @${user.handle}`);
+  await recordUserEvent(context, userId, 'resetHandle', formatResetDetail(user.handle));
 }
 
 export async function resetAvatar(context: ModerationContext, userId: string) {

@@ -11,7 +11,7 @@ import { createFieldError } from '../../infrastructure/http/api-error.js';
 import type { Services } from '../../services.js';
 import { attachAvatar, deletePhotos } from '../media/photos.js';
 import { lockActiveUser } from '../safety/user-locks.js';
-import { isHandleReserved } from './handles.js';
+import { isHandleForbidden } from './handles.js';
 import type { Account, AccountUpdate } from './schemas.js';
 
 const createHandleTakenError = () => createFieldError('handle_taken', 'handle', 'Already in use');
@@ -45,11 +45,11 @@ export async function updateAccount(
   userId: string,
   update: AccountUpdate,
 ) {
-  if (update.handle && isHandleReserved(update.handle)) throw createHandleTakenError();
-
   await runTransaction(database, async (transaction) => {
     const current = await lockActiveUser(transaction, userId, 'exclusive');
     const { handle, locale, avatarKey = current.avatarKey } = update;
+    if (handle && (await isHandleForbidden(transaction, userId, handle)))
+      throw createHandleTakenError();
     if (avatarKey !== current.avatarKey) {
       if (avatarKey) await attachAvatar(transaction, userId, avatarKey);
       if (current.avatarKey) await deletePhotos(transaction, [current.avatarKey], clock.now());

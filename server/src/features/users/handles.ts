@@ -14,8 +14,23 @@ export const handleSchema = z
 
 export const handleStatusSchema = z.enum(['available', 'taken', 'invalid']);
 
-export function isHandleReserved(handle: string) {
-  return RESERVED_HANDLES.has(handle);
+/** The detail of a resetHandle audit event. Stored events are matched by it, so it cannot change. */
+export function formatResetDetail(previousHandle: string) {
+  return `Was @${previousHandle}`;
+}
+
+/** True for a reserved handle, and for one that a moderator took from this user. */
+export async function isHandleForbidden(database: Database, userId: string, handle: string) {
+  if (RESERVED_HANDLES.has(handle)) return true;
+
+  const resetEvent = await database
+    .selectFrom('audit_events')
+    .select('id')
+    .where('targetUserId', '=', userId)
+    .where('action', '=', 'resetHandle')
+    .where('detail', '=', formatResetDetail(handle))
+    .executeTakeFirst();
+  return resetEvent !== undefined;
 }
 
 /** The viewer's own handle is available to them. */
@@ -26,7 +41,7 @@ export async function getHandleStatus(
 ): Promise<z.output<typeof handleStatusSchema>> {
   const { data: handle } = handleSchema.safeParse(input);
   if (handle === undefined) return 'invalid';
-  if (isHandleReserved(handle)) return 'taken';
+  if (await isHandleForbidden(database, viewerId, handle)) return 'taken';
 
   const owner = await database
     .selectFrom('users')
