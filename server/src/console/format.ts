@@ -26,6 +26,11 @@ export function formatDuration(start: Date, end: Date) {
   return formatCount(Math.floor(durationMs / DAY_MS), 'day');
 }
 
+export function formatTimeAgo(time: Date, now: Date) {
+  const isRecent = now.getTime() - time.getTime() < MINUTE_MS;
+  return isRecent ? 'just now' : `${formatDuration(time, now)} ago`;
+}
+
 export function formatUserName({
   handle,
   deletedAt,

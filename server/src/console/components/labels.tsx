@@ -1,5 +1,5 @@
 import type { PhotoSize } from '../../features/media/schemas.js';
-import { formatDuration, formatTime, formatUserName } from '../format.js';
+import { formatTime, formatTimeAgo, formatUserName } from '../format.js';
 import { usePage } from '../page-context.js';
 import type { UserRow } from '../queries/content.js';
 
@@ -33,7 +33,7 @@ export function UserLink({ user }: { user: UserRow }) {
 export function TimeAgo({ time }: { time: Date }) {
   return (
     <time dateTime={time.toISOString()} title={`${formatTime(time)} UTC`}>
-      {formatDuration(time, usePage().now)} ago
+      {formatTimeAgo(time, usePage().now)}
     </time>
   );
 }

@@ -416,6 +416,7 @@ td {
     height: auto;
     padding: 0;
     border: 0;
+    white-space: normal;
   }
 
   td[data-label]::before {
