@@ -90,11 +90,18 @@ test('Taste Tester comes with the 50th vote cast, also when it coincides with th
   const submissions = await createSubmissionsWithVotes(server, Array(50).fill(0));
   const voteForAll = (list) => Promise.all(list.map((item) => postVote(user, item).expect(201)));
   await voteForAll(submissions.slice(0, 48));
-  expect(await getBadge(user, 'tasteTester')).toMatchObject({ awardCount: 0, progress: 48 });
 
   await voteForAll(submissions.slice(48));
 
   expect((await getBadge(user, 'tasteTester')).awardCount).toBe(1);
+});
+
+test('Taste Tester does not come with the 49th vote cast', async () => {
+  const submissions = await createSubmissionsWithVotes(server, Array(49).fill(0));
+
+  await Promise.all(submissions.map((submission) => postVote(user, submission).expect(201)));
+
+  expect(await getBadge(user, 'tasteTester')).toMatchObject({ awardCount: 0, progress: 49 });
 });
 
 test("Comment Crust's progress counts comments that are not hidden", async () => {

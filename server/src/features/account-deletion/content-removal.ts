@@ -4,7 +4,7 @@ import { findOpenChallenge } from '../challenges/challenges.js';
 import { deletePhotos } from '../media/photos.js';
 import { removeSubmission } from '../submissions/submission-writes.js';
 import { findUserSubmission } from '../submissions/submissions.js';
-import { removeVotesOfUser } from '../submissions/vote-removal.js';
+import { removeVotesOfUser } from '../votes/vote-removal.js';
 
 async function removeFromOpenChallenge(transaction: Transaction, userId: string, now: Date) {
   const challenge = await findOpenChallenge(transaction, now);

@@ -1,41 +1,33 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../infrastructure/database/database.js';
-import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { findLatestStartedChallenge } from '../challenges/challenges.js';
 import { BADGE_THRESHOLDS, type UserActivity } from './criteria.js';
 
 /** Stops reading at `limit`, so the cost does not grow with the user's history. */
-function selectCountUpTo<Table extends keyof Tables>(
+async function countRowsUpTo<Table extends keyof Tables>(
   database: Database,
   query: SelectQueryBuilder<Tables, Table, object>,
   limit: number,
 ) {
-  return database
-    .selectFrom(query.limit(sql.lit(limit)).as('limited'))
-    .select((eb) => eb.fn.countAll<number>().as('count'));
+  const { count } = await database
+    .selectFrom(query.limit(limit).as('limited'))
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
-const selectCastVoteCount = prepareQuery((database, bind: Bind<{ userId: string }>) => {
-  const query = database
-    .selectFrom('votes')
-    .select('voterId')
-    .where('voterId', '=', bind('userId'));
-  return selectCountUpTo(database, query, BADGE_THRESHOLDS.tasteTester);
-});
-
-export async function countCastVotes(database: Database, userId: string) {
-  const { rows } = await selectCastVoteCount(database, { userId });
-  return rows[0]?.count ?? 0;
+function countCastVotes(database: Database, userId: string) {
+  const query = database.selectFrom('votes').select('voterId').where('voterId', '=', userId);
+  return countRowsUpTo(database, query, BADGE_THRESHOLDS.tasteTester);
 }
 
-export async function countComments(database: Database, userId: string) {
+export function countComments(database: Database, userId: string) {
   const query = database
     .selectFrom('comments')
     .select('authorId')
     .where('authorId', '=', userId)
     .where('hidden', '=', false);
-  const limit = BADGE_THRESHOLDS.commentCrust;
-  return (await selectCountUpTo(database, query, limit).executeTakeFirstOrThrow()).count;
+  return countRowsUpTo(database, query, BADGE_THRESHOLDS.commentCrust);
 }
 
 export async function getUserActivity(database: Database, userId: string): Promise<UserActivity> {

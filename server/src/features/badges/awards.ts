@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database.js';
+import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import type { BadgeCode } from '../../infrastructure/database/tables/contest.js';
 import { getUserActivity } from './activity.js';
 import {
@@ -31,6 +33,28 @@ export async function awardBadgeAtThreshold(
   award: Award,
 ) {
   if (progress >= BADGE_THRESHOLDS[badgeCode]) await awardBadge(database, badgeCode, award);
+}
+
+/** The vote that reaches the threshold, unless the user holds the badge. */
+const selectTasteTesterVote = prepareQuery((database, bind: Bind<{ userId: string }>) => {
+  const heldBadge = database
+    .selectFrom('user_badges')
+    .select('id')
+    .where('userId', '=', bind('userId'))
+    .where('badgeCode', '=', 'tasteTester');
+  return database
+    .selectFrom('votes')
+    .select('voterId')
+    .where('voterId', '=', bind('userId'))
+    .where((eb) => eb.not(eb.exists(heldBadge)))
+    .limit(sql.lit(1))
+    .offset(sql.lit(BADGE_THRESHOLDS.tasteTester - 1));
+});
+
+/** Runs after every vote, so it writes only when the badge is due. */
+export async function awardTasteTester(database: Database, award: Award) {
+  const { rows } = await selectTasteTesterVote(database, { userId: award.userId });
+  if (rows.length > 0) await awardBadge(database, 'tasteTester', award);
 }
 
 export async function awardSubmissionBadges(transaction: Transaction, award: Award) {

@@ -10,7 +10,7 @@ import { deletePhotos } from '../media/photos.js';
 import { resolveReports } from '../safety/reports.js';
 import { lockUser } from '../safety/user-locks.js';
 import { findUserSubmission } from '../submissions/submissions.js';
-import { removeVotesOfUser } from '../submissions/vote-removal.js';
+import { removeVotesOfUser } from '../votes/vote-removal.js';
 import { formatResetDetail } from '../users/handles.js';
 import { moderateSubmission } from './content-actions.js';
 import type { ModerationContext } from './moderation.js';

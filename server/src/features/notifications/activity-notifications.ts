@@ -28,6 +28,7 @@ async function insertVoteGroup(transaction: Transaction, group: VoteGroup, creat
   return id;
 }
 
+/** The columns of the unique key by_group. groupMarker is TRUE while a vote group is unread. */
 function isUnreadGroup(bind: Bind<VoteGroup>) {
   return sql<SqlBool>`userId = ${bind('userId')} AND type = 'vote'
     AND targetId = ${bind('targetId')} AND groupMarker = TRUE`;
@@ -37,6 +38,7 @@ const selectUnreadGroup = prepareQuery((database, bind: Bind<VoteGroup>) =>
   database.selectFrom('notifications').select('id').where(isUnreadGroup(bind)),
 );
 
+/** LAST_INSERT_ID(value) returns the new unpushedVoteCount as insertId, if a row matches. */
 const addVoteToGroup = prepareQuery(
   (_database, bind: Bind<VoteGroup & { now: Date }>) => sql`
     UPDATE notifications

@@ -4,8 +4,7 @@ import { mapDuplicateKeyError } from '../../infrastructure/database/errors.js';
 import { prepareQuery, type Bind } from '../../infrastructure/database/prepared-query.js';
 import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error.js';
 import type { Services } from '../../services.js';
-import { countCastVotes } from '../badges/activity.js';
-import { awardBadge, awardBadgeAtThreshold } from '../badges/awards.js';
+import { awardBadge, awardTasteTester } from '../badges/awards.js';
 import { BADGE_THRESHOLDS } from '../badges/criteria.js';
 import { lockOpenChallenge } from '../challenges/challenges.js';
 import { notifyOfVote } from '../notifications/activity-notifications.js';
@@ -18,6 +17,7 @@ export const NEW_ACCOUNT_DAYS = 3;
 
 type Vote = { submissionId: string; voterId: string };
 
+/** Repeats the checks of the voter and of visibility, which can change during the wait for a lock. */
 const updateVoteCount = prepareQuery(
   (_database, bind: Bind<Vote>) => sql`
     UPDATE submissions SET voteCount = LAST_INSERT_ID(voteCount + 1)
@@ -47,6 +47,7 @@ async function incrementVoteCount(transaction: Transaction, voterId: string, sub
   const { insertId } = await updateVoteCount(transaction, { voterId, submissionId });
   if (insertId !== undefined) return Number(insertId);
 
+  // No row matched. This throws session_invalid if the voter is the reason.
   await lockActiveUser(transaction, voterId);
   throw createNotFoundError('Submission', submissionId);
 }
@@ -81,8 +82,6 @@ export async function castVote(services: Services, voterId: string, submissionId
   rankingCache.invalidateForUser(voterId);
 
   // Counted after the commit: two concurrent transactions of one voter would miss each other's vote.
-  const castVoteCount = await countCastVotes(database, voterId);
-  const award = { userId: voterId, challengeId, awardedAt: clock.now() };
-  await awardBadgeAtThreshold(database, 'tasteTester', castVoteCount, award);
+  await awardTasteTester(database, { userId: voterId, challengeId, awardedAt: clock.now() });
   return { voteCount };
 }
