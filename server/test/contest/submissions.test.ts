@@ -157,15 +157,20 @@ describe('editing', () => {
 });
 
 describe('deleting', () => {
-  test('removes the votes and the points', async () => {
+  test('removes the votes', async () => {
     const submission = await createSubmission(user);
     await addVotes(server, submission, 2);
 
     await user.api.delete(`/submissions/${submission.id}`).expect(204);
 
     expect(await countRows(server, 'votes')).toBe(0);
-    expect((await getProfile(user)).totalPoints).toBe(0);
     await expectCountersToMatchRows(server);
+  });
+
+  test('withdraws the points', async () => {
+    await user.api.delete(`/submissions/${(await createSubmission(user)).id}`).expect(204);
+
+    expect((await getProfile(user)).totalPoints).toBe(0);
   });
 
   test('removes the photos', async () => {

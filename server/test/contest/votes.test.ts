@@ -104,14 +104,19 @@ describe('concurrency', () => {
 
   test('no vote commits after the ranking, even from a process whose clock is behind', async () => {
     server.clock.advance(1);
-    const [rival] = await createSubmissionsWithVotes(server, [0]);
+    const [otherSubmission] = await createSubmissionsWithVotes(server, [0]);
     const voters = await createUsers(server, 60);
-    const votes = voters.map(async (user, index) => postVote(user, index % 2 ? submission : rival));
+    const votes = voters.map(async (user, index) =>
+      postVote(user, index % 2 ? submission : otherSubmission),
+    );
     const schedulerClock = { now: () => new Date('2026-03-10T00:00:00.000Z') };
 
     await Promise.race(votes);
     await runScheduler({ ...server.services, clock: schedulerClock });
-    const ranked = [await getSubmission(voter, submission), await getSubmission(voter, rival)];
+    const ranked = [
+      await getSubmission(voter, submission),
+      await getSubmission(voter, otherSubmission),
+    ];
 
     const { 201: acceptedCount, 403: refusedCount = 0 } = countStatuses(await Promise.all(votes));
     expect(acceptedCount + refusedCount).toBe(60);

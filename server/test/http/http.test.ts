@@ -21,7 +21,7 @@ function createServicesWith(variables) {
   });
 }
 
-/** Starts another process's worth of services and app, with `variables` replacing its config. */
+/** Starts a second app with its own services, as another process would, with `variables` replacing its config. */
 async function startSecondApp(variables = {}) {
   const services = createServicesWith(variables);
   const { url, close } = await listenOnLoopback(createApp(services));

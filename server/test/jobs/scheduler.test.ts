@@ -31,7 +31,7 @@ async function expectOneCompleteClose() {
   await expectCountersToMatchRows(server);
 }
 
-/** Returns services whose database throws in place of its query number `queryNumber`. */
+/** Returns services whose database throws instead of running query number `queryNumber`. */
 function failAtQuery(queryNumber) {
   let queryCount = 0;
   const database = server.database.withPlugin({
