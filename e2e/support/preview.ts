@@ -5,6 +5,16 @@ import express from 'express';
 
 const PREVIEW_DIRECTORY = path.resolve(process.env.PREVIEW_DIRECTORY ?? 'dev/dist');
 
+/**
+ * Chromium omits a media query's change event when `matches` is read before the next frame, which
+ * any render does. Reading it from a second query keeps the event, so a theme change always arrives.
+ */
+function isolateMediaQueryReads() {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 /** Serves the exported browser preview at `baseURL`, and fails a test on an uncaught page error. */
 export const test = base.extend<object, { previewUrl: string }>({
   previewUrl: [
@@ -21,6 +31,7 @@ export const test = base.extend<object, { previewUrl: string }>({
   ],
   baseURL: ({ previewUrl }, provide) => provide(previewUrl),
   page: async ({ page }, provide) => {
+    await page.addInitScript(isolateMediaQueryReads);
     await provide(page);
     base.expect(await page.pageErrors()).toEqual([]);
   },
