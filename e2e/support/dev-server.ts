@@ -6,6 +6,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
+// A Friday, so that no week closes unless a flow moves the clock.
+const CLOCK_START = '2030-01-04T12:00:00Z';
+
 function createDatabaseUrl(configuredUrl: string) {
   const url = new URL(configuredUrl);
   url.pathname = `fornada_e2e_${randomBytes(6).toString('hex')}_dev`;
@@ -36,7 +39,13 @@ export async function runWithDevServer(run: (serverUrl: string) => Promise<void>
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'fornada-e2e-'));
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: 'server',
-    env: { ...process.env, DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PORT: '0' },
+    env: {
+      ...process.env,
+      CLOCK_START,
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+      PORT: '0',
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'exit');
