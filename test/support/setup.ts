@@ -3,4 +3,7 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React and Reanimated capture a stack for every element and worklet; Jest's 100 frames are slow.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => AsyncStorage.clear());
