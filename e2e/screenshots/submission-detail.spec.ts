@@ -62,7 +62,8 @@ test('scrolled', async ({ page, api, openAppAs, capture }) => {
     api.state.comments.push(buildComment({ submissionId, author: getAuthor(handle), body }));
   }
   await openAppAs('ana_bakes', '/');
-  await getButton(page, /^Pizza by @dough_ray/).click();
+  await getButton(page, '9 comments on the pizza by @dough_ray').click();
+  await test.expect(page.getByText('Semolina, and work fast.')).toBeInViewport();
   await page.getByRole('textbox', { name: 'Comment' }).fill('Saving this one for Sunday.');
   await getButton(page, 'Send comment').click();
   await capture('entry-scrolled');

@@ -60,6 +60,13 @@ describe('list', () => {
     expect(screen.getByText(`@tomas: ${body}`)).toBeOnTheScreen();
   });
 
+  test('shows a comment with line breaks as one paragraph', async () => {
+    getNotification('comment').body = 'a\n\n\nb';
+    await openNotifications();
+
+    expect(screen.getByText('@tomas: a b', { normalizer: (text) => text })).toBeOnTheScreen();
+  });
+
   test('says "Nothing yet." without notifications', async () => {
     await launchAppAs('jonas', '/notifications');
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AnimatedCount, VoteAnimationScope, VotedHeart } from '@/entities/submission';
@@ -8,7 +9,6 @@ import { Icon } from '@/shared/components/icon';
 import { SpringPressable } from '@/shared/components/spring-pressable';
 import { TextButton } from '@/shared/components/text-button';
 import { sizes, spacing } from '@/shared/design/tokens';
-import { openSubmission } from '@/shared/lib/navigation';
 import { useViewerId } from '@/shared/session/session-store';
 import type { FeedActionHandler } from '../model/feed-action';
 
@@ -59,7 +59,7 @@ export function CardActions({ submission, isVotingOpen, onAction }: CardActionsP
       <SpringPressable
         aria-label={t('home.card.comments', { handle, count: commentCount })}
         pressedScale={PRESSED_SCALE}
-        onPress={() => openSubmission(id)}
+        onPress={() => router.navigate(`/submissions/${id}?section=comments`)}
         style={styles.count}
       >
         <Icon name="chatbubble-outline" size={ICON_SIZE} />

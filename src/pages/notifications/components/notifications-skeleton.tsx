@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, spacing } from '@/shared/design/tokens';
@@ -7,9 +6,8 @@ import { ICON_SIZE, THUMBNAIL_SIZE } from './notification-row';
 const LINE_WIDTHS = ['85%', '70%', '90%', '60%', '80%', '65%'] as const;
 
 export function NotificationsSkeleton() {
-  const { t } = useTranslation();
   return (
-    <SkeletonGroup label={t('common.loading')} style={styles.group}>
+    <SkeletonGroup style={styles.group}>
       <SkeletonBlock width={64} height={14} />
       {LINE_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>

@@ -17,7 +17,8 @@ export function formatMessage(
       return parseSegments(t('notifications.messages.vote', { count: notification.voteCount }));
     case 'comment': {
       const values = { handle: formatHandle(t, notification.author), body: USER_TEXT_TOKEN };
-      return parseSegments(t('notifications.messages.comment', values), notification.body);
+      const preview = notification.body.replace(/\s+/g, ' ');
+      return parseSegments(t('notifications.messages.comment', values), preview);
     }
     case 'challenge': {
       const values = { weekNumber: notification.weekNumber, title: USER_TEXT_TOKEN };

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDeleteComment } from '@/entities/comment';
 import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
 import { ConfirmSheet } from '@/shared/components/confirm-sheet';
 import { showToast } from '@/shared/components/toast';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { createThemedStyles } from '@/shared/design/theme';
+import { corners, spacing } from '@/shared/design/tokens';
 import { useWriteError } from '@/shared/i18n/use-write-error';
 import { useViewerId } from '@/shared/session/session-store';
 import { SafetyMenu } from '@/widgets/safety-menu';
+import { formatCommentBody } from '../model/comment-body';
 
 type Comment = Schemas['Comment'];
 
@@ -33,6 +37,7 @@ export function CommentMenu({
 
 function DeleteCommentSheet({ comment, onClose }: { comment: Comment; onClose: () => void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const { mutate: deleteComment, isPending, error } = useDeleteComment();
   const errorMessage = useWriteError(error);
@@ -56,9 +61,13 @@ function DeleteCommentSheet({ comment, onClose }: { comment: Comment; onClose: (
         onPress: () => deleteComment(comment, { onSuccess: handleSuccess }),
       }}
     >
-      <AppText color="textSecondary" align="center" numberOfLines={3}>
-        {comment.body}
-      </AppText>
+      <View style={styles.quote}>
+        <AppText numberOfLines={3}>{formatCommentBody(comment.body)}</AppText>
+      </View>
     </ConfirmSheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  quote: { ...corners.lg, padding: spacing.lg, backgroundColor: colors.surface },
+}));

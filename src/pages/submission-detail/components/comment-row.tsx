@@ -9,6 +9,7 @@ import { SpringPressable } from '@/shared/components/spring-pressable';
 import { sizes, spacing } from '@/shared/design/tokens';
 import { formatAge } from '@/shared/i18n/dates';
 import { openProfile } from '@/shared/lib/navigation';
+import { formatCommentBody } from '../model/comment-body';
 
 const AVATAR_SIZE = 32;
 const TEXT_INDENT = AVATAR_SIZE + spacing.md;
@@ -45,7 +46,7 @@ export const CommentRow = memo(function CommentRow({ comment, onOpenMenu }: Comm
             {formatAge(t, comment.createdAt, 'short')}
           </AppText>
         </SpringPressable>
-        <AppText style={styles.body}>{comment.body}</AppText>
+        <AppText style={styles.body}>{formatCommentBody(comment.body)}</AppText>
       </View>
       <IconButton
         icon="ellipsis-horizontal"

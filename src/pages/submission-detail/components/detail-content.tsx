@@ -10,7 +10,7 @@ import { useRefreshControl } from '@/shared/components/use-refresh-control';
 import { spacing } from '@/shared/design/tokens';
 import { SubmissionMenu } from '@/widgets/submission-menu';
 import { useCollapsedHeader } from '../hooks/use-collapsed-header';
-import { useScrollToComment } from '../hooks/use-scroll-to-comment';
+import { useCommentScroll } from '../hooks/use-comment-scroll';
 import { CommentComposer } from './comment-composer';
 import { CommentMenu } from './comment-menu';
 import { CommentRow } from './comment-row';
@@ -36,7 +36,7 @@ export function DetailContent({
   const commentsQuery = useComments(submission.id);
   const refreshControl = useRefreshControl(submissionQuery, commentsQuery);
   const { isCollapsed, handleScroll } = useCollapsedHeader();
-  const { listRef, scrollToComment } = useScrollToComment(commentsQuery.data);
+  const { listRef, scrollToComment } = useCommentScroll(commentsQuery);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [menuComment, setMenuComment] = useState<Schemas['Comment'] | null>(null);
 

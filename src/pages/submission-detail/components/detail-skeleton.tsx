@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RemotePhoto } from '@/shared/components/remote-photo';
 import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
@@ -10,11 +9,10 @@ import { Panel } from './panel';
 
 /** Shows the cover photo when a list has it, which also starts its download before the response. */
 export function DetailSkeleton({ submissionId }: { submissionId: string }) {
-  const { t } = useTranslation();
   const height = usePhotoHeight();
   const photo = findCachedPhoto(useQueryClient(), submissionId);
   return (
-    <SkeletonGroup label={t('common.loading')}>
+    <SkeletonGroup>
       {photo ? (
         <RemotePhoto photo={photo} size="feed" style={{ height }} />
       ) : (
