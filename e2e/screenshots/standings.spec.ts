@@ -35,7 +35,11 @@ test('leaderboard', async ({ api, page, openAppAs, capture }) => {
   await getButton(page, /^13th place/).hover();
   await page.mouse.wheel(0, 1000);
   await capture('leaderboard-scrolled');
-  await page.mouse.wheel(0, -1000);
+});
+
+test('leaderboard, offline', async ({ page, openAppAs, capture }) => {
+  await openAppAs('ana_bakes', '/leaderboard');
+  await page.getByText('Live').waitFor();
   await page.context().setOffline(true);
   await capture('leaderboard-offline');
 });
@@ -53,6 +57,7 @@ test('leaderboard of past weeks', async ({ api, page, openAppAs, capture }) => {
 
 const stateSetups = {
   'leaderboard-one-entry': (api) => getLiveRows(api).splice(1),
+  'leaderboard-blocked-leader': (api) => getLiveRows(api).splice(0, 1),
   'leaderboard-empty': (api) => getLiveRows(api).splice(0),
   'leaderboard-between-weeks': (api) => (api.state.currentChallenge = null),
   'leaderboard-loading': (api) => api.failRoute('GET /leaderboard', 'paused'),

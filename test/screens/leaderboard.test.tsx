@@ -94,6 +94,13 @@ describe('this week', () => {
     expect(queryButton(/^4th place, @nonna_lu/)).toBeOnTheScreen();
   });
 
+  test('marks a podium rank that is occupied but not visible', async () => {
+    getLiveRows().splice(0, 1);
+    await launchLeaderboard();
+
+    expect(screen.getByText('Not shown')).toBeOnTheScreen();
+  });
+
   test('lists a submission once when it falls from one page to the next', async () => {
     api.state.pageSize = 5;
     await launchLeaderboard();

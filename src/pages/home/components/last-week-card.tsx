@@ -21,7 +21,7 @@ export function LastWeekCard({ results: { challenge, podium } }: LastWeekCardPro
         </AppText>
         <TextButton label={t('home.results.seeAll')} onPress={() => openResults(challenge.id)} />
       </View>
-      <Podium rows={podium} isCompact />
+      <Podium rows={podium} lastRank={challenge.submissionCount} isCompact />
     </View>
   );
 }
@@ -31,7 +31,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...corners.xl,
     marginTop: spacing.md,
     marginHorizontal: spacing.screen,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
     backgroundColor: colors.surface,
@@ -42,6 +42,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
   },
   title: { flexShrink: 1 },
 }));

@@ -47,7 +47,7 @@ export function WeekResults({ current, results: { challenge, podium } }: WeekRes
           </AppText>
         ) : (
           <View style={styles.podium}>
-            <Podium rows={podium} />
+            <Podium rows={podium} lastRank={challenge.submissionCount} />
           </View>
         )}
       </ChallengeHeader>

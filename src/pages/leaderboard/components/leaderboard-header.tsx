@@ -57,7 +57,7 @@ export function LeaderboardHeader({ standings, onSelectWeek }: LeaderboardHeader
         {query.isPending && isOnline ? (
           <PodiumSkeleton />
         ) : (
-          <Podium key={challenge?.id} rows={rows} />
+          <Podium key={challenge?.id} rows={rows} lastRank={rows.at(-1)?.rank ?? 0} />
         )}
       </TintedHeader>
       {podiumFinishRow && <ResultCard row={podiumFinishRow} />}

@@ -29,11 +29,14 @@ const LAYOUTS = {
 type PodiumProps = {
   /** Rows below the podium are ignored. */
   rows: Schemas['LeaderboardRow'][];
+  /** Ranks up to this one are occupied, also when a block removed their row. */
+  lastRank: number;
   isCompact?: boolean;
 };
 
 /** Renders nothing when no row is in the top three. */
-export function Podium({ rows, isCompact = false }: PodiumProps) {
+export function Podium({ rows, lastRank, isCompact = false }: PodiumProps) {
+  const { t } = useTranslation();
   if (!rows.some(isOnPodium)) return null;
   return (
     <View style={styles.podium}>
@@ -55,9 +58,14 @@ export function Podium({ rows, isCompact = false }: PodiumProps) {
                 <Caption row={row} />
               </>
             ) : (
-              <View style={[frameStyle, styles.emptyFrame]}>
-                <MedalFrame rank={rank} />
-              </View>
+              <>
+                <View style={frameStyle}>
+                  <MedalFrame rank={rank} />
+                </View>
+                <View style={styles.caption}>
+                  {rank <= lastRank && <Note text={t('leaderboard.notShown')} />}
+                </View>
+              </>
             )}
           </Animated.View>
         );
@@ -84,23 +92,28 @@ function Caption({ row }: { row: Schemas['LeaderboardRow'] }) {
       >
         {formatHandle(t, row.author)}
       </AppText>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {t('common.votes', { count: row.voteCount })}
-      </AppText>
+      <Note text={t('common.votes', { count: row.voteCount })} />
     </AuthorLink>
+  );
+}
+
+function Note({ text }: { text: string }) {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {text}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   podium: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   frame: { alignSelf: 'center' },
-  emptyFrame: { marginBottom: CAPTION_HEIGHT },
   caption: { height: CAPTION_HEIGHT, justifyContent: 'center', gap: 1 },
   handle: { fontSize: 13 },
 });

@@ -56,7 +56,12 @@ export const StandingRow = memo(function StandingRow({ row }: { row: Schemas['Le
       </AuthorLink>
       <SubmissionLink row={row} aria-hidden tabIndex={-1} style={styles.trailing}>
         <Icon name="heart" size={16} color="primary" />
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText
+          variant="bodyStrong"
+          align="right"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.voteCount}
+        >
           {t('common.number', { value: row.voteCount })}
         </AppText>
       </SubmissionLink>
@@ -84,6 +89,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
   },
   handle: { flexShrink: 1 },
+  // Two digits wide, which keeps the hearts in one column.
+  voteCount: { minWidth: 20, fontVariant: ['tabular-nums'] },
   trailing: {
     flexGrow: 1,
     flexDirection: 'row',
