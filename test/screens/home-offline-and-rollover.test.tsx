@@ -1,25 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Settings } from 'luxon';
 import { AccessibilityInfo } from 'react-native';
 import { endSession, startSession } from '@/shared/session/session-store';
 import { buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
 import { keepFeedSubmissionsOf, pullToRefresh } from '../support/contest-steps';
+import { waitUntilStored } from '../support/stored-cache';
 import { api, launchAppAs, pressButton, restartApp, services } from '../support/test-app';
 
 const OFFLINE_BANNER = /^Offline · showing what was saved/;
 const VOTE_BUTTON = { name: 'Vote for @dough_ray, 31 votes' };
 
-const getCacheKey = () => `cache:${api.getUserByHandle('ana_bakes').id}`;
-
 async function launchAndFillCache() {
   await launchAppAs('ana_bakes');
-  await waitFor(async () => {
-    const cache = await AsyncStorage.getItem(getCacheKey());
-    expect(cache).toContain('dough_ray');
-    expect(cache).toContain('Back to basics');
-  });
+  await waitUntilStored('ana_bakes', 'dough_ray');
+  await waitUntilStored('ana_bakes', 'Back to basics');
 }
 
 function setOffline(isOffline) {
@@ -116,7 +112,14 @@ describe('offline', () => {
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
     expect(screen.queryByText(/240|@dough_ray/)).toBeNull();
-    expect(await AsyncStorage.getItem(getCacheKey())).toBeNull();
+  });
+
+  test('the end of a session erases its stored cache', async () => {
+    await launchAndFillCache();
+
+    await act(async () => endSession());
+
+    expect(await AsyncStorage.getItem(`cache:${api.getUserByHandle('ana_bakes').id}`)).toBeNull();
   });
 });
 

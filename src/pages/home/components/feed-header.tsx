@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentChallenge } from '@/entities/challenge';
@@ -9,7 +10,7 @@ import { ClosedNotice } from './closed-notice';
 import { ChallengeHeader, WeekTitle } from './challenge-header';
 import { LastWeekCard } from './last-week-card';
 import { NextThemeCard } from './next-theme-card';
-import { HeaderSkeleton } from './skeletons';
+import { HeaderSkeleton, ToolbarSkeleton } from './skeletons';
 import { SubmissionActions } from './submission-actions';
 
 const FEED_ORDERS: FeedOrder[] = ['shuffle', 'newest'];
@@ -22,7 +23,8 @@ type FeedHeaderProps = {
   onOrderChange: (order: FeedOrder) => void;
 };
 
-export function FeedHeader(props: FeedHeaderProps) {
+/** Memoized, because the feed renders whenever a card scrolls into view. */
+export const FeedHeader = memo(function FeedHeader(props: FeedHeaderProps) {
   const { savedAt, hasClosed, isFeedEmpty, order, onOrderChange } = props;
   const { t } = useTranslation();
   const { data, isLoading } = useCurrentChallenge();
@@ -33,6 +35,7 @@ export function FeedHeader(props: FeedHeaderProps) {
         <ChallengeHeader totalPoints={undefined} savedAt={savedAt}>
           {isLoading && <HeaderSkeleton />}
         </ChallengeHeader>
+        {isLoading && <ToolbarSkeleton />}
       </View>
     );
   }
@@ -72,7 +75,7 @@ export function FeedHeader(props: FeedHeaderProps) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   aboveMessage: { paddingBottom: '20%' },

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, sizes, spacing } from '@/shared/design/tokens';
@@ -14,11 +13,19 @@ export function HeaderSkeleton() {
   );
 }
 
+export function ToolbarSkeleton() {
+  return (
+    <View aria-hidden style={styles.toolbar}>
+      <SkeletonBlock width={76} height={18} />
+      <SkeletonBlock width={158} height={36} borderRadius={radius.full} />
+    </View>
+  );
+}
+
 export function FeedSkeleton() {
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   return (
-    <SkeletonGroup label={t('common.loading')}>
+    <SkeletonGroup>
       <RowSkeleton />
       <SkeletonBlock height={width} borderRadius={0} />
       <RowSkeleton />
@@ -37,11 +44,18 @@ function RowSkeleton() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.md,
+    minHeight: sizes.touchTarget + spacing.sm,
   },
 });

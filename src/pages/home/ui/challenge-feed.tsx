@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useHasPassed } from '@/entities/challenge';
 import type { FeedOrder } from '@/entities/submission';
 import { loadNextPage } from '@/shared/api/pagination';
@@ -14,6 +15,7 @@ import { useTabBarInset } from '@/shared/components/pill-tab-bar';
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { useRefreshControl } from '@/shared/components/use-refresh-control';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
+import { spacing } from '@/shared/design/tokens';
 import { FeedCard } from '../components/feed-card';
 import { FeedHeader } from '../components/feed-header';
 import { FeedSheets, type FeedSelection } from '../components/feed-sheets';
@@ -83,6 +85,7 @@ export function ChallengeFeed() {
               mood="happy"
               title={t('home.feed.emptyTitle')}
               body={t('home.feed.emptyBody')}
+              style={styles.empty}
             />
           ) : (
             <QueryFallback query={combinedQuery} skeleton={<FeedSkeleton />} />
@@ -106,3 +109,5 @@ export function ChallengeFeed() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ empty: { marginTop: spacing.xxxl } });

@@ -74,10 +74,12 @@ export function ProfileContent({
           </AppText>
         </>
       ) : (
-        <QueryFallback
-          query={{ isError: profileQuery.isError, refetch }}
-          skeleton={<BadgesSkeleton />}
-        />
+        <View style={!profileQuery.isLoading && styles.message}>
+          <QueryFallback
+            query={{ isError: profileQuery.isError, refetch }}
+            skeleton={<BadgesSkeleton />}
+          />
+        </View>
       )}
     </View>
   );
@@ -115,6 +117,7 @@ const styles = StyleSheet.create({
   header: { marginHorizontal: -spacing.lg, gap: spacing.md },
   summary: { gap: spacing.md },
   summaryBelowToolbar: { paddingTop: spacing.xs },
+  message: { paddingTop: '20%' },
   notice: { borderWidth: 0, paddingHorizontal: 0, paddingTop: spacing.xs },
   historyTitle: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
 import { radius, spacing } from '@/shared/design/tokens';
@@ -26,9 +25,11 @@ export function StatsSkeleton() {
 }
 
 export function BadgesSkeleton() {
-  const { t } = useTranslation();
   return (
-    <SkeletonGroup label={t('common.loading')} style={styles.badges}>
+    <SkeletonGroup style={styles.badges}>
+      <View style={styles.title}>
+        <SkeletonBlock width={72} height={18} />
+      </View>
       {Array.from({ length: 9 }, (_, index) => (
         <View key={index} style={styles.badge}>
           <SkeletonBlock width={58} height={58} borderRadius={radius.full} />
@@ -40,9 +41,8 @@ export function BadgesSkeleton() {
 }
 
 export function HistorySkeleton() {
-  const { t } = useTranslation();
   return (
-    <SkeletonGroup label={t('common.loading')} style={styles.tiles}>
+    <SkeletonGroup style={styles.tiles}>
       {Array.from({ length: 3 }, (_, index) => (
         <SkeletonBlock key={index} height={140} style={styles.tile} />
       ))}
@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
   names: { flex: 1, gap: spacing.sm },
   stats: { flexDirection: 'row', gap: spacing.sm },
   stat: { flex: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.md },
+  title: { width: '100%', paddingHorizontal: spacing.sm },
   badge: { width: '33.33%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   tiles: { flexDirection: 'row' },
   tile: { flex: 1, margin: spacing.xs },

@@ -51,7 +51,7 @@ function Identity({ user, createdAt }: { user: Schemas['UserSummary']; createdAt
     <>
       <Avatar user={user} size={68} />
       <View style={styles.names}>
-        <AppText isHeader variant="title" numberOfLines={2} adjustsFontSizeToFit>
+        <AppText isHeader variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {formatHandle(t, user)}
         </AppText>
         {!!createdAt && (
