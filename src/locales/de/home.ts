@@ -8,7 +8,7 @@ export const home = {
     minutes: '{{minutes}} Min. {{seconds}} Sek.',
     leftToEnter: 'zum Mitmachen',
     leftToVote: 'zum Abstimmen',
-    closesAt: 'Diese Woche endet am {{weekday}} um {{time}} Uhr',
+    closesAt: 'Endet {{weekday}}, {{time}}',
   },
   closed: {
     title: 'Abstimmung beendet',

@@ -8,7 +8,7 @@ export const home = {
     minutes: '{{minutes}}m {{seconds}}s',
     leftToEnter: 'left to enter',
     leftToVote: 'left to vote',
-    closesAt: 'This week closes {{weekday}} at {{time}}',
+    closesAt: 'Closes {{weekday}} at {{time}}',
   },
   closed: {
     title: 'Voting has closed',

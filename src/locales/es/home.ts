@@ -8,7 +8,7 @@ export const home = {
     minutes: '{{minutes}}min {{seconds}}s',
     leftToEnter: 'para participar',
     leftToVote: 'para votar',
-    closesAt: 'Esta semana termina el {{weekday}} ({{time}})',
+    closesAt: 'Hasta el {{weekday}}, {{time}}',
   },
   closed: {
     title: 'Votación cerrada',

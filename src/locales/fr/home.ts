@@ -8,7 +8,7 @@ export const home = {
     minutes: '{{minutes}} min {{seconds}} s',
     leftToEnter: 'pour participer',
     leftToVote: 'pour voter',
-    closesAt: 'Cette semaine se termine {{weekday}} à {{time}}',
+    closesAt: 'Jusqu’à {{weekday}}, {{time}}',
   },
   closed: {
     title: 'Les votes sont clos',

@@ -8,7 +8,7 @@ export const home = {
     minutes: '{{minutes}}min {{seconds}}s',
     leftToEnter: 'per partecipare',
     leftToVote: 'per votare',
-    closesAt: 'Questa settimana si chiude {{weekday}} alle ore {{time}}',
+    closesAt: 'Fino a {{weekday}}, {{time}}',
   },
   closed: {
     title: 'Votazioni chiuse',

@@ -8,7 +8,7 @@ export const home = {
     minutes: '{{minutes}}min {{seconds}}s',
     leftToEnter: 'para participar',
     leftToVote: 'para votar',
-    closesAt: 'Esta semana termina {{weekday}} ({{time}})',
+    closesAt: 'Até {{weekday}}, {{time}}',
   },
   closed: {
     title: 'Votação encerrada',
