@@ -92,10 +92,22 @@ describe('photos', () => {
     await expectFormIntact();
   });
 
+  test('a marked photo blocks the upload', async () => {
+    services.controls.failConversion('file:///library/b.jpg');
+    await fillText();
+    await pickPhotos('a.jpg', 'b.jpg');
+
+    await pressButton(SUBMIT_LABEL);
+
+    await screen.findByText(/^Almost there/);
+    expect(api.getRequests('POST /media')).toHaveLength(0);
+  });
+
   test('only converted photos are uploaded, whatever their file names say', async () => {
     services.controls.failConversion('file:///library/b.jpg');
     await fillText();
     await pickPhotos('heic-bytes.jpg', 'b.jpg', 'c.png');
+    await pressButton('Remove photo 3');
 
     expect(await submitAndListUploadedUris()).toEqual([
       'file:///library/heic-bytes.jpg.converted.jpg',

@@ -204,6 +204,18 @@ describe('with a complete form', () => {
     expect(await screen.findByText(/^We couldn’t accept photo 2/)).toBeOnTheScreen();
   });
 
+  test('removing the refused photo clears the message that names its position', async () => {
+    api.failRoute('POST /media', 'unsupported_image');
+    await pressButton(SUBMIT_LABEL);
+    await screen.findByText(/^We couldn’t accept photo 1/);
+
+    await pressButton('Remove photo 1');
+    await pressButton('Remove photo');
+
+    await screen.findByText('1 of 4');
+    expect(screen.queryByText(/^We couldn’t accept/)).toBeNull();
+  });
+
   test('a draft edited after a lost response is kept', async () => {
     api.failRouteOnce('POST /submissions', 'lostResponse');
     await submitUntilStopped();

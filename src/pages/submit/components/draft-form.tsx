@@ -32,17 +32,30 @@ export function DraftForm({ draft, current }: DraftFormProps) {
     defaultValues,
     onChange: (values) => void editor.updateDraft(() => values),
     onSubmit: (text) => {
-      if (photos.length === 0 || !current.challenge) return;
+      // A posted entry cannot get its failed photo later, so the user removes or replaces it first.
+      if (photos.length === 0 || pending.failedCount > 0 || !current.challenge) return;
       upload.start({ ...text, photos, challengeId: current.challenge.id });
     },
   });
   const hasAttempted = useStore(form.store, (state) => state.submissionAttempts > 0);
   const isTextValid = useStore(form.store, (state) => state.isValid);
   const isPhotoMissing = hasAttempted && photos.length === 0 && !pending.isConverting;
+  const hasFailedPhoto = hasAttempted && pending.failedCount > 0;
 
   function submitForm() {
     Keyboard.dismiss();
     void form.handleSubmit();
+  }
+
+  // An upload error can name a photo by its position, which these two change.
+  function chooseCover(path: string) {
+    upload.reset();
+    void editor.chooseCover(path);
+  }
+
+  function removePhoto(path: string) {
+    upload.reset();
+    void editor.removePhoto(path);
   }
 
   function moveToChallenge(challengeId: string) {
@@ -63,7 +76,12 @@ export function DraftForm({ draft, current }: DraftFormProps) {
       header={
         <ScreenHeader
           title={t('submit.title')}
-          subtitle={hasContent(draft) && !editor.hasSaveFailed && <DraftStatus />}
+          subtitle={
+            <DraftStatus
+              isSaved={hasContent(draft) && !editor.hasSaveFailed}
+              challenge={current.challenge}
+            />
+          }
           onClose={goBack}
           trailing={canDiscard && <DiscardDraftButton onDiscard={discardDraft} />}
         />
@@ -75,7 +93,7 @@ export function DraftForm({ draft, current }: DraftFormProps) {
             draft={draft}
             current={current}
             upload={upload}
-            isIncomplete={isPhotoMissing || !isTextValid}
+            isIncomplete={isPhotoMissing || hasFailedPhoto || !isTextValid}
             isConverting={pending.isConverting}
             onSubmit={submitForm}
             onMoveToChallenge={moveToChallenge}
@@ -86,9 +104,10 @@ export function DraftForm({ draft, current }: DraftFormProps) {
       <PhotoField
         paths={photos.map(({ path }) => path)}
         pending={pending}
-        editor={editor}
         isMissing={isPhotoMissing}
         isDisabled={upload.isActive}
+        onChooseCover={chooseCover}
+        onRemove={removePhoto}
       />
       <SubmissionFields form={form} isDisabled={upload.isActive} />
       {/* Waits for focus: a push tap during the upload can open a screen above this one. */}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { DraftEditor } from '@/entities/draft';
 import { AppText } from '@/shared/components/app-text';
 import { FieldMessage } from '@/shared/components/field-message';
 import { spacing } from '@/shared/design/tokens';
@@ -17,19 +16,27 @@ const MAX_COUNT = INPUT_LIMITS.photoCount;
 type PhotoFieldProps = {
   paths: string[];
   pending: PendingPhotos;
-  editor: DraftEditor;
   isMissing: boolean;
   isDisabled: boolean;
+  onChooseCover: (path: string) => void;
+  onRemove: (path: string) => void;
 };
 
-export function PhotoField({ paths, pending, editor, isMissing, isDisabled }: PhotoFieldProps) {
+export function PhotoField({
+  paths,
+  pending,
+  isMissing,
+  isDisabled,
+  onChooseCover,
+  onRemove,
+}: PhotoFieldProps) {
   const { t } = useTranslation();
   const [source, setSource] = useState<PhotoSourceName | null>(null);
   const [pathToRemove, setPathToRemove] = useState<string | null>(null);
   const rowWidth = useWindowDimensions().width - 2 * spacing.screen;
   const tileWidth = (rowWidth - (MAX_COUNT - 1) * spacing.sm) / MAX_COUNT;
   const freeCount = MAX_COUNT - paths.length - pending.photos.length;
-  const failedCount = pending.photos.filter(({ hasFailed }) => hasFailed).length;
+  const { failedCount } = pending;
 
   function openSource(name: PhotoSourceName) {
     Keyboard.dismiss();
@@ -43,7 +50,8 @@ export function PhotoField({ paths, pending, editor, isMissing, isDisabled }: Ph
 
   function getHint() {
     if (paths.length === 0) return t('submit.photos.firstHint');
-    return paths.length > 1 ? t('submit.photos.coverHint') : undefined;
+    const lockHint = t('submit.edit.photosLocked');
+    return paths.length > 1 ? `${t('submit.photos.coverHint')}\n${lockHint}` : lockHint;
   }
 
   return (
@@ -62,7 +70,7 @@ export function PhotoField({ paths, pending, editor, isMissing, isDisabled }: Ph
             position={index + 1}
             width={tileWidth}
             isDisabled={isDisabled}
-            onChooseCover={() => void editor.chooseCover(path)}
+            onChooseCover={() => onChooseCover(path)}
             onRemove={() => setPathToRemove(path)}
           />
         ))}
@@ -93,7 +101,7 @@ export function PhotoField({ paths, pending, editor, isMissing, isDisabled }: Ph
       />
       <RemovePhotoSheet
         path={pathToRemove}
-        onRemove={(path) => void editor.removePhoto(path)}
+        onRemove={onRemove}
         onClose={() => setPathToRemove(null)}
       />
     </View>

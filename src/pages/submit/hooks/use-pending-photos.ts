@@ -36,6 +36,7 @@ export function usePendingPhotos({ addPhoto }: DraftEditor) {
     }
   }
 
-  const isConverting = photos.some(({ hasFailed }) => !hasFailed);
-  return { photos, isConverting, enqueuePhotos, removePhoto };
+  const failedCount = photos.filter(({ hasFailed }) => hasFailed).length;
+  const isConverting = failedCount < photos.length;
+  return { photos, failedCount, isConverting, enqueuePhotos, removePhoto };
 }
