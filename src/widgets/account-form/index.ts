@@ -1,4 +1,3 @@
-export { AccountFallback } from './account-fallback';
 export { CodeField } from './code-field';
 export { EmailField } from './email-field';
 export { FormAlert } from './form-alert';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Mascot } from '@/shared/art/mascot';
 import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
@@ -12,7 +12,12 @@ import { corners, sizes, spacing } from '@/shared/design/tokens';
 import type { SourcePhoto } from '@/shared/services/types';
 import { PhotoSource, type PhotoSourceName } from '@/widgets/photo-source';
 
-const AVATAR_SIZE = 140;
+const SHORT_WINDOW_HEIGHT = 640;
+
+/** A short screen gets a smaller avatar, so that the handle's message stays in view. */
+export function useAvatarSize(): number {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 96 : 140;
+}
 
 type AvatarPickerProps = {
   photoUri: string | null;
@@ -24,6 +29,7 @@ type AvatarPickerProps = {
 export function AvatarPicker({ photoUri, isDisabled, onChange }: AvatarPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const size = useAvatarSize();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [source, setSource] = useState<PhotoSourceName | null>(null);
   const label = photoUri ? t('auth.photo.change') : t('auth.photo.add');
@@ -48,11 +54,11 @@ export function AvatarPicker({ photoUri, isDisabled, onChange }: AvatarPickerPro
         style={styles.picker}
       >
         <View>
-          <View style={styles.circle}>
+          <View style={[styles.circle, { width: size, height: size }]}>
             {photoUri ? (
               <Image source={{ uri: photoUri }} alt="" style={StyleSheet.absoluteFill} />
             ) : (
-              <Mascot size={AVATAR_SIZE * 0.86} />
+              <Mascot size={size * 0.86} />
             )}
           </View>
           <View style={styles.cameraBadge}>
@@ -85,8 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   picker: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   circle: {
     ...corners.full,
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
@@ -95,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cameraBadge: {
     ...corners.full,
     position: 'absolute',
-    right: -2,
+    left: '70%',
     bottom: -2,
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,1 +1,2 @@
 export { ProfileForm } from './profile-form';
+export { ProfileFormSkeleton } from './profile-form-skeleton';

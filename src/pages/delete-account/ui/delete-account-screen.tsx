@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { normalizeHandle, useAccount, useAccountDeletion } from '@/entities/account';
 import { Button } from '@/shared/components/button';
 import { FormScreen } from '@/shared/components/form-screen';
+import { QueryFallback } from '@/shared/components/query-fallback';
 import { ScreenHeader } from '@/shared/components/screen-header';
+import { ScrollScreen } from '@/shared/components/scroll-screen';
 import { TextField } from '@/shared/components/text-field';
+import { TextSkeleton } from '@/shared/components/text-skeleton';
 import { useIsOnline } from '@/shared/connectivity/use-is-online';
 import { goBack } from '@/shared/lib/navigation';
-import { AccountFallback, FormAlert, FormHeading } from '@/widgets/account-form';
+import { FormAlert, FormHeading } from '@/widgets/account-form';
 import { DeletionSummary } from '../components/deletion-summary';
 
 export function DeleteAccountScreen() {
@@ -17,12 +20,18 @@ export function DeleteAccountScreen() {
   const deletion = useAccountDeletion();
   const [typedHandle, setTypedHandle] = useState('');
   const account = accountQuery.data;
-  const header = <ScreenHeader title={t('settings.deleteAccount.action')} onBack={goBack} />;
+  const title = t('settings.deleteAccount.action');
 
-  if (!account) return <AccountFallback header={header} query={accountQuery} />;
+  if (!account) {
+    return (
+      <ScrollScreen title={title}>
+        <QueryFallback query={accountQuery} skeleton={<TextSkeleton sectionCount={3} />} />
+      </ScrollScreen>
+    );
+  }
   return (
     <FormScreen
-      header={header}
+      header={<ScreenHeader title={title} onBack={goBack} />}
       footer={
         <>
           <FormAlert error={deletion.error} />

@@ -5,9 +5,9 @@ import type { Schemas } from '@/shared/api/schemas';
 import { AppText } from '@/shared/components/app-text';
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { ScrollScreen } from '@/shared/components/scroll-screen';
+import { TextSkeleton } from '@/shared/components/text-skeleton';
 import { spacing } from '@/shared/design/tokens';
 import { ContactSection } from '../components/contact-section';
-import { TextSkeleton } from '../components/text-skeleton';
 
 export function LegalDocumentScreen() {
   const { document } = useLocalSearchParams<{ document: string }>();

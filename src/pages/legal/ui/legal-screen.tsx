@@ -5,8 +5,9 @@ import { ListGroup } from '@/shared/components/list-group';
 import { ListRow } from '@/shared/components/list-row';
 import { QueryFallback } from '@/shared/components/query-fallback';
 import { ScrollScreen } from '@/shared/components/scroll-screen';
+import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
+import { spacing } from '@/shared/design/tokens';
 import { ContactSection } from '../components/contact-section';
-import { TextSkeleton } from '../components/text-skeleton';
 
 export function LegalScreen() {
   const { t } = useTranslation();
@@ -34,8 +35,18 @@ export function LegalScreen() {
           <ContactSection legal={legal} />
         </>
       ) : (
-        <QueryFallback query={legalQuery} skeleton={<TextSkeleton sectionCount={2} />} />
+        <QueryFallback query={legalQuery} skeleton={<LegalSkeleton />} />
       )}
     </ScrollScreen>
+  );
+}
+
+function LegalSkeleton() {
+  return (
+    <SkeletonGroup style={{ gap: spacing.lg }}>
+      <SkeletonBlock height={100} />
+      <SkeletonBlock width={72} height={12} />
+      <SkeletonBlock height={50} />
+    </SkeletonGroup>
   );
 }

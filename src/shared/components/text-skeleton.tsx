@@ -1,12 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SkeletonBlock, SkeletonGroup } from '@/shared/components/skeleton';
+
 import { spacing } from '@/shared/design/tokens';
 
+import { SkeletonBlock, SkeletonGroup } from './skeleton';
+
+/** Stands in for paragraphs that each have a heading. */
 export function TextSkeleton({ sectionCount }: { sectionCount: number }) {
-  const { t } = useTranslation();
   return (
-    <SkeletonGroup label={t('common.loading')} style={styles.sections}>
+    <SkeletonGroup style={styles.sections}>
       {Array.from({ length: sectionCount }, (_, index) => (
         <View key={index} style={styles.section}>
           <SkeletonBlock width="40%" height={20} />
