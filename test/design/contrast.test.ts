@@ -28,7 +28,7 @@ function compositeBlackOnWhite(translucentBlack: string) {
 }
 
 const fillsByTextColor: Partial<Record<ColorName, ColorName[]>> = {
-  textPrimary: ['background', 'surface', 'primaryContainer', 'errorContainer'],
+  textPrimary: ['background', 'surface', 'primaryContainer', 'errorContainer', 'segmentThumb'],
   textSecondary: ['background', 'surface', 'primaryContainer', 'border'],
   primary: ['background', 'surface', 'primaryContainer'],
   success: ['background', 'surface'],

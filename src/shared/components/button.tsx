@@ -10,6 +10,7 @@ const palettes = {
   primary: { fill: 'primary', content: 'onPrimary' },
   tonal: { fill: 'primaryContainer', content: 'primary' },
   plain: { fill: 'transparent', content: 'textSecondary' },
+  onPhoto: { fill: 'transparent', content: 'onPhoto' },
   destructive: { fill: 'error', content: 'onError' },
 } satisfies Record<string, Palette>;
 

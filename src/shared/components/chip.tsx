@@ -5,7 +5,6 @@ import { createThemedStyles } from '@/shared/design/theme';
 import { corners, sizes, spacing } from '@/shared/design/tokens';
 
 import { AppText } from './app-text';
-import { Icon } from './icon';
 import { SpringPressable } from './spring-pressable';
 
 export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
@@ -33,12 +32,7 @@ export function Chip({ label, isSelected, isDisabled = false, onPress }: ChipPro
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
-      {isSelected && <Icon name="checkmark" size={16} color="background" />}
-      <AppText
-        variant={isSelected ? 'smallStrong' : 'small'}
-        color={isSelected ? 'background' : 'textPrimary'}
-        style={styles.label}
-      >
+      <AppText variant="small" color={isSelected ? 'background' : 'textPrimary'}>
         {label}
       </AppText>
     </SpringPressable>
@@ -51,13 +45,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...corners.full,
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.surface,
   },
+  // Only the colours change: a wider chip would rewrap the group under the user's finger.
   selectedChip: { backgroundColor: colors.textPrimary },
-  label: { flexShrink: 1 },
 }));

@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     top: THUMB_INSET,
     bottom: THUMB_INSET,
     left: 0,
-    backgroundColor: colors.background,
+    backgroundColor: colors.segmentThumb,
   },
   segment: {
     minHeight: sizes.touchTarget,

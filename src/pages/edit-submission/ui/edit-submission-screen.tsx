@@ -3,6 +3,7 @@ import { useSubmission } from '@/entities/submission';
 import { hasErrorCode } from '@/shared/api/api-error';
 import { MascotMessage } from '@/shared/components/mascot-message';
 import { QueryFallback } from '@/shared/components/query-fallback';
+import { goBack } from '@/shared/lib/navigation';
 import { useViewerId } from '@/shared/session/session-store';
 import { FormPlaceholder, FormSkeleton } from '@/widgets/submission-fields';
 import { EditForm } from '../components/edit-form';
@@ -21,6 +22,7 @@ export function EditSubmissionScreen({ submissionId }: { submissionId: string })
           mood="worried"
           title={t('submit.edit.unavailableTitle')}
           body={t('submit.edit.unavailableBody')}
+          action={{ label: t('components.back'), onPress: goBack }}
         />
       ) : (
         <QueryFallback query={query} skeleton={<FormSkeleton />} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/entities/account';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { TextButton } from '@/shared/components/text-button';
+import { spacing } from '@/shared/design/tokens';
 import { FormHeading } from '@/widgets/account-form';
 import { ProfileForm } from '@/widgets/profile-form';
 import { usePushRegistration } from '@/widgets/push';
@@ -18,6 +19,7 @@ export function ProfileSetupScreen() {
       label={t('settings.signOut.action')}
       color="textSecondary"
       onPress={() => signOut.mutate()}
+      style={{ paddingRight: spacing.xs }}
     />
   );
 

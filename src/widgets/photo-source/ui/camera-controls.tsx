@@ -65,7 +65,7 @@ export function ReviewControls({ onRetake, onUse }: { onRetake: () => void; onUs
   return (
     <View style={styles.controls}>
       <Button
-        variant="tonal"
+        variant="onPhoto"
         label={t('submit.camera.retake')}
         onPress={onRetake}
         style={styles.choice}
