@@ -95,8 +95,9 @@ test('edit profile', async ({ page, api, openAppAs, capture }) => {
   await capture('edit-profile-discard');
 });
 
-test('language', async ({ openAppAs, capture }) => {
+test('language', async ({ page, openAppAs, capture }) => {
   await openAppAs('ana_bakes', '/settings/language');
+  await page.getByRole('radio', { name: 'English', exact: true }).click();
   await capture('language-loaded');
 });
 
