@@ -131,6 +131,14 @@ describe('rollover', () => {
     Settings.defaultZone = 'system';
   });
 
+  test('Home shows the local closing time', async () => {
+    Settings.defaultZone = 'America/Sao_Paulo';
+    api.state.currentChallenge.closesAt = '2096-12-31T23:59:59.999Z';
+    await launchAppAs('ana_bakes');
+
+    expect(await screen.findByText(/^Closes Monday at 8:59\sPM$/)).toBeOnTheScreen();
+  });
+
   test('between weeks, Home shows the results and the local opening time', async () => {
     Settings.defaultZone = 'America/Sao_Paulo';
     publishResults();

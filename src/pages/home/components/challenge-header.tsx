@@ -40,12 +40,21 @@ export function ChallengeHeader({ totalPoints, savedAt, children }: ChallengeHea
   );
 }
 
-export function WeekTitle({ overline, title }: { overline: string; title: string }) {
+type WeekTitleProps = { overline: string; note?: string; title: string };
+
+export function WeekTitle({ overline, note, title }: WeekTitleProps) {
   return (
     <>
-      <AppText variant="overline" color="primary">
-        {overline}
-      </AppText>
+      <View style={styles.overlineRow}>
+        <AppText variant="overline" color="primary">
+          {overline}
+        </AppText>
+        {!!note && (
+          <AppText variant="caption" color="textSecondary">
+            {note}
+          </AppText>
+        )}
+      </View>
       <AppText isHeader variant="display">
         {title}
       </AppText>
@@ -63,5 +72,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: spacing.xs,
   },
+  overlineRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   points: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServerClock } from '@/entities/challenge';
 import { formatCountdown } from '../model/countdown';
-import { formatWeekdayAndTime } from '../model/local-time';
 import { StatusTile } from './status-tile';
 
 type CountdownProps = { closesAt: string; hasSubmitted: boolean };
@@ -14,7 +13,6 @@ export function Countdown({ closesAt, hasSubmitted }: CountdownProps) {
       icon="time-outline"
       title={timeLeft}
       caption={hasSubmitted ? t('home.countdown.leftToVote') : t('home.countdown.leftToEnter')}
-      hint={t('home.countdown.closesAt', formatWeekdayAndTime(closesAt))}
     />
   );
 }

@@ -6,6 +6,7 @@ import type { FeedOrder } from '@/entities/submission';
 import { AppText } from '@/shared/components/app-text';
 import { SegmentedControl } from '@/shared/components/segmented-control';
 import { spacing } from '@/shared/design/tokens';
+import { formatWeekdayAndTime } from '../model/local-time';
 import { ClosedNotice } from './closed-notice';
 import { ChallengeHeader, WeekTitle } from './challenge-header';
 import { LastWeekCard } from './last-week-card';
@@ -46,6 +47,11 @@ export const FeedHeader = memo(function FeedHeader(props: FeedHeaderProps) {
       <ChallengeHeader totalPoints={viewer.totalPoints} savedAt={savedAt}>
         <WeekTitle
           overline={t('common.week', { weekNumber: challenge.weekNumber })}
+          note={
+            hasClosed
+              ? undefined
+              : t('home.countdown.closesAt', formatWeekdayAndTime(challenge.closesAt))
+          }
           title={challenge.title}
         />
         <AppText variant="small" color="textSecondary" style={styles.theme}>

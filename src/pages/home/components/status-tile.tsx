@@ -4,12 +4,12 @@ import { Icon, type IconName } from '@/shared/components/icon';
 import { createThemedStyles } from '@/shared/design/theme';
 import { corners, sizes, spacing } from '@/shared/design/tokens';
 
-type StatusTileProps = { icon: IconName; title: string; caption: string; hint?: string };
+type StatusTileProps = { icon: IconName; title: string; caption: string };
 
-export function StatusTile({ icon, title, caption, hint }: StatusTileProps) {
+export function StatusTile({ icon, title, caption }: StatusTileProps) {
   const styles = useStyles();
   return (
-    <View accessible accessibilityHint={hint} style={styles.tile}>
+    <View accessible style={styles.tile}>
       <Icon name={icon} size={18} color="primary" />
       <View style={styles.text}>
         <AppText variant="bodyStrong" style={styles.title}>
