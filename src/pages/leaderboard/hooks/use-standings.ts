@@ -14,8 +14,8 @@ export function useStandings({ period, challengeId }: WeekSelection) {
   const data = hasWeek ? leaderboardQuery.data : undefined;
   const firstPage = data?.pages[0];
   const viewerRow = firstPage?.viewerRow;
-  const hasPodiumFinish =
-    firstPage?.challenge?.status === 'resulted' && !!viewerRow && isOnPodium(viewerRow);
+  const isViewerOnPodium = !!viewerRow && isOnPodium(viewerRow);
+  const isFinal = firstPage?.challenge?.status === 'resulted';
 
   return {
     period,
@@ -25,8 +25,8 @@ export function useStandings({ period, challengeId }: WeekSelection) {
     query: hasWeek ? leaderboardQuery : finishedQuery,
     challenge: firstPage?.challenge ?? finishedChallenges.find(({ id }) => id === pastId),
     rows: flattenPages(data),
-    /** The viewer's row is either congratulated in the header or pinned below the list. */
-    podiumFinishRow: hasPodiumFinish ? viewerRow : null,
-    pinnedRow: hasPodiumFinish ? null : viewerRow,
+    podiumFinishRow: isViewerOnPodium && isFinal ? viewerRow : null,
+    /** The viewer's row, unless the podium shows it. */
+    pinnedRow: isViewerOnPodium ? null : viewerRow,
   };
 }
