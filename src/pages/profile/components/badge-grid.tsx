@@ -69,7 +69,7 @@ function BadgeCell({ badge, onPress }: { badge: Badge; onPress: () => void }) {
       style={[styles.cell, hasLargeText && styles.wideCell]}
     >
       <View style={styles.art}>
-        <BadgeArt code={code} size={60} isLocked={isLocked} />
+        <BadgeArt code={code} size={56} isLocked={isLocked} />
         {hasProgress && (
           <Pill isSmall label={`${progress}/${threshold}`} fill="surface" style={styles.progress} />
         )}
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   wideCell: { width: '50%' },
   art: { alignSelf: 'stretch', alignItems: 'center' },
   progress: { position: 'absolute', bottom: -spacing.xs, paddingVertical: 1 },
-  name: { marginTop: 6 },
+  name: { marginTop: spacing.xs },
 });
