@@ -21,6 +21,8 @@ export const errors = {
   payload_too_large: 'Das ist zu groß zum Senden.',
   unsupported_image: 'Wir konnten das Foto nicht lesen. Versuch ein anderes.',
   rate_limited: 'Das waren viele Versuche. Warte kurz und versuch es dann noch mal.',
+  retryInMinutes: 'Das waren viele Versuche. Versuch es in {{minutes}} Minuten noch mal.',
+  retryInHours: 'Das waren viele Versuche. Versuch es in {{hours}} Stunden noch mal.',
   internal_error: 'Bei uns ist etwas schiefgelaufen. Versuch es noch mal.',
   service_unavailable: 'Fornada ist gerade nicht erreichbar. Versuch es gleich noch mal.',
 };

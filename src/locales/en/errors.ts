@@ -21,6 +21,8 @@ export const errors = {
   payload_too_large: 'That is too large to send.',
   unsupported_image: 'We couldn’t read that photo. Try another.',
   rate_limited: 'That was a lot of tries. Wait a little, then try again.',
+  retryInMinutes: 'That was a lot of tries. Try again in {{minutes}} minutes.',
+  retryInHours: 'That was a lot of tries. Try again in {{hours}} hours.',
   internal_error: 'Something went wrong on our side. Give it another go.',
   service_unavailable: 'Fornada is unavailable right now. Try again in a moment.',
 };

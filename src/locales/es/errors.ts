@@ -21,6 +21,8 @@ export const errors = {
   payload_too_large: 'Es demasiado grande para enviarlo.',
   unsupported_image: 'No hemos podido leer esa foto. Prueba con otra.',
   rate_limited: 'Demasiados intentos. Espera un poco y vuelve a probar.',
+  retryInMinutes: 'Demasiados intentos. Vuelve a probar dentro de {{minutes}} minutos.',
+  retryInHours: 'Demasiados intentos. Vuelve a probar dentro de {{hours}} horas.',
   internal_error: 'Algo ha fallado por nuestra parte. Inténtalo de nuevo.',
   service_unavailable: 'Fornada no está disponible ahora. Inténtalo en un momento.',
 };

@@ -21,6 +21,8 @@ export const errors = {
   payload_too_large: 'C’est trop lourd pour être envoyé.',
   unsupported_image: 'Impossible de lire cette photo. Essaies-en une autre.',
   rate_limited: 'Ça fait beaucoup d’essais. Patiente un peu, puis réessaie.',
+  retryInMinutes: 'Ça fait beaucoup d’essais. Réessaie dans {{minutes}} minutes.',
+  retryInHours: 'Ça fait beaucoup d’essais. Réessaie dans {{hours}} heures.',
   internal_error: 'Un problème est survenu de notre côté. Réessaie.',
   service_unavailable: 'Fornada est indisponible. Réessaie dans un instant.',
 };

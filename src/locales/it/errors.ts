@@ -21,6 +21,8 @@ export const errors = {
   payload_too_large: 'È troppo grande da inviare.',
   unsupported_image: 'Non riusciamo a leggere questa foto. Provane un’altra.',
   rate_limited: 'Troppi tentativi. Aspetta un po’ e riprova.',
+  retryInMinutes: 'Troppi tentativi. Riprova tra {{minutes}} minuti.',
+  retryInHours: 'Troppi tentativi. Riprova tra {{hours}} ore.',
   internal_error: 'Qualcosa è andato storto da parte nostra. Riprova.',
   service_unavailable: 'Fornada ora non è disponibile. Riprova tra poco.',
 };

@@ -21,6 +21,8 @@ export const errors = {
   payload_too_large: 'Isso é grande demais para enviar.',
   unsupported_image: 'Não deu para ler essa foto. Tente outra.',
   rate_limited: 'Foram muitas tentativas. Espere um pouco e tente de novo.',
+  retryInMinutes: 'Foram muitas tentativas. Tente de novo em {{minutes}} minutos.',
+  retryInHours: 'Foram muitas tentativas. Tente de novo em {{hours}} horas.',
   internal_error: 'Algo deu errado do nosso lado. Tente de novo.',
   service_unavailable: 'O Fornada está fora do ar. Tente daqui a pouco.',
 };

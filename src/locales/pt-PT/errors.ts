@@ -21,6 +21,8 @@ export const errors = {
   payload_too_large: 'É demasiado grande para enviar.',
   unsupported_image: 'Não conseguimos ler essa foto. Tenta outra.',
   rate_limited: 'Foram muitas tentativas. Espera um pouco e tenta de novo.',
+  retryInMinutes: 'Foram muitas tentativas. Tenta de novo daqui a {{minutes}} minutos.',
+  retryInHours: 'Foram muitas tentativas. Tenta de novo daqui a {{hours}} horas.',
   internal_error: 'Algo correu mal do nosso lado. Tenta outra vez.',
   service_unavailable: 'A Fornada está indisponível. Tenta daqui a pouco.',
 };
