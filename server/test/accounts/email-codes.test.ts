@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { signInWithEmail } from '../../src/features/auth/email-accounts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/infrastructure/clock.js';
 import { receiveCode, registerPushToken } from '../support/activity.js';
@@ -47,13 +47,15 @@ async function requestResetCode() {
   return receiveCode(server);
 }
 
-/** Makes ten failed attempts, spread over four new codes. */
+/** Makes ten failed attempts, spread over four new codes. Returns the last, which has not expired. */
 async function exhaustDailyAttempts(requestCode, postAttempt) {
+  let code;
   for (const attemptCount of [3, 3, 3, 1]) {
-    const code = await requestCode();
-    await repeatRequest(attemptCount, () => postAttempt(getIncorrectCode(code)).expect(400));
     server.clock.advance(HOUR_MS);
+    code = await requestCode();
+    await repeatRequest(attemptCount, () => postAttempt(getIncorrectCode(code)).expect(400));
   }
+  return code;
 }
 
 describe('verification', () => {
@@ -119,17 +121,30 @@ describe('verification', () => {
     expect(row.failedAttemptCount).toBe(5);
   });
 
-  test('ten failures across new codes stop attempts for a day', async () => {
-    const user = await signUpUser();
-    await exhaustDailyAttempts(
-      () => resendCode(user),
-      (code) => postCode(user, code),
-    );
+  describe('after ten failures across new codes', () => {
+    let user, lastCode;
 
-    expectProblem(await postCode(user, await resendCode(user)), 429, 'rate_limited');
+    beforeEach(async () => {
+      user = await signUpUser();
+      lastCode = await exhaustDailyAttempts(
+        () => resendCode(user),
+        (code) => postCode(user, code),
+      );
+    });
 
-    server.clock.advance(DAY_MS);
-    await postCode(user, await resendCode(user)).expect(204);
+    test('the correct code is refused', async () => {
+      expectProblem(await postCode(user, lastCode), 429, 'rate_limited');
+    });
+
+    test('no new code is issued', async () => {
+      expectProblem(await postResend(user), 429, 'rate_limited');
+    });
+
+    test('a new code works a day later', async () => {
+      server.clock.advance(DAY_MS);
+
+      await postCode(user, await resendCode(user)).expect(204);
+    });
   });
 
   test('a new code replaces the previous one', async () => {
@@ -275,8 +290,7 @@ describe('password reset', () => {
 
   test('after ten failures the correct code answers as for an unknown address', async () => {
     await signUpWithCode();
-    await exhaustDailyAttempts(requestResetCode, postReset);
-    const code = await requestResetCode();
+    const code = await exhaustDailyAttempts(requestResetCode, postReset);
 
     const response = await postReset(code).expect(400);
 

@@ -36,6 +36,16 @@ async function lockRecentCodes(transaction: Transaction, userId: string, now: Da
     .execute();
 }
 
+function enforceDailyFailureLimit(codes: Awaited<ReturnType<typeof lockRecentCodes>>, now: Date) {
+  let failureCount = 0;
+  for (const { failedAttemptCount, expiresAt } of codes) {
+    failureCount += failedAttemptCount;
+    if (failureCount >= MAX_FAILURES_PER_DAY) {
+      throw createRateLimitError(expiresAt.getTime() + DAY_MS - now.getTime());
+    }
+  }
+}
+
 async function invalidateCodes(transaction: Transaction, scope: CodeScope, now: Date) {
   await transaction
     .updateTable('email_codes')
@@ -48,6 +58,7 @@ async function invalidateCodes(transaction: Transaction, scope: CodeScope, now: 
 /** Replaces the user's code for this purpose and queues its mail, or throws rate_limited. */
 export async function issueCode(transaction: Transaction, scope: CodeScope, now: Date) {
   const recentCodes = await lockRecentCodes(transaction, scope.userId, now);
+  enforceDailyFailureLimit(recentCodes, now);
   const limitingCode = recentCodes[MAX_CODES_PER_HOUR - 1];
   const waitMs = limitingCode ? limitingCode.createdAt.getTime() + HOUR_MS - now.getTime() : 0;
   if (waitMs > 0) throw createRateLimitError(waitMs);
@@ -88,13 +99,7 @@ export async function mailCode({ database, clock, mailSender }: Services, codeId
 
 async function findCodeToAttempt(transaction: Transaction, scope: CodeScope, now: Date) {
   const codes = await lockRecentCodes(transaction, scope.userId, now);
-  let failureCount = 0;
-  for (const { failedAttemptCount, expiresAt } of codes) {
-    failureCount += failedAttemptCount;
-    if (failureCount >= MAX_FAILURES_PER_DAY) {
-      throw createRateLimitError(expiresAt.getTime() + DAY_MS - now.getTime());
-    }
-  }
+  enforceDailyFailureLimit(codes, now);
   return codes.find(
     ({ purpose, consumedAt, expiresAt, failedAttemptCount }) =>
       purpose === scope.purpose &&
