@@ -21,7 +21,7 @@ export const themes: ThemeTexts = {
     theme: 'Tomate, mozzarella, basilic. Impossible de tricher.',
   },
   spicy: { title: 'Ça va chauffer', theme: 'Piment, ’nduja ou miel épicé. Il faut que ça pique.' },
-  white: { title: 'Carte blanche', theme: 'Cette semaine, la tomate reste au placard.' },
+  white: { title: 'Pizza blanche', theme: 'Cette semaine, la tomate reste au placard.' },
   pan: {
     title: 'À la plaque',
     theme: 'Detroit, sicilienne ou à la poêle, avec des coins qui croustillent.',
