@@ -129,6 +129,15 @@ describe('with a complete form', () => {
     expect(api.getRequests('POST /submissions')).toHaveLength(1);
   });
 
+  test('during the upload the last button, where Submit was, is disabled', async () => {
+    api.failRoute('POST /media', 'timeout');
+
+    await pressButton(SUBMIT_LABEL);
+
+    await screen.findByRole('progressbar');
+    expect(screen.getAllByRole('button').at(-1)).toBeDisabled();
+  });
+
   test('a screen opened during the upload is not replaced when the upload ends', async () => {
     const resumeRequest = api.failRoute('POST /submissions', 'paused');
     await pressButton(SUBMIT_LABEL);

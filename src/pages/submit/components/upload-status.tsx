@@ -4,6 +4,7 @@ import type { DraftUpload } from '@/entities/draft';
 import { AppText } from '@/shared/components/app-text';
 import { Button } from '@/shared/components/button';
 import { ProgressBar } from '@/shared/components/progress-bar';
+import { TextButton } from '@/shared/components/text-button';
 import { useAnnouncement } from '@/shared/components/use-announcement';
 import { spacing } from '@/shared/design/tokens';
 
@@ -18,27 +19,28 @@ export function UploadStatus({ upload, photoCount }: { upload: DraftUpload; phot
 
   return (
     <>
-      <View style={styles.labels}>
-        <AppText variant="bodyStrong" style={styles.label}>
-          {label}
-        </AppText>
-        <AppText color="textSecondary" style={styles.percent}>
+      <View style={styles.progress}>
+        <View style={styles.bar}>
+          <ProgressBar label={label} progress={fraction} />
+        </View>
+        <AppText variant="small" color="textSecondary" style={styles.percent}>
           {t('submit.upload.percent', { value: fraction })}
         </AppText>
+        <TextButton label={t('common.cancel')} isDisabled={isPosting} onPress={upload.cancel} />
       </View>
-      <ProgressBar label={label} progress={fraction} />
-      <Button
-        variant="plain"
-        label={t('common.cancel')}
-        isDisabled={isPosting}
-        onPress={upload.cancel}
-      />
+      {/* Takes the submit button's position, where the second tap of a double tap must do nothing. */}
+      <Button isLoading variant="tonal" label={label} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
-  label: { flex: 1 },
-  percent: { fontVariant: ['tabular-nums'] },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: -spacing.sm,
+  },
+  bar: { flex: 1 },
+  percent: { minWidth: 36, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
