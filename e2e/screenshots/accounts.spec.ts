@@ -71,11 +71,13 @@ test('verification sheet', async ({ page, api, openAppAs, capture }) => {
 });
 
 test('settings', async ({ page, api, openAppAs, capture }) => {
-  const resume = api.failRoute('GET /me', 'paused');
+  const resumeAccount = api.failRoute('GET /me', 'paused');
+  const resumeProfile = api.failRoute('GET /users/:id', 'paused');
   await openAppAs('ana_bakes', '/settings');
   await getButton(page, 'Sign out').waitFor();
   await capture('settings-loading');
-  resume();
+  resumeAccount();
+  resumeProfile();
   await capture('settings-loaded');
   await page.context().setOffline(true);
   await capture('settings-offline');

@@ -15,6 +15,7 @@ import {
   setConnected,
   signIn,
 } from '../support/account-steps';
+import { waitUntilStored } from '../support/stored-cache';
 import { api, launchApp, launchAppAs, restartApp, services, user } from '../support/test-app';
 
 beforeEach(() => {
@@ -30,6 +31,12 @@ test('Settings counts the blocked users', async () => {
   await launchAppAs('jonas', '/settings');
   const row = await screen.findByRole('button', { name: 'Blocked bakers' });
   expect(await within(row).findByText('1')).toBeOnTheScreen();
+});
+
+test('Settings shows the profile’s handle while the account fails to load', async () => {
+  api.failRoute('GET /me', 'serverError');
+  await launchAppAs('jonas', '/settings');
+  expect(await screen.findByText('@jonas')).toBeOnTheScreen();
 });
 
 describe('language', () => {
@@ -108,6 +115,14 @@ describe('legal', () => {
     await pressWhenEnabled('Rules, privacy and contact');
     await pressWhenEnabled(/Write to us/);
     expect(openUrl).toHaveBeenCalledWith('mailto:hello@example.com');
+  });
+
+  test('a text that was read opens offline after a restart', async () => {
+    await launchAppAs('jonas', '/legal/rules');
+    await waitUntilStored('jonas', 'Enter one pizza a week');
+    await setConnected(false);
+    await restartApp('/legal/rules');
+    expect(await screen.findByText(/Enter one pizza a week/)).toBeOnTheScreen();
   });
 
   test('a failed load can be retried', async () => {

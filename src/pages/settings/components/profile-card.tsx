@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/entities/account';
-import { Avatar, formatHandle } from '@/entities/user';
+import { Avatar, formatHandle, useProfile } from '@/entities/user';
 import { AppText } from '@/shared/components/app-text';
 import { Icon } from '@/shared/components/icon';
 import { SpringPressable } from '@/shared/components/spring-pressable';
@@ -11,11 +11,13 @@ import { corners, spacing } from '@/shared/design/tokens';
 
 const AVATAR_SIZE = 48;
 
-/** Until the account has loaded, the card shows a silhouette and a general title. */
-export function ProfileCard() {
+/** Until the account or the profile has loaded, the card shows a silhouette and a general title. */
+export function ProfileCard({ userId }: { userId: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const account = useAccount().data;
+  // The Profile tab opens Settings, so its data is cached even when the account is not.
+  const profile = useProfile(userId).data;
+  const user = useAccount().data ?? profile;
 
   return (
     <SpringPressable
@@ -23,10 +25,10 @@ export function ProfileCard() {
       onPress={() => router.navigate('/settings/profile')}
       style={styles.card}
     >
-      <Avatar user={account ?? { id: '', handle: null, avatarKey: null }} size={AVATAR_SIZE} />
+      <Avatar user={user ?? { id: '', handle: null, avatarKey: null }} size={AVATAR_SIZE} />
       <View style={styles.texts}>
         <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-          {account ? formatHandle(t, account) : t('common.tabs.profile')}
+          {user ? formatHandle(t, user) : t('common.tabs.profile')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {t('settings.profile.edit')}
