@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { endSession, startSession } from '@/shared/session/session-store';
 import { selectLanguage } from '@/shared/i18n/language-store';
+import { endSession, startSession } from '@/shared/session/session-store';
 import { buildNewBadge } from '../../dev/fake-api/fixtures/builders';
-import { clearFeed, limitFeedTo, pressWhenEnabled } from '../support/account-steps';
+import { clearFeed, fillField, limitFeedTo, pressWhenEnabled } from '../support/account-steps';
 import { emulateReleaseBuild } from '../support/deep-links';
 import { PUSH_TOKEN } from '../support/fake-services';
 import {
@@ -133,6 +133,14 @@ describe('delivery', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('a tap on a comment push links to the comments section', async () => {
+    await launchHome();
+    const navigate = jest.spyOn(router, 'navigate');
+    await tapPush('comment');
+
+    expect(navigate.mock.lastCall[0].params).toEqual({ section: 'comments' });
+  });
+
   test('a tap marks the notification as read', async () => {
     await launchHome();
     await tapPush('vote');
@@ -182,6 +190,16 @@ describe('delivery', () => {
     await launchAppAs('ana_bakes', '/settings');
     await screen.findByText('Sign out');
     await tapPush('result');
+
+    await screen.findByText('Past weeks');
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  test('a tap that opens a tab waits until an unsent comment is discarded', async () => {
+    await launchAppAs('ana_bakes', `/submissions/${buildPushData('vote').targetId}`);
+    await fillField('Comment', 'Bravo');
+    await tapPush('result');
+    await pressButton('Discard');
 
     await screen.findByText('Past weeks');
     expect(router.canDismiss()).toBe(false);

@@ -10,8 +10,9 @@ const TAB_PATHS = ['/', '/leaderboard'];
 export function createTargetLink({ type, targetId }: Target): string {
   switch (type) {
     case 'vote':
-    case 'comment':
       return createURL(`/submissions/${targetId}`);
+    case 'comment':
+      return createURL(`/submissions/${targetId}?section=comments`);
     case 'challenge':
       return createURL('/');
     case 'result':
@@ -24,6 +25,6 @@ export function openLink(url: string) {
   const { path, queryParams } = parse(url);
   const href = { pathname: `/${path ?? ''}`, params: queryParams ?? {} };
   // From a pushed screen, `navigate` would push a second tab navigator.
-  if (TAB_PATHS.includes(href.pathname) && router.canDismiss()) router.dismissAll();
-  router.navigate(href);
+  if (TAB_PATHS.includes(href.pathname) && router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }
