@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { countCodePoints } from '@/shared/lib/text';
+import { countCodePoints, normalizeText } from '@/shared/lib/text';
 
 test('an emoji outside the Basic Multilingual Plane counts once', () => {
   expect(countCodePoints('🍕'.repeat(300))).toBe(300);
@@ -12,4 +12,12 @@ test('surrounding whitespace and the normalization form do not change the count'
     }),
     { seed: 1 },
   );
+});
+
+test('a text of only invisible characters is empty', () => {
+  expect(normalizeText('\u200b \u3164')).toBe('');
+});
+
+test('a joiner inside an emoji is kept', () => {
+  expect(normalizeText('👩\u200d🍳')).toBe('👩\u200d🍳');
 });
