@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { showToast } from '../components/toast';
+import { i18n } from '../i18n/i18n';
 import { endSession, getSession } from '../session/session-store';
 import { toApiError } from './api-error';
 import type { paths } from './generated';
@@ -47,10 +49,17 @@ export async function callApi<M extends Method, Route extends keyof paths>(
     if (!isAxiosError(error) || isCancel(error)) throw error;
     const apiError = toApiError(error);
     if (apiError.code === 'offline') onlineManager.setOnline(false);
-    // A late 401 for an earlier token must not end the session that replaced it.
-    if (apiError.code === 'session_invalid' && getSession()?.token === token) endSession();
+    if (apiError.code === 'session_invalid') endRejectedSession(token);
     throw apiError;
   }
+}
+
+function endRejectedSession(rejectedToken: string | undefined) {
+  const session = getSession();
+  // A late 401 must neither end a newer session nor show a message after a sign-out.
+  if (!session || session.token !== rejectedToken) return;
+  endSession();
+  showToast(i18n.t('errors.session_invalid'));
 }
 
 function fillPathParameters(route: string, parameters: object): string {
