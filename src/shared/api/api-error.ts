@@ -5,7 +5,11 @@ import type { Schemas } from './schemas';
 export type ApiErrorCode = Schemas['ErrorCode'] | 'offline';
 
 export class ApiError extends Error {
-  constructor(readonly code: ApiErrorCode) {
+  constructor(
+    readonly code: ApiErrorCode,
+    /** From the response's `Retry-After` header, or 0 without one. */
+    readonly retryAfterSeconds = 0,
+  ) {
     super(`API request failed with code ${code}`);
     this.name = 'ApiError';
   }
@@ -15,7 +19,8 @@ export class ApiError extends Error {
 export function toApiError({ response }: AxiosError<Partial<Schemas['Problem']> | null>): ApiError {
   if (!response) return new ApiError('offline');
   // A proxy in front of the server responds without a problem code.
-  return new ApiError(response.data?.code ?? 'internal_error');
+  const code = response.data?.code ?? 'internal_error';
+  return new ApiError(code, Number(response.headers['retry-after']) || 0);
 }
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
