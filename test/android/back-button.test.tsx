@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
-import { launchAppAs, pressButton } from '../support/test-app';
+import { pressButton } from '../support/steps';
+import { launchAppAs } from '../support/test-app';
 
 const PATH = `/submissions/${getSubmissionId(32, 1)}`;
 

@@ -1,17 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getRelativeTime } from '../../dev/fake-api/fixtures/builders';
 import {
-  clearFeed,
   failNextRequest,
+  recoverFromFailure,
+  REQUEST_FAULTS,
+  setConnected,
+  WRITE_FAULTS,
+} from '../support/faults';
+import { clearFeed, limitFeedTo } from '../support/lists';
+import {
   fillField,
   findEnabledButton,
   findHomeTab,
   findWelcomeScreen,
-  limitFeedTo,
   pressWhenEnabled,
-  recoverFromFailure,
-  REQUEST_FAULTS,
-  setConnected,
-} from '../support/account-steps';
+} from '../support/steps';
 import { api, launchApp, launchAppAs, restartApp, services } from '../support/test-app';
 
 const getHandleChecks = () => api.getRequests('GET /handles/check');
@@ -178,7 +181,7 @@ describe('verification sheet', () => {
   }
 
   async function openSheet(accountAgeMinutes: number) {
-    const createdAt = new Date(Date.now() - accountAgeMinutes * 60_000).toISOString();
+    const createdAt = getRelativeTime(-accountAgeMinutes / 60);
     Object.assign(api.getUserByHandle('jonas'), {
       isEmailVerified: false,
       emailCode: '123456',
@@ -231,15 +234,12 @@ describe('verification sheet', () => {
     expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
   });
 
-  test.each([...REQUEST_FAULTS, 'lostResponse'] as const)(
-    'a retry after %s continues to the vote',
-    async (fault) => {
-      await openSheet(2);
-      failNextRequest('POST /auth/verification', fault);
-      await fillField('6-digit code', getMailedCode());
-      await recoverFromFailure();
-      await pressWhenEnabled('Confirm');
-      expect(await screen.findByRole('button', { name: 'Voted' })).toBeOnTheScreen();
-    },
-  );
+  test.each(WRITE_FAULTS)('a retry after %s continues to the vote', async (fault) => {
+    await openSheet(2);
+    failNextRequest('POST /auth/verification', fault);
+    await fillField('6-digit code', getMailedCode());
+    await recoverFromFailure();
+    await pressWhenEnabled('Confirm');
+    expect(await screen.findByRole('button', { name: 'Voted' })).toBeOnTheScreen();
+  });
 });

@@ -3,9 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { buildNewBadge } from '../../dev/fake-api/fixtures/builders';
-import { keepFeedSubmissionsOf } from '../support/contest-steps';
+import { setConnected } from '../support/faults';
+import { limitFeedTo } from '../support/lists';
+import { pressButton } from '../support/steps';
 import { waitUntilStored } from '../support/stored-cache';
-import { api, launchAppAs, pressButton, restartApp, services } from '../support/test-app';
+import { api, launchAppAs, restartApp } from '../support/test-app';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -30,7 +32,7 @@ async function refetchCurrentChallenge() {
   dateSpy.mockRestore();
 }
 
-beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
+beforeEach(() => limitFeedTo('dough_ray'));
 
 test('celebrates a badge earned while the app was closed', async () => {
   awardBadge();
@@ -87,7 +89,7 @@ test.each(['serverError', 'offline'])(
     await launchAppAs('dough_ray', '/leaderboard');
     await pressButton('Continue');
     await waitFor(() => expect(api.getRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(1));
-    act(() => services.controls.setConnected(true));
+    await setConnected(true);
     await screen.findByText('Live');
     await refetchCurrentChallenge();
 

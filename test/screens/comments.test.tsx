@@ -1,20 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
 import {
   confirmAndPressBackdrop,
-  keepFeedSubmissionsOf,
+  failNextRequest,
   pressAfterReconnect,
+  setConnected,
   WRITE_FAULTS,
-} from '../support/contest-steps';
-import {
-  api,
-  launchAppAs,
-  pressButton,
-  services,
-  shortenRequestTimeout,
-  user,
-} from '../support/test-app';
+} from '../support/faults';
+import { limitFeedTo } from '../support/lists';
+import { pressButton } from '../support/steps';
+import { api, launchAppAs, user } from '../support/test-app';
 
 const PATH = `/submissions/${getSubmissionId(32, 1)}`;
 const CREATE_ROUTE = 'POST /submissions/:id/comments';
@@ -39,7 +35,7 @@ async function typeComment(text: string) {
   fireEvent.changeText(getInput(), text);
 }
 
-beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
+beforeEach(() => limitFeedTo('dough_ray'));
 
 describe('the list', () => {
   test('shows the newest comment last', async () => {
@@ -149,7 +145,7 @@ describe('sending', () => {
 
   test('is disabled while offline, and says why', async () => {
     await typeComment('Bravo');
-    act(() => services.controls.setConnected(false));
+    await setConnected(false);
 
     expect(await screen.findByText(/You can send this when you’re back/)).toBeOnTheScreen();
     expect(getButton('Send comment')).toBeDisabled();
@@ -159,8 +155,7 @@ describe('sending', () => {
     'keeps the text after the fault %s, and a retry stores one',
     async (mode) => {
       await typeComment('Bravo');
-      if (mode === 'timeout') shortenRequestTimeout();
-      api.failRouteOnce(CREATE_ROUTE, mode);
+      failNextRequest(CREATE_ROUTE, mode);
       await pressButton('Send comment');
       await screen.findAllByRole('alert');
       expect(getInput()).toHaveDisplayValue('Bravo');
@@ -249,8 +244,7 @@ describe('deleting your own comment', () => {
 
   test.each(WRITE_FAULTS)('succeeds on retry after the fault %s', async (mode) => {
     await openDeleteConfirmation();
-    if (mode === 'timeout') shortenRequestTimeout();
-    api.failRouteOnce(DELETE_ROUTE, mode);
+    failNextRequest(DELETE_ROUTE, mode);
     await pressButton('Delete comment');
     await screen.findByRole('alert');
     await pressAfterReconnect('Delete comment');

@@ -1,14 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import {
-  failNextRequest,
-  fillField,
-  limitFeedTo,
-  pressWhenEnabled,
-  REQUEST_FAULTS,
-  setConnected,
-} from '../support/account-steps';
-import { api, launchAppAs, pressButton, services } from '../support/test-app';
+import { failNextRequest, REQUEST_FAULTS, setConnected } from '../support/faults';
+import { limitFeedTo } from '../support/lists';
+import { fillField, pressButton, pressWhenEnabled } from '../support/steps';
+import { api, launchAppAs, services } from '../support/test-app';
 
 const NEW_TEXT = 'Rye flour and smoked scamorza';
 const UPDATE_ROUTE = 'PATCH /submissions/:id';

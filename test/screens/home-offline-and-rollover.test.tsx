@@ -5,9 +5,11 @@ import { AccessibilityInfo } from 'react-native';
 import { endSession, startSession } from '@/shared/session/session-store';
 import { buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
-import { keepFeedSubmissionsOf, pullToRefresh } from '../support/contest-steps';
+import { setConnected } from '../support/faults';
+import { limitFeedTo, pullToRefresh } from '../support/lists';
+import { pressButton } from '../support/steps';
 import { waitUntilStored } from '../support/stored-cache';
-import { api, launchAppAs, pressButton, restartApp, services } from '../support/test-app';
+import { api, launchAppAs, restartApp } from '../support/test-app';
 
 const OFFLINE_BANNER = /^Offline · showing what was saved/;
 const VOTE_BUTTON = { name: 'Vote for @dough_ray, 31 votes' };
@@ -16,11 +18,6 @@ async function launchAndFillCache() {
   await launchAppAs('ana_bakes');
   await waitUntilStored('ana_bakes', 'dough_ray');
   await waitUntilStored('ana_bakes', 'Back to basics');
-}
-
-function setOffline(isOffline) {
-  api.faults.offline = isOffline;
-  act(() => services.controls.setConnected(!isOffline));
 }
 
 function publishResults() {
@@ -40,12 +37,12 @@ function openNextWeek() {
   api.state.submissions.push(buildSubmission({ weekNumber: 33, author: getAuthor('jonas') }));
 }
 
-beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
+beforeEach(() => limitFeedTo('dough_ray'));
 
 describe('offline', () => {
   test('acceptance check 11: a cold start offline shows the cached feed, the banner and a disabled Vote', async () => {
     await launchAndFillCache();
-    setOffline(true);
+    await setConnected(false);
 
     await restartApp();
 
@@ -71,7 +68,7 @@ describe('offline', () => {
     await screen.findByText('@dough_ray');
     jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
-    setOffline(true);
+    await setConnected(false);
 
     await screen.findByText(OFFLINE_BANNER);
     expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([

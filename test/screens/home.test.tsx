@@ -1,11 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { saveDraft } from '@/entities/draft/api/draft-storage';
 import { EMPTY_DRAFT } from '@/entities/draft/model/draft';
-import { buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
+import {
+  buildChallenge,
+  buildSubmission,
+  getRelativeTime,
+} from '../../dev/fake-api/fixtures/builders';
 import { buildPhoto } from '../../dev/fake-api/fixtures/photos';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
-import { keepFeedSubmissionsOf, listPhotoUrls, pullToRefresh } from '../support/contest-steps';
-import { api, launchAppAs, pressButton, user } from '../support/test-app';
+import { limitFeedTo, listPhotoUrls, pullToRefresh } from '../support/lists';
+import { pressButton } from '../support/steps';
+import { api, launchAppAs, user } from '../support/test-app';
 
 const HOUR_MS = 3_600_000;
 
@@ -23,7 +28,7 @@ function addOwnSubmission(overrides = {}) {
   api.state.submissions.push(buildSubmission({ author: getAuthor('ana_bakes'), ...overrides }));
 }
 
-beforeEach(() => keepFeedSubmissionsOf('dough_ray', 'giulia_forno'));
+beforeEach(() => limitFeedTo('dough_ray', 'giulia_forno'));
 
 describe('header', () => {
   test('shows the week, its theme, the submission count and the points', async () => {
@@ -67,7 +72,7 @@ describe('header', () => {
   });
 
   test('loads thumbnails only for the podium of last week', async () => {
-    keepFeedSubmissionsOf();
+    limitFeedTo();
     const [challenge] = api.state.finishedChallenges;
     api.state.lastResults = { challenge, podium: api.state.leaderboards[challenge.id].slice(0, 3) };
     await launchAppAs('ana_bakes');
@@ -106,7 +111,7 @@ describe('feed', () => {
   });
 
   test('Newest puts the latest submission first', async () => {
-    api.getSubmission('giulia_forno').createdAt = new Date().toISOString();
+    api.getSubmission('giulia_forno').createdAt = getRelativeTime(0);
     await launchAppAs('ana_bakes');
     await findPhoto('dough_ray');
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { getLocales, useLocales } from 'expo-localization';
-import { selectLanguage } from '@/shared/i18n/language-store';
 import { launchApp, launchAppAs, restartApp, user } from '../support/test-app';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), useLocales: jest.fn() }));
@@ -15,7 +14,6 @@ async function chooseLanguage(name: string | RegExp) {
 }
 
 beforeEach(() => {
-  selectLanguage('device');
   setDeviceLanguage('en-US');
 });
 

@@ -3,14 +3,10 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { openResults } from '@/shared/lib/navigation';
 import { buildLeaderboardRow, buildUserSummary } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
-import {
-  findButton,
-  listPhotoUrls,
-  pullToRefresh,
-  queryButton,
-  scrollList,
-} from '../support/contest-steps';
-import { api, launchAppAs, openTab, pressButton, services, user } from '../support/test-app';
+import { setConnected } from '../support/faults';
+import { listPhotoUrls, pullToRefresh, scrollList } from '../support/lists';
+import { findButton, openTab, pressButton, queryButton } from '../support/steps';
+import { api, launchAppAs, user } from '../support/test-app';
 
 const LEADER_LABEL = '1st place, @dough_ray, 31 votes';
 
@@ -164,7 +160,7 @@ describe('this week', () => {
   test('keeps the rows offline, without the Live pill', async () => {
     await launchLeaderboard();
     api.faults.offline = true;
-    act(() => services.controls.setConnected(false));
+    await setConnected(false);
 
     expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
     expect(queryButton(LEADER_LABEL)).toBeOnTheScreen();

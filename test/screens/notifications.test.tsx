@@ -1,16 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { getRelativeTime } from '../../dev/fake-api/fixtures/builders';
-import { clearFeed } from '../support/account-steps';
 import { emulateReleaseBuild } from '../support/deep-links';
-import {
-  api,
-  launchAppAs,
-  openTab,
-  pressButton,
-  services,
-  shortenRequestTimeout,
-} from '../support/test-app';
+import { failNextRequest, FAILURE_MESSAGE, REQUEST_FAULTS, setConnected } from '../support/faults';
+import { clearFeed } from '../support/lists';
+import { openTab, pressButton } from '../support/steps';
+import { api, launchAppAs, services } from '../support/test-app';
 
 const VOTE_MESSAGE = 'Your pizza got 3 new votes';
 const UNREAD_ROW = { name: /unread$/ };
@@ -109,7 +104,7 @@ describe('list', () => {
 
   test('disables "Mark all read" under the banner while offline', async () => {
     await openNotifications();
-    act(() => services.controls.setConnected(false));
+    await setConnected(false);
 
     expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Mark all read' })).toBeDisabled();
@@ -179,14 +174,13 @@ describe('"Mark all read"', () => {
     expect(api.getRequests('POST /notifications/read')).toHaveLength(1);
   });
 
-  test.each(['offline', 'timeout', 'serverError'] as const)('rolls back on %s', async (mode) => {
+  test.each(REQUEST_FAULTS)('rolls back on %s', async (mode) => {
     await openNotifications();
-    shortenRequestTimeout();
-    api.failRoute('POST /notifications/read', mode);
+    failNextRequest('POST /notifications/read', mode);
     api.failRoute('GET /notifications', 'serverError');
     await pressButton('Mark all read');
 
-    await screen.findByText(/Check your connection|on our side/);
+    await screen.findByText(FAILURE_MESSAGE);
     await waitFor(() => expect(screen.getAllByRole('button', UNREAD_ROW)).toHaveLength(2));
   });
 });

@@ -3,13 +3,14 @@ import { RefreshControl } from 'react-native';
 import { openProfile } from '@/shared/lib/navigation';
 import { buildHistoryItem } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
-import { findButton, keepFeedSubmissionsOf, queryButton } from '../support/contest-steps';
+import { limitFeedTo } from '../support/lists';
+import { findButton, pressButton, queryButton } from '../support/steps';
 import { waitUntilStored } from '../support/stored-cache';
-import { api, launchAppAs, pressButton, restartApp } from '../support/test-app';
+import { api, launchAppAs, restartApp } from '../support/test-app';
 
 const getProfilePath = (handle) => `/users/${getAuthor(handle).id}`;
 
-beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
+beforeEach(() => limitFeedTo('dough_ray'));
 
 describe('own profile', () => {
   test('shows the points, pizza count and best finish', async () => {

@@ -4,20 +4,12 @@ import { router } from 'expo-router';
 import { selectLanguage } from '@/shared/i18n/language-store';
 import { endSession, startSession } from '@/shared/session/session-store';
 import { buildNewBadge } from '../../dev/fake-api/fixtures/builders';
-import { clearFeed, fillField, limitFeedTo, pressWhenEnabled } from '../support/account-steps';
 import { emulateReleaseBuild } from '../support/deep-links';
 import { PUSH_TOKEN } from '../support/fake-services';
-import {
-  api,
-  launchApp,
-  launchAppAs,
-  openTab,
-  pressButton,
-  restartApp,
-  services,
-  shortenRequestTimeout,
-  user,
-} from '../support/test-app';
+import { failNextRequest, FAILURE_MESSAGE, REQUEST_FAULTS, setConnected } from '../support/faults';
+import { clearFeed, limitFeedTo } from '../support/lists';
+import { fillField, openTab, pressButton, pressWhenEnabled } from '../support/steps';
+import { api, launchApp, launchAppAs, restartApp, services, user } from '../support/test-app';
 
 const PROMPT_TITLE = 'Hear it while it’s hot';
 const PAST_SUBMISSION_TEXT = 'Finished 2nd in week 31';
@@ -49,7 +41,7 @@ describe('registration', () => {
     services.controls.setConnected(false);
     await launchAppAs('ana_bakes');
     expect(api.getRequests('PUT /me/push-token')).toHaveLength(0);
-    act(() => services.controls.setConnected(true));
+    await setConnected(true);
 
     await waitForToken('ana_bakes');
   });
@@ -99,9 +91,9 @@ describe('registration', () => {
   test('moves the token to the next user after an offline sign-out', async () => {
     await launchHome();
     await waitForToken('ana_bakes');
-    act(() => services.controls.setConnected(false));
+    await setConnected(false);
     await act(async () => endSession());
-    act(() => services.controls.setConnected(true));
+    await setConnected(true);
     await act(async () => startSession(api.createSession('jonas')));
 
     await waitForToken('jonas');
@@ -273,19 +265,15 @@ describe('settings', () => {
     );
   });
 
-  test.each(['offline', 'timeout', 'serverError'] as const)(
-    'a toggle rolls back on %s',
-    async (mode) => {
-      api.failRoute('PATCH /me/notification-prefs', mode);
-      await launchAppAs('ana_bakes', '/settings');
-      await screen.findByRole('switch', { name: 'Votes' });
-      shortenRequestTimeout();
-      await toggleVotes();
+  test.each(REQUEST_FAULTS)('a toggle rolls back on %s', async (mode) => {
+    failNextRequest('PATCH /me/notification-prefs', mode);
+    await launchAppAs('ana_bakes', '/settings');
+    await screen.findByRole('switch', { name: 'Votes' });
+    await toggleVotes();
 
-      await screen.findByText(/Check your connection|on our side/);
-      expect(await screen.findByRole('switch', { name: 'Votes', checked: true })).toBeOnTheScreen();
-    },
-  );
+    await screen.findByText(FAILURE_MESSAGE);
+    expect(await screen.findByRole('switch', { name: 'Votes', checked: true })).toBeOnTheScreen();
+  });
 
   test('a row asks for an undetermined permission', async () => {
     services.controls.setPermission('push', 'undetermined');

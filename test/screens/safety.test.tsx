@@ -1,18 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { limitFeedTo, pressWhenEnabled, REQUEST_FAULTS } from '../support/account-steps';
-import { confirmAndPressBackdrop } from '../support/contest-steps';
 import {
-  api,
-  launchAppAs,
-  openTab,
-  pressButton,
-  services,
-  shortenRequestTimeout,
-  user,
-} from '../support/test-app';
+  confirmAndPressBackdrop,
+  failNextRequest,
+  FAILURE_MESSAGE,
+  REQUEST_FAULTS,
+  setConnected,
+} from '../support/faults';
+import { limitFeedTo } from '../support/lists';
+import { openTab, pressButton, pressWhenEnabled } from '../support/steps';
+import { api, launchAppAs, user } from '../support/test-app';
 
-const FAILURE_MESSAGE = /Check your connection|on our side/;
 const NOTE_LABEL = 'What’s wrong?';
 
 beforeEach(() => limitFeedTo('dough_ray', 'tomas'));
@@ -110,9 +108,8 @@ describe('report', () => {
   });
 
   test.each(REQUEST_FAULTS)('keeps the note on %s', async (mode) => {
-    api.failRoute('POST /reports', mode);
+    failNextRequest('POST /reports', mode);
     await typeReportNote('A stock photo');
-    shortenRequestTimeout();
     await pressButton('Send report');
 
     await screen.findByText(FAILURE_MESSAGE);
@@ -191,11 +188,10 @@ describe('block', () => {
   });
 
   test.each(REQUEST_FAULTS)('keeps the content on %s', async (mode) => {
-    api.failRoute('POST /blocks', mode);
+    failNextRequest('POST /blocks', mode);
     await launchAppAs('ana_bakes');
     await openFeedMenu('dough_ray');
     await pressButton('Block @dough_ray');
-    shortenRequestTimeout();
     await pressButton('Block');
     await screen.findByText(FAILURE_MESSAGE);
     await pressButton('Cancel');
@@ -250,16 +246,15 @@ describe('blocked users', () => {
   });
 
   test.each(REQUEST_FAULTS)('the row stays on %s', async (mode) => {
-    api.failRoute('DELETE /blocks', mode);
-    shortenRequestTimeout();
+    failNextRequest('DELETE /blocks', mode);
     await pressButton('Unblock @tomas');
 
     await screen.findByText(FAILURE_MESSAGE);
     expect(screen.getByText('@tomas')).toBeOnTheScreen();
   });
 
-  test('Unblock is disabled while offline', () => {
-    act(() => services.controls.setConnected(false));
+  test('Unblock is disabled while offline', async () => {
+    await setConnected(false);
 
     expect(screen.getByRole('button', { name: 'Unblock @tomas' })).toBeDisabled();
   });

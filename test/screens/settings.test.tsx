@@ -4,23 +4,24 @@ import { Linking } from 'react-native';
 import { i18n } from '@/shared/i18n/i18n';
 import { selectLanguage } from '@/shared/i18n/language-store';
 import {
-  clearFeed,
   failNextRequest,
+  recoverFromFailure,
+  REQUEST_FAULTS,
+  setConnected,
+} from '../support/faults';
+import { clearFeed } from '../support/lists';
+import {
   fillField,
   findHomeTab,
   findWelcomeScreen,
   pressWhenEnabled,
-  recoverFromFailure,
-  REQUEST_FAULTS,
-  setConnected,
   signIn,
-} from '../support/account-steps';
+} from '../support/steps';
 import { waitUntilStored } from '../support/stored-cache';
 import { api, launchApp, launchAppAs, restartApp, services, user } from '../support/test-app';
 
 beforeEach(() => {
   clearFeed();
-  selectLanguage('device');
 });
 
 test('Settings counts the blocked users', async () => {

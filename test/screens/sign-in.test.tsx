@@ -1,18 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { TextInput } from 'react-native';
+import { failNextRequest, recoverFromFailure, setConnected, WRITE_FAULTS } from '../support/faults';
+import { clearFeed } from '../support/lists';
 import {
-  clearFeed,
-  failNextRequest,
   fillField,
   findHomeTab,
   findWelcomeScreen,
   pressWhenEnabled,
-  recoverFromFailure,
-  REQUEST_FAULTS,
-  setConnected,
   signIn,
-} from '../support/account-steps';
+} from '../support/steps';
 import { api, launchApp, launchAppAs, restartApp, services, user } from '../support/test-app';
 
 beforeEach(() => {
@@ -118,17 +115,14 @@ describe('sign-up', () => {
     expect(screen.getByRole('button', { name: 'Create account' })).toBeDisabled();
   });
 
-  test.each([...REQUEST_FAULTS, 'lostResponse'] as const)(
-    'a retry after %s succeeds with the typed values',
-    async (fault) => {
-      await fillSignUp();
-      failNextRequest('POST /auth/email', fault);
-      await pressWhenEnabled('Create account');
-      await recoverFromFailure();
-      await pressWhenEnabled('Create account');
-      expect(await findProfileSetup()).toBeOnTheScreen();
-    },
-  );
+  test.each(WRITE_FAULTS)('a retry after %s succeeds with the typed values', async (fault) => {
+    await fillSignUp();
+    failNextRequest('POST /auth/email', fault);
+    await pressWhenEnabled('Create account');
+    await recoverFromFailure();
+    await pressWhenEnabled('Create account');
+    expect(await findProfileSetup()).toBeOnTheScreen();
+  });
 });
 
 describe('sign-in', () => {
@@ -222,15 +216,12 @@ describe('password reset', () => {
     });
   });
 
-  test.each([...REQUEST_FAULTS, 'lostResponse'] as const)(
-    'a retry after %s signs in',
-    async (fault) => {
-      await fillNewPassword();
-      failNextRequest('POST /auth/password-reset', fault);
-      await pressWhenEnabled('Save and sign in');
-      await recoverFromFailure();
-      await pressWhenEnabled('Save and sign in');
-      expect(await findHomeTab()).toBeOnTheScreen();
-    },
-  );
+  test.each(WRITE_FAULTS)('a retry after %s signs in', async (fault) => {
+    await fillNewPassword();
+    failNextRequest('POST /auth/password-reset', fault);
+    await pressWhenEnabled('Save and sign in');
+    await recoverFromFailure();
+    await pressWhenEnabled('Save and sign in');
+    expect(await findHomeTab()).toBeOnTheScreen();
+  });
 });

@@ -4,18 +4,18 @@ import { openSubmission } from '@/shared/lib/navigation';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
 import {
   confirmAndPressBackdrop,
-  findButton,
-  keepFeedSubmissionsOf,
-  listPhotoUrls,
+  failNextRequest,
   pressAfterReconnect,
   WRITE_FAULTS,
-} from '../support/contest-steps';
-import { api, launchAppAs, pressButton, shortenRequestTimeout, user } from '../support/test-app';
+} from '../support/faults';
+import { limitFeedTo, listPhotoUrls } from '../support/lists';
+import { findButton, pressButton } from '../support/steps';
+import { api, launchAppAs, user } from '../support/test-app';
 
 const PATH = `/submissions/${getSubmissionId(32, 1)}`;
 const PHOTO_LABEL = 'Pizza by @dough_ray, photo 1 of 2';
 
-beforeEach(() => keepFeedSubmissionsOf('dough_ray'));
+beforeEach(() => limitFeedTo('dough_ray'));
 
 describe('a submission', () => {
   test('acceptance check 7: Show details lists ingredients, oven and description', async () => {
@@ -169,8 +169,7 @@ describe('the submission of the viewer', () => {
 
   test.each(WRITE_FAULTS)('is deleted by a retry after the fault %s', async (mode) => {
     await openDeleteConfirmation();
-    if (mode === 'timeout') shortenRequestTimeout();
-    api.failRouteOnce(DELETE_ROUTE, mode);
+    failNextRequest(DELETE_ROUTE, mode);
     await pressButton('Delete entry');
     await screen.findByRole('alert');
     await pressAfterReconnect('Delete entry');

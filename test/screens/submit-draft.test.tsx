@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { clearFeed, fillField } from '../support/account-steps';
 import { CAMERA_PHOTO_URI } from '../support/fake-services';
+import { clearFeed } from '../support/lists';
+import { fillField, pressButton } from '../support/steps';
 import {
   expectFormIntact,
   fillForm,
@@ -11,7 +12,7 @@ import {
   pickPhotos,
   SUBMIT_LABEL,
 } from '../support/submit-form';
-import { api, launchAppAs, pressButton, restartApp, services } from '../support/test-app';
+import { api, launchAppAs, restartApp, services } from '../support/test-app';
 
 const getDraftKey = () => `draft:${api.getUserByHandle('jonas').id}`;
 const listSavedUris = () => [...services.controls.savedPhotos.values()];

@@ -3,23 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildBadges, buildChallenge, buildSubmission } from '../../dev/fake-api/fixtures/builders';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
-import {
-  clearFeed,
-  failNextRequest,
-  fillField,
-  pressWhenEnabled,
-  setConnected,
-} from '../support/account-steps';
+import { failNextRequest, setConnected } from '../support/faults';
+import { clearFeed } from '../support/lists';
+import { fillField, openTab, pressButton, pressWhenEnabled } from '../support/steps';
 import { expectFormIntact, fillForm, INGREDIENTS, SUBMIT_LABEL } from '../support/submit-form';
-import {
-  api,
-  launchApp,
-  launchAppAs,
-  openTab,
-  pressButton,
-  restartApp,
-  services,
-} from '../support/test-app';
+import { api, launchApp, launchAppAs, restartApp, services } from '../support/test-app';
 
 const STOPPED_MESSAGE = /^The upload stopped. Your draft is safe/;
 const ALREADY_SUBMITTED_MESSAGE = 'You already entered this week.';

@@ -1,23 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { getSubmissionId } from '../../dev/fake-api/fixtures/submissions';
 import {
   confirmAndPressBackdrop,
-  findButton,
-  keepFeedSubmissionsOf,
+  failNextRequest,
   pressAfterReconnect,
+  setConnected,
   WRITE_FAULTS,
-} from '../support/contest-steps';
-import {
-  api,
-  launchAppAs,
-  pressButton,
-  restartApp,
-  services,
-  shortenRequestTimeout,
-  user,
-} from '../support/test-app';
+} from '../support/faults';
+import { limitFeedTo } from '../support/lists';
+import { findButton, pressButton } from '../support/steps';
+import { api, launchAppAs, restartApp, user } from '../support/test-app';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -30,7 +24,7 @@ const COUNTED_MESSAGE = 'Your vote is in. This pizza has 32 votes.';
 const CONFIRM_LABEL = 'Vote for @dough_ray';
 
 beforeEach(() => {
-  keepFeedSubmissionsOf('dough_ray');
+  limitFeedTo('dough_ray');
   jest.mocked(Haptics.notificationAsync).mockClear();
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 });
@@ -89,7 +83,7 @@ test('the Vote button of the details sheet asks for confirmation', async () => {
 test('the Vote button is disabled while offline', async () => {
   await launchAppAs('ana_bakes', PATH);
   await findButton('Vote');
-  act(() => services.controls.setConnected(false));
+  await setConnected(false);
 
   expect(await findButton('Offline')).toBeDisabled();
 });
@@ -116,8 +110,7 @@ test('an unverified account enters its code and the vote continues', async () =>
 
 test.each(WRITE_FAULTS)('a retry after the fault %s counts one vote', async (mode) => {
   await openConfirmation();
-  if (mode === 'timeout') shortenRequestTimeout();
-  api.failRouteOnce(VOTE_ROUTE, mode);
+  failNextRequest(VOTE_ROUTE, mode);
   await pressButton(CONFIRM_LABEL);
   await screen.findByRole('alert');
   await pressAfterReconnect(CONFIRM_LABEL);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField } from './account-steps';
-import { pressButton, services, user } from './test-app';
+import { fillField, pressButton } from './steps';
+import { services, user } from './test-app';
 
 export const INGREDIENTS = 'Tipo 00, San Marzano, basil';
 export const SUBMIT_LABEL = 'Submit your pizza';

@@ -4,6 +4,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { httpClient } from '@/shared/api/http-client';
+import { selectLanguage } from '@/shared/i18n/language-store';
 import { ServicesContext } from '@/shared/services/services-context';
 import { SESSION_STORAGE_KEY } from '@/shared/session/session-persistence';
 import { startFakeApi, type FakeApi } from '../../dev/fake-api/start-fake-api';
@@ -13,8 +14,6 @@ import { createFakeServices, type FakeServices } from './fake-services';
 export let api: FakeApi;
 export let services: FakeServices;
 export const user = userEvent.setup();
-
-const defaultTimeout = httpClient.defaults.timeout;
 
 // React Query's timers outlive the app. They must not keep a Jest worker alive, and a throttled
 // cache write must not land in the next test's storage.
@@ -43,8 +42,8 @@ beforeEach(() => {
   queryTimers.clear();
   api.reset();
   services = createFakeServices(api.baseUrl);
-  httpClient.defaults.timeout = defaultTimeout;
-  httpClient.interceptors.response.clear();
+  httpClient.interceptors.request.clear();
+  selectLanguage('device');
 });
 
 afterAll(() => api.close());
@@ -72,24 +71,4 @@ export async function launchAppAs(handle: string, path = '/') {
 export async function restartApp(path = '/') {
   await screen.unmountAsync();
   await launchApp(path);
-}
-
-/**
- * Makes requests time out quickly until one has failed, for a route with the `timeout` mode.
- * The retry gets the default timeout, because a busy machine can exceed the short one.
- */
-export function shortenRequestTimeout() {
-  httpClient.defaults.timeout = 500;
-  httpClient.interceptors.response.use(undefined, (error) => {
-    httpClient.defaults.timeout = defaultTimeout;
-    throw error;
-  });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-export async function openTab(name: string) {
-  await user.press(await screen.findByRole('tab', { name: new RegExp(`^${name}`) }));
 }
