@@ -30,8 +30,6 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeAll(async () => {
-  // Real timers and real responses update the app at any moment, as on a phone, not only in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   api = await startFakeApi({ port: 0 });
   // React Native's XMLHttpRequest has no network in Jest.
   httpClient.defaults.adapter = jest.requireActual('axios/dist/node/axios.cjs').getAdapter('http');
