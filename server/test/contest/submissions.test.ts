@@ -129,6 +129,18 @@ describe('reading', () => {
     expect(body).toMatchObject(details);
     expect(body.author).toEqual({ id: user.id, handle: user.handle, avatarKey: null });
   });
+
+  test.each(['2026-03-04T09:05:07.000Z', '2026-03-04T23:59:59.080Z'])(
+    'the time %s keeps the ISO 8601 format with milliseconds',
+    async (createdAt) => {
+      server.clock.setTime(createdAt);
+      await createSubmission(user);
+
+      const { items } = (await user.api.get('/submissions')).body;
+
+      expect(items).toMatchObject([{ createdAt, closesAt: '2026-03-09T23:59:59.999Z' }]);
+    },
+  );
 });
 
 describe('editing', () => {

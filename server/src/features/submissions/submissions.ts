@@ -24,11 +24,19 @@ function selectVisibleSubmissions(database: Database, viewerId: UserId, index: S
     .where(isContentVisible(viewerId, 'submissions'));
 }
 
+/** Equals toISOString(), and spares Node the two Dates per row that slow a feed page down. */
+function formatIsoTime(column: 'submissions.createdAt' | 'challenges.closesAt') {
+  return sql<string>`CONCAT(LEFT(DATE_FORMAT(${sql.ref(column)}, '%Y-%m-%dT%T.%f'), 23), 'Z')`;
+}
+
 export function selectSubmissionRows(database: Database, viewerId: UserId, index: SubmissionIndex) {
   return selectVisibleSubmissions(database, viewerId, index)
     .innerJoin('challenges', 'challenges.id', 'submissions.challengeId')
-    .selectAll('submissions')
-    .select(['handle', 'avatarKey', 'weekNumber', 'closesAt'])
+    .select(['submissions.id', 'challengeId', 'weekNumber', 'sequenceNumber', 'shuffleKey'])
+    .select(['userId', 'handle', 'avatarKey', 'voteCount', 'commentCount', 'finalRank'])
+    .select(['photosJson', 'ingredients', 'ovenType', 'description'])
+    .select(formatIsoTime('submissions.createdAt').as('createdAt'))
+    .select(formatIsoTime('challenges.closesAt').as('closesAt'))
     .select((eb) => {
       // As a LEFT JOIN, this can make the optimizer buffer and sort the whole challenge.
       const ownVote = eb
@@ -47,7 +55,7 @@ export function toSubmission(row: SubmissionRow): Submission {
     id: row.id,
     challengeId: row.challengeId,
     weekNumber: row.weekNumber,
-    closesAt: row.closesAt.toISOString(),
+    closesAt: row.closesAt,
     author: { id: row.userId, handle: row.handle, avatarKey: row.avatarKey },
     photos: parsePhotos(row.photosJson),
     ingredients: row.ingredients,
@@ -57,7 +65,7 @@ export function toSubmission(row: SubmissionRow): Submission {
     commentCount: row.commentCount,
     hasVoted: Boolean(row.hasVoted),
     finalRank: row.finalRank,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: row.createdAt,
   };
 }
 

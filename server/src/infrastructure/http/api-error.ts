@@ -25,7 +25,7 @@ const STATUS_BY_CODE = {
   service_unavailable: 503,
 };
 
-export type ErrorCode = keyof typeof STATUS_BY_CODE;
+type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 export const problemSchema = z
   .object({
