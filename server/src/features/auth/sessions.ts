@@ -46,7 +46,7 @@ export async function startSession({ database, clock }: Services, userId: string
 }
 
 const loadSessions = batchQuery(
-  (database, tokenHashes: string[]) =>
+  (database, tokenHashes: readonly string[]) =>
     database
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')

@@ -22,7 +22,7 @@ import type { Leaderboard } from './schemas.js';
 type ViewerInChallenge = { viewerId: string; challengeId: string };
 
 const loadOwnRows = batchQuery(
-  (database, keys: ViewerInChallenge[]) => {
+  (database, keys: readonly ViewerInChallenge[]) => {
     const viewerIds = keys.map((key) => key.viewerId);
     const challengeIds = keys.map((key) => key.challengeId);
     return selectLeaderboardRows(database)

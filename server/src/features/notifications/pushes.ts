@@ -19,7 +19,7 @@ const MAX_DELIVERY_DELAY_MS = WEEK_MS;
 
 /** Reads visibility, preferences and the device token as they are at the time of sending. */
 const loadPushRows = batchQuery(
-  (database, ids: string[]) =>
+  (database, ids: readonly string[]) =>
     selectNotificationRows(database)
       .innerJoin('users as recipient', 'recipient.id', 'notifications.userId')
       .innerJoin('notification_prefs as prefs', 'prefs.userId', 'notifications.userId')

@@ -10,7 +10,7 @@ const PUSH_INTERVAL_MS = 30 * SECOND_MS;
 
 /** `lastPushedAt` covers the submission's read groups too, so reading does not reset the interval. */
 const loadUnpushedGroups = batchQuery(
-  (database, ids: string[]) =>
+  (database, ids: readonly string[]) =>
     database
       .selectFrom('notifications')
       .select((eb) => [

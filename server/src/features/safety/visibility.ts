@@ -8,7 +8,7 @@ export type UserId = string | Expression<string>;
 const AUTHOR_COLUMNS = { submissions: 'submissions.userId', comments: 'comments.authorId' };
 
 const loadBlocks = batchQuery(
-  (database, viewerIds: string[]) => {
+  (database, viewerIds: readonly string[]) => {
     const blocks = database.selectFrom('blocks').select(['blockerId', 'blockedId']);
     return blocks
       .where('blockerId', 'in', viewerIds)

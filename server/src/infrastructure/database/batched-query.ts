@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import DataLoader from 'dataloader';
 import type { Database } from './database.js';
 
 /**
@@ -7,25 +7,23 @@ import type { Database } from './database.js';
  * after the last of those calls and nothing is cached, so a result is as current as a plain query's.
  */
 export function batchQuery<Key, Row>(
-  selectRows: (database: Database, keys: Key[]) => Promise<Row[]>,
+  selectRows: (database: Database, keys: readonly Key[]) => Promise<Row[]>,
   isMatch: (row: Row, key: Key) => boolean,
 ) {
-  const pendingBatches = new WeakMap<Database, { keys: Key[]; rows: Promise<Row[]> }>();
+  const loaders = new WeakMap<Database, DataLoader<Key, Row[]>>();
 
-  function startBatch(database: Database) {
-    const keys: Key[] = [];
-    const rows = setImmediate().then(() => {
-      pendingBatches.delete(database);
-      return selectRows(database, keys);
-    });
-    const batch = { keys, rows };
-    pendingBatches.set(database, batch);
-    return batch;
+  function createLoader(database: Database) {
+    async function loadBatch(keys: readonly Key[]) {
+      const rows = await selectRows(database, keys);
+      return keys.map((key) => rows.filter((row) => isMatch(row, key)));
+    }
+    // The default schedule would batch only the calls of one request.
+    return new DataLoader(loadBatch, { cache: false, batchScheduleFn: setImmediate });
   }
 
-  return async function loadRows(database: Database, key: Key) {
-    const batch = pendingBatches.get(database) ?? startBatch(database);
-    batch.keys.push(key);
-    return (await batch.rows).filter((row) => isMatch(row, key));
+  return function loadRows(database: Database, key: Key) {
+    const loader = loaders.get(database) ?? createLoader(database);
+    loaders.set(database, loader);
+    return loader.load(key);
   };
 }
