@@ -212,6 +212,14 @@ test('a baker cannot take a reset handle again', async () => {
   expectProblem(await baker.api.patch('/me').send({ handle }), 409, 'handle_taken');
 });
 
+test('another baker can take a reset handle', async () => {
+  const { handle } = baker;
+
+  await moderator.runAction(`/bakers/${baker.id}/reset-handle`);
+
+  expect((await other.api.patch('/me').send({ handle }).expect(200)).body.handle).toBe(handle);
+});
+
 test('a reset avatar leaves the profile and its URL answers 404', async () => {
   const { key } = await setAvatar(baker, await uploadPhoto(baker));
 
