@@ -21,7 +21,8 @@ const loadBlocks = batchQuery(
 /** The users for whom isUserVisible is false, to filter rows that are shared between viewers. */
 export async function listBlockedUserIds(database: Database, viewerId: string) {
   const blocks = await loadBlocks(database, viewerId);
-  return blocks.map(({ blockerId, blockedId }) => (blockerId === viewerId ? blockedId : blockerId));
+  const userIds = blocks.flatMap(({ blockerId, blockedId }) => [blockerId, blockedId]);
+  return [...new Set(userIds)].filter((userId) => userId !== viewerId);
 }
 
 /** True unless either user blocks the other. NOT EXISTS runs once, and spares a lookup per row. */
