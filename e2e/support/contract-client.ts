@@ -40,8 +40,6 @@ async function readValidatedBody(operationId: string, responses, response: Respo
   return body;
 }
 
-export type ContractClient = ReturnType<typeof createContractClient>;
-
 /** Calls operations by their id in server/openapi.json, and validates every response against it. */
 export function createContractClient(baseUrl: string) {
   const uncalledOperationIds = new Set(operations.keys());

@@ -16,7 +16,7 @@ const clientSchema = z.object({ client_id: z.literal(CLIENT.bundleId), client_se
 const exchangeSchema = z.object({ grant_type: z.literal('authorization_code'), code: z.string() });
 const revokeSchema = z.object({ token: z.string(), token_type_hint: z.literal('refresh_token') });
 
-export type AppleTokenMock = ServerControls & {
+type AppleTokenMock = ServerControls & {
   /** Points `createAppleTokenClient` at this mock. */
   clientOptions: AppleTokenClientOptions;
   refreshTokensByCode: Map<string, string>;

@@ -1,6 +1,6 @@
 import type { PushMessage, PushSender } from '../../src/infrastructure/push/push-sender.js';
 
-export type FakePushSender = PushSender & {
+type FakePushSender = PushSender & {
   /** Oldest first. */
   messages: PushMessage[];
 };

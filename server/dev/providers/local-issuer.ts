@@ -13,7 +13,7 @@ const APPLE_BUNDLE_ID = 'test.fornada.app';
 const GOOGLE_CLIENT_ID = 'fornada.googleusercontent.test';
 const TOKEN_LIFETIME_SECONDS = 600;
 
-export type LocalIdentity = {
+type LocalIdentity = {
   provider: 'apple' | 'google';
   subject: string;
   email?: string | null | undefined;
@@ -22,7 +22,7 @@ export type LocalIdentity = {
 /** The body for `POST /auth/<provider>`. Only Apple's has `authorizationCode` and `nonce`. */
 export type SignInBody = { identityToken: string; authorizationCode?: string; nonce?: string };
 
-export type LocalIssuer = {
+type LocalIssuer = {
   /** Makes `createIdentityVerifier` trust this issuer in place of Apple and Google. */
   verifierOptions: IdentityVerifierOptions;
   jwks: JSONWebKeySet;

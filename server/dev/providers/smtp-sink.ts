@@ -5,7 +5,7 @@ import type { MailMessage } from '../../src/infrastructure/mail/mail-sender.js';
 import { LOOPBACK_ADDRESS, listenOnLoopback } from './loopback-server.js';
 import type { ServerControls } from './loopback-server.js';
 
-export type SmtpSink = ServerControls & {
+type SmtpSink = ServerControls & {
   url: string;
   /** One item per envelope recipient, oldest first. Kept across a restart. */
   messages: MailMessage[];

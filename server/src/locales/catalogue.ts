@@ -9,7 +9,7 @@ import { ptPT } from './pt-PT/index.js';
 import type { LegalTexts, MailTexts, PushTexts } from './texts.js';
 import type { ThemeTexts } from './theme-codes.js';
 
-export type Catalogue = { themes: ThemeTexts; mail: MailTexts; push: PushTexts; legal: LegalTexts };
+type Catalogue = { themes: ThemeTexts; mail: MailTexts; push: PushTexts; legal: LegalTexts };
 
 const catalogues: Record<Locale, Catalogue> = { en, 'pt-PT': ptPT, 'pt-BR': ptBR, it, es, fr, de };
 
