@@ -20,6 +20,8 @@ module.exports = {
   ],
   // Screen tests spend a quarter of their time waiting on timers, so every core gets a worker.
   maxWorkers: '100%',
+  // A worker otherwise grows to 2 GB, and can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '600MB',
   // The first test of a file also compiles the app when Jest's cache is cold.
   testTimeout: 90_000,
 };
