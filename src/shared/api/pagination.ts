@@ -1,4 +1,9 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
@@ -10,6 +15,13 @@ export const cursorPagination = {
 
 export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Returns the items of every cached list under one of `keys`. */
+export function listCachedItems<Item>(queryClient: QueryClient, ...keys: QueryKey[]): Item[] {
+  return keys
+    .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<Page<Item>>>({ queryKey }))
+    .flatMap(([, data]) => flattenPages(data));
 }
 
 export function keepFirstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {

@@ -1,5 +1,5 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { flattenPages, type Page } from '@/shared/api/pagination';
+import type { QueryClient } from '@tanstack/react-query';
+import { listCachedItems } from '@/shared/api/pagination';
 import { queryKeys } from '@/shared/api/query-keys';
 import type { Schemas } from '@/shared/api/schemas';
 
@@ -7,9 +7,12 @@ type Authored = { author: Schemas['UserSummary'] };
 
 /** Returns the handle and avatar of `userId` from any cached response that links to the profile. */
 export function findCachedUser(queryClient: QueryClient, userId: string) {
-  const listItems = [queryKeys.feed, queryKeys.leaderboard, queryKeys.comments]
-    .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<Page<Authored>>>({ queryKey }))
-    .flatMap(([, data]) => flattenPages(data));
+  const listItems = listCachedItems<Authored>(
+    queryClient,
+    queryKeys.feed,
+    queryKeys.leaderboard,
+    queryKeys.comments,
+  );
   const submissions = queryClient
     .getQueriesData<Authored>({ queryKey: queryKeys.submission })
     .map(([, submission]) => submission);

@@ -1,5 +1,5 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { flattenPages, type Page } from '@/shared/api/pagination';
+import type { QueryClient } from '@tanstack/react-query';
+import { listCachedItems } from '@/shared/api/pagination';
 import { queryKeys } from '@/shared/api/query-keys';
 import type { Schemas } from '@/shared/api/schemas';
 
@@ -8,9 +8,12 @@ type Row = { submissionId?: string; targetId?: string; photo?: Schemas['Photo'] 
 
 /** Returns the cover photo of `submissionId` from any cached row that links to the submission. */
 export function findCachedPhoto(queryClient: QueryClient, submissionId: string) {
-  const rows = [queryKeys.leaderboard, queryKeys.history, queryKeys.notifications]
-    .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<Page<Row>>>({ queryKey }))
-    .flatMap(([, data]) => flattenPages(data));
+  const rows = listCachedItems<Row>(
+    queryClient,
+    queryKeys.leaderboard,
+    queryKeys.history,
+    queryKeys.notifications,
+  );
   const current = queryClient.getQueryData<Schemas['CurrentChallenge']>(queryKeys.currentChallenge);
 
   return rows
