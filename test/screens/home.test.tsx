@@ -8,7 +8,7 @@ import {
 } from '../../dev/fake-api/fixtures/builders';
 import { buildPhoto } from '../../dev/fake-api/fixtures/photos';
 import { getAuthor } from '../../dev/fake-api/fixtures/users';
-import { limitFeedTo, listPhotoUrls, pullToRefresh } from '../support/lists';
+import { clearFeed, limitFeedTo, listPhotoUrls, pullToRefresh } from '../support/lists';
 import { pressButton } from '../support/steps';
 import { api, launchAppAs, user } from '../support/test-app';
 
@@ -72,7 +72,7 @@ describe('header', () => {
   });
 
   test('loads thumbnails only for the podium of last week', async () => {
-    limitFeedTo();
+    clearFeed();
     const [challenge] = api.state.finishedChallenges;
     api.state.lastResults = { challenge, podium: api.state.leaderboards[challenge.id].slice(0, 3) };
     await launchAppAs('ana_bakes');

@@ -159,7 +159,6 @@ describe('this week', () => {
 
   test('keeps the rows offline, without the Live pill', async () => {
     await launchLeaderboard();
-    api.faults.offline = true;
     await setConnected(false);
 
     expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();

@@ -66,7 +66,6 @@ describe('registration', () => {
     await act(async () => selectLanguage('de'));
 
     expect(register).toHaveBeenCalledTimes(1);
-    await act(async () => selectLanguage('device'));
   });
 
   test('unregisters when a 401 ends the session', async () => {

@@ -203,7 +203,7 @@ test('a reset handle is neutral and leaves the baker able to enter', async () =>
   expect((await createSubmission(baker)).author.handle).toMatch(/^baker_[0-9a-f]{10}$/);
 });
 
-test('a baker cannot take a reset handle again', async () => {
+test('a user cannot take their reset handle again', async () => {
   const { handle } = baker;
 
   await moderator.runAction(`/bakers/${baker.id}/reset-handle`);
@@ -212,7 +212,7 @@ test('a baker cannot take a reset handle again', async () => {
   expectProblem(await baker.api.patch('/me').send({ handle }), 409, 'handle_taken');
 });
 
-test('another baker can take a reset handle', async () => {
+test('another user can take a reset handle', async () => {
   const { handle } = baker;
 
   await moderator.runAction(`/bakers/${baker.id}/reset-handle`);
